@@ -1,0 +1,65 @@
+// Dependencies that ship only ES modules, or JSX and Flow, and so need Babel.
+const NODE_ESM_PACKAGES = [
+  'flatbush',
+  'flatqueue',
+  'delaunator',
+  'robust-predicates',
+  'clipper2-ts',
+  '@kninnug/constrainautor',
+  'suncalc',
+];
+const APP_ESM_PACKAGES = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@gorhom',
+  '@shopify/flash-list',
+  'firebase',
+  '@firebase',
+  'standard-navigation',
+  'suncalc',
+];
+
+const EMULATOR_TEST_PATTERN = '\\.emulator\\.test\\.ts$';
+
+const nodeProject = {
+  testEnvironment: 'node',
+  transform: {
+    '\\.(ts|m?js)$': [
+      'babel-jest',
+      {
+        configFile: false,
+        presets: [['@babel/preset-env', { targets: { node: 'current' } }], '@babel/preset-typescript'],
+      },
+    ],
+  },
+  transformIgnorePatterns: [`node_modules/(?!(${NODE_ESM_PACKAGES.join('|')})/)`],
+};
+
+const appProject = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-worklets/jest/resolver',
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [`node_modules/(?!(${APP_ESM_PACKAGES.join('|')})/)`],
+  moduleNameMapper: { '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src' },
+  setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...nodeProject,
+      displayName: 'node',
+      testMatch: ['<rootDir>/{packages,functions,dev,bench,scripts}/**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', EMULATOR_TEST_PATTERN],
+    },
+    { ...appProject, displayName: 'app', testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'] },
+    {
+      ...nodeProject,
+      displayName: 'backend',
+      testMatch: ['<rootDir>/functions/**/*.emulator.test.ts', '<rootDir>/tests/firestore/**/*.test.ts'],
+    },
+    { ...appProject, displayName: 'acceptance', testMatch: ['<rootDir>/tests/acceptance/**/*.test.tsx'] },
+  ],
+};
