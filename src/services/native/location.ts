@@ -1,0 +1,146 @@
+import type { LocationFix } from '@keelway/domain/guidance';
+import Geolocation, { type GeolocationOptions, type GeolocationResponse } from '@react-native-community/geolocation';
+import { AppState, Platform } from 'react-native';
+import {
+  check,
+  openSettings,
+  PERMISSIONS,
+  request,
+  requestMultiple,
+  type PermissionStatus,
+} from 'react-native-permissions';
+
+import type { FixListener, LocationPermission, LocationService } from '../location';
+
+const KMH_PER_METER_PER_SECOND = 3.6;
+/** Android reports a heading of 0 when it has none, so a heading counts only above this speed. */
+const MIN_HEADING_SPEED_KMH = 1;
+const WATCH_RETRY_DELAY_MS = 10_000;
+
+// The library's defaults are one fix every 10 s and every 100 m.
+const WATCH_OPTIONS: GeolocationOptions = {
+  enableHighAccuracy: true,
+  distanceFilter: 0,
+  interval: 1000,
+  maximumAge: 0,
+};
+
+const PERMISSION_BY_STATUS: Record<PermissionStatus, LocationPermission> = {
+  granted: 'granted',
+  limited: 'granted',
+  denied: 'denied',
+  blocked: 'blocked',
+  unavailable: 'blocked',
+};
+
+/** iOS marks an unknown speed or course with a negative value. */
+function convertToFix({ coords, timestamp }: GeolocationResponse): LocationFix {
+  const speedKmh = coords.speed !== null && coords.speed >= 0 ? coords.speed * KMH_PER_METER_PER_SECOND : null;
+  const isMoving = speedKmh !== null && speedKmh >= MIN_HEADING_SPEED_KMH;
+  return {
+    position: { lat: coords.latitude, lon: coords.longitude },
+    accuracyM: coords.accuracy,
+    headingDeg: isMoving && coords.heading !== null && coords.heading >= 0 ? coords.heading : null,
+    speedKmh,
+    timestampMs: timestamp,
+  };
+}
+
+function checkStatus(): Promise<PermissionStatus> {
+  return check(Platform.OS === 'ios' ? PERMISSIONS.IOS.LOCATION_WHEN_IN_USE : PERMISSIONS.ANDROID.ACCESS_FINE_LOCATION);
+}
+
+async function requestStatus(): Promise<PermissionStatus> {
+  if (Platform.OS === 'ios') {
+    return request(PERMISSIONS.IOS.LOCATION_WHEN_IN_USE);
+  }
+  // Android 12 and later require fine and coarse location in one request.
+  const { ACCESS_COARSE_LOCATION, ACCESS_FINE_LOCATION } = PERMISSIONS.ANDROID;
+  const statuses = await requestMultiple([ACCESS_COARSE_LOCATION, ACCESS_FINE_LOCATION]);
+  return statuses[ACCESS_FINE_LOCATION];
+}
+
+export function createNativeLocation(): LocationService {
+  const foregroundListeners = new Set<FixListener>();
+  const backgroundListeners = new Set<FixListener>();
+  // All listeners share one native watch, because the library reuses the ids of concurrent watches.
+  let watchId: number | null = null;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  // `check` answers "denied" before the first request and, on Android, after any refusal.
+  let lastRefusal: LocationPermission = 'undetermined';
+
+  // Geolocation 3.4.0 drops `enableBackgroundLocationUpdates` on iOS. It enables background updates only in
+  // `requestAuthorization` at the level "always", which `trackPosition` calls.
+  Geolocation.setRNConfiguration({
+    skipPermissionRequests: true,
+    authorizationLevel: 'always',
+    locationProvider: 'playServices',
+  });
+
+  function emitFix(response: GeolocationResponse): void {
+    const fix = convertToFix(response);
+    [...backgroundListeners, ...foregroundListeners].forEach(listener => listener(fix));
+  }
+
+  /** Android abandons a watch that starts while location is switched off; iOS resumes by itself. */
+  function scheduleRetry(): void {
+    if (Platform.OS === 'android') {
+      clearTimeout(retryTimer);
+      retryTimer = setTimeout(restartWatch, WATCH_RETRY_DELAY_MS);
+    }
+  }
+
+  function stopWatch(): void {
+    clearTimeout(retryTimer);
+    if (watchId !== null) {
+      Geolocation.clearWatch(watchId);
+      watchId = null;
+    }
+  }
+
+  function updateWatch(): void {
+    const isInBackground = AppState.currentState === 'background';
+    if (backgroundListeners.size > 0 || (foregroundListeners.size > 0 && !isInBackground)) {
+      watchId ??= Geolocation.watchPosition(emitFix, scheduleRetry, WATCH_OPTIONS);
+    } else {
+      stopWatch();
+    }
+  }
+
+  function restartWatch(): void {
+    stopWatch();
+    updateWatch();
+  }
+
+  function addListener(listeners: Set<FixListener>, listener: FixListener): () => void {
+    listeners.add(listener);
+    updateWatch();
+    return () => {
+      listeners.delete(listener);
+      updateWatch();
+    };
+  }
+
+  // A restart on return to the foreground also resumes updates that iOS paused while the boat lay still.
+  AppState.addEventListener('change', state => (state === 'active' ? restartWatch() : updateWatch()));
+
+  return {
+    async getPermission() {
+      const status = await checkStatus();
+      return status === 'denied' ? lastRefusal : PERMISSION_BY_STATUS[status];
+    },
+    async requestPermission() {
+      const permission = PERMISSION_BY_STATUS[await requestStatus()];
+      lastRefusal = permission === 'granted' ? 'undetermined' : permission;
+      return permission;
+    },
+    openSettings: () => openSettings('application'),
+    watchPosition: listener => addListener(foregroundListeners, listener),
+    trackPosition(listener) {
+      if (Platform.OS === 'ios') {
+        Geolocation.requestAuthorization();
+      }
+      return addListener(backgroundListeners, listener);
+    },
+  };
+}
