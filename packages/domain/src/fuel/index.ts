@@ -1,0 +1,44 @@
+import { z } from 'zod';
+
+import type { Endpoint } from '../api';
+import { latitudeSchema, latLngSchema, longitudeSchema } from '../geo';
+
+export const FUEL_TYPES = ['diesel', 'e5', 'e10'] as const;
+/** Published prices apply to a fuel station within this distance of their position. */
+export const FUEL_PRICE_MATCH_DISTANCE_M = 100;
+const MAX_FUEL_PRICE_BATCH_SIZE = 500;
+
+const pricePerLitreSchema = z.number().positive().max(10_000).nullable().default(null);
+
+/** One station's prices per litre on `date`. */
+export const fuelPricesSchema = z
+  .strictObject({
+    lat: latitudeSchema,
+    lon: longitudeSchema,
+    currency: z
+      .string()
+      .trim()
+      .toUpperCase()
+      .regex(/^[A-Z]{3}$/, { error: 'expected an ISO 4217 code such as EUR' }),
+    date: z.iso.date({ error: 'expected a date such as 2027-05-31' }),
+    diesel: pricePerLitreSchema,
+    e5: pricePerLitreSchema,
+    e10: pricePerLitreSchema,
+  })
+  .refine(prices => FUEL_TYPES.some(type => prices[type] !== null), {
+    path: ['diesel'],
+    error: `at least one of ${FUEL_TYPES.join(', ')} is required`,
+  });
+export type FuelPrices = z.infer<typeof fuelPricesSchema>;
+
+export const fuelPricesEndpoint = {
+  name: 'fuelPrices',
+  requestSchema: z.object({ position: latLngSchema }),
+  responseSchema: z.object({ prices: fuelPricesSchema.nullable() }),
+} satisfies Endpoint;
+
+export const publishFuelPricesEndpoint = {
+  name: 'publishFuelPrices',
+  requestSchema: z.object({ stations: z.array(fuelPricesSchema).min(1).max(MAX_FUEL_PRICE_BATCH_SIZE) }),
+  responseSchema: z.object({ publishedCount: z.number().int() }),
+} satisfies Endpoint;
