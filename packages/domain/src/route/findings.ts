@@ -60,6 +60,7 @@ export const DATA_GAP_KINDS = [
   'access',
   'hours',
   'noticeLimit',
+  'noticesUnavailable', // The published notices could not be read; covers the whole route.
 ] as const;
 export type DataGapKind = (typeof DATA_GAP_KINDS)[number];
 
