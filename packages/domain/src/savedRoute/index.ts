@@ -1,0 +1,4 @@
+export * from './boatChange';
+export * from './content';
+export * from './savedRoute';
+export * from './summary';
