@@ -16,6 +16,8 @@ const APP_ESM_PACKAGES = [
   '@shopify/flash-list',
   'firebase',
   '@firebase',
+  'flatbush',
+  'flatqueue',
   'standard-navigation',
   'suncalc',
 ];
