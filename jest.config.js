@@ -24,7 +24,11 @@ const APP_ESM_PACKAGES = [
 
 const EMULATOR_TEST_PATTERN = '\\.emulator\\.test\\.ts$';
 
+const GENERATED_PATHS = ['<rootDir>/functions/build/', '<rootDir>/build/', '<rootDir>/.cache/'];
+const BACKEND_CHECK = '<rootDir>/tests/support/requireBackend.ts';
+
 const nodeProject = {
+  modulePathIgnorePatterns: GENERATED_PATHS,
   testEnvironment: 'node',
   transform: {
     '\\.(ts|m?js)$': [
@@ -39,6 +43,7 @@ const nodeProject = {
 };
 
 const appProject = {
+  modulePathIgnorePatterns: GENERATED_PATHS,
   preset: '@react-native/jest-preset',
   resolver: 'react-native-worklets/jest/resolver',
   transform: { '\\.mjs$': 'babel-jest' },
@@ -60,8 +65,14 @@ module.exports = {
     {
       ...nodeProject,
       displayName: 'backend',
-      testMatch: ['<rootDir>/functions/**/*.emulator.test.ts', '<rootDir>/tests/firestore/**/*.test.ts'],
+      globalSetup: BACKEND_CHECK,
+      testMatch: ['<rootDir>/{functions,dev}/**/*.emulator.test.ts', '<rootDir>/tests/firestore/**/*.test.ts'],
     },
-    { ...appProject, displayName: 'acceptance', testMatch: ['<rootDir>/tests/acceptance/**/*.test.tsx'] },
+    {
+      ...appProject,
+      displayName: 'acceptance',
+      globalSetup: BACKEND_CHECK,
+      testMatch: ['<rootDir>/tests/acceptance/**/*.test.tsx'],
+    },
   ],
 };
