@@ -1,0 +1,98 @@
+import path from 'node:path';
+
+import type { Bounds, LatLng } from '@keelway/domain/geo';
+import type { StructureLimits } from '@keelway/domain/navigability';
+import Flatbush from 'flatbush';
+
+import type { EdgeFacts } from './model';
+import { RecordTable } from './recordTable';
+import { readSectionFile } from './sections';
+import {
+  CHUNK_SEGMENT_COUNT,
+  COORDINATE_SCALE,
+  type StructureDetails,
+  WATERWAY_FILE_NAME,
+  WATERWAY_LAYOUT,
+  type WaterwaySections,
+} from './waterwayLayout';
+
+/** A run of consecutive points of one edge; both point indexes are inclusive. */
+export interface Chunk {
+  edge: number;
+  firstPoint: number;
+  lastPoint: number;
+}
+
+/** Read access to the line network. Searches read `sections` directly. */
+export class Waterways {
+  readonly nodeCount: number;
+  readonly edgeCount: number;
+  readonly factRecords: RecordTable<EdgeFacts>;
+  readonly limitRecords: RecordTable<StructureLimits>;
+  private readonly detailRecords: RecordTable<StructureDetails>;
+  private readonly texts: RecordTable<string | null>;
+  private readonly chunkIndex: Flatbush | null;
+
+  constructor(readonly sections: WaterwaySections) {
+    this.nodeCount = sections.nodeComponents.length;
+    this.edgeCount = sections.edgeLengthsM.length;
+    this.factRecords = new RecordTable(sections.factRecords);
+    this.limitRecords = new RecordTable(sections.limitRecords);
+    this.detailRecords = new RecordTable(sections.detailRecords);
+    this.texts = new RecordTable(sections.texts);
+    const { buffer, byteOffset } = sections.chunkIndex;
+    this.chunkIndex = this.edgeCount === 0 ? null : Flatbush.from(buffer, byteOffset);
+  }
+
+  getEdgeFacts(edge: number): EdgeFacts {
+    return this.factRecords.getRecord(this.sections.edgeFacts[edge]);
+  }
+
+  getEdgeName(edge: number): string | null {
+    return this.texts.getRecord(this.sections.edgeNames[edge]);
+  }
+
+  getPoint(point: number): LatLng {
+    const { pointCoordinates } = this.sections;
+    return {
+      lat: pointCoordinates[2 * point + 1] / COORDINATE_SCALE,
+      lon: pointCoordinates[2 * point] / COORDINATE_SCALE,
+    };
+  }
+
+  getEdgePoints(edge: number): LatLng[] {
+    const { edgePointStarts } = this.sections;
+    const points = [];
+    for (let point = edgePointStarts[edge]; point < edgePointStarts[edge + 1]; point += 1) {
+      points.push(this.getPoint(point));
+    }
+    return points;
+  }
+
+  getStructureLimits(structure: number): StructureLimits {
+    return this.limitRecords.getRecord(this.sections.structureLimits[structure]);
+  }
+
+  getStructureDetails(structure: number): StructureDetails {
+    return this.detailRecords.getRecord(this.sections.structureDetails[structure]);
+  }
+
+  getStructureHours(structure: number): string | null {
+    return this.texts.getRecord(this.getStructureDetails(structure).hoursText);
+  }
+
+  /** Returns the chunks whose bounding box intersects `bounds`. */
+  findChunks({ west, south, east, north }: Bounds): Chunk[] {
+    const { chunkEdges, chunkFirstPoints, edgePointStarts } = this.sections;
+    const [minX, minY, maxX, maxY] = [west, south, east, north].map(degrees => degrees * COORDINATE_SCALE);
+    return (this.chunkIndex?.search(minX, minY, maxX, maxY) ?? []).map(chunk => {
+      const edge = chunkEdges[chunk];
+      const firstPoint = chunkFirstPoints[chunk];
+      return { edge, firstPoint, lastPoint: Math.min(firstPoint + CHUNK_SEGMENT_COUNT, edgePointStarts[edge + 1] - 1) };
+    });
+  }
+}
+
+export function readWaterways(networkDirectory: string): Waterways {
+  return new Waterways(readSectionFile(path.join(networkDirectory, WATERWAY_FILE_NAME), WATERWAY_LAYOUT));
+}

@@ -1,0 +1,44 @@
+import { DisjointSets } from './DisjointSets';
+import type { WaterwayModel } from './model';
+import type { WaterwaySections } from './waterwayLayout';
+
+export type Topology = Pick<WaterwaySections, 'nodeComponents' | 'nodeArcStarts' | 'nodeArcs' | 'arcHeads'>;
+
+/** Returns the running totals of `counts`, starting with 0. */
+export function getRangeStarts(counts: ArrayLike<number>): Uint32Array {
+  const starts = new Uint32Array(counts.length + 1);
+  for (let index = 0; index < counts.length; index += 1) {
+    starts[index + 1] = starts[index] + counts[index];
+  }
+  return starts;
+}
+
+function labelComponents({ nodeCount, edges }: WaterwayModel): Uint32Array {
+  const sets = new DisjointSets(nodeCount);
+  edges.forEach(edge => sets.mergeSets(edge.fromNode, edge.toNode));
+  return new Uint32Array(nodeCount).map((_, node) => sets.findRoot(node));
+}
+
+export function buildTopology(model: WaterwayModel): Topology {
+  const arcHeads = new Uint32Array(2 * model.edges.length);
+  const degrees = new Uint32Array(model.nodeCount);
+  model.edges.forEach(({ fromNode, toNode }, edge) => {
+    if (Math.max(fromNode, toNode) >= model.nodeCount) {
+      throw new Error(`Edge ${edge} joins nodes ${fromNode} and ${toNode}, but nodeCount is ${model.nodeCount}`);
+    }
+    arcHeads[2 * edge] = toNode;
+    arcHeads[2 * edge + 1] = fromNode;
+    degrees[fromNode] += 1;
+    degrees[toNode] += 1;
+  });
+
+  const nodeArcStarts = getRangeStarts(degrees);
+  const nextSlots = nodeArcStarts.slice();
+  const nodeArcs = new Uint32Array(arcHeads.length);
+  for (let arc = 0; arc < arcHeads.length; arc += 1) {
+    const tail = arcHeads[arc ^ 1];
+    nodeArcs[nextSlots[tail]] = arc;
+    nextSlots[tail] += 1;
+  }
+  return { nodeComponents: labelComponents(model), nodeArcStarts, nodeArcs, arcHeads };
+}
