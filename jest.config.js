@@ -3,6 +3,7 @@ const NODE_ESM_PACKAGES = [
   'flatbush',
   'flatqueue',
   'delaunator',
+  'lineclip',
   'robust-predicates',
   'clipper2-ts',
   '@kninnug/constrainautor',
