@@ -1,0 +1,29 @@
+import { FUNCTIONS_REGION } from '../../functions/src/region';
+import { getBackendPorts, type Profile } from '../ports';
+
+export const LOOPBACK_HOST = '127.0.0.1';
+/** The Firebase CLI contacts no real service for a project id that starts with `demo-`. */
+export const PROJECT_ID = 'demo-keelway';
+
+export interface BackendAddresses {
+  projectId: string;
+  /** The Auth emulator accepts any key. */
+  apiKey: string;
+  authUrl: string;
+  firestoreHost: string;
+  firestorePort: number;
+  /** A function's URL is `${functionsUrl}/${name}`. */
+  functionsUrl: string;
+}
+
+export function getBackendAddresses(profile: Profile, host = LOOPBACK_HOST): BackendAddresses {
+  const ports = getBackendPorts(profile);
+  return {
+    projectId: PROJECT_ID,
+    apiKey: 'demo-api-key',
+    authUrl: `http://${host}:${ports.auth}`,
+    firestoreHost: host,
+    firestorePort: ports.firestore,
+    functionsUrl: `http://${host}:${ports.functions}/${PROJECT_ID}/${FUNCTIONS_REGION}`,
+  };
+}

@@ -1,0 +1,25 @@
+import type { App } from 'firebase-admin/app';
+
+import type { SettingValues } from '../../functions/src/settings';
+import type { BackendPorts } from '../ports';
+import type { Stop } from '../process/session';
+import type { BackendAddresses } from './addresses';
+
+export interface SeedContext {
+  adminApp: App;
+  addresses: BackendAddresses;
+  ports: BackendPorts;
+}
+
+/** The loopback servers that stand in for outside services. Each resolves once it listens. */
+export const SERVER_STARTERS: ((ports: BackendPorts) => Promise<Stop>)[] = [];
+
+/** Run in order, once the emulators and the loopback servers are ready. */
+export const SEEDERS: ((context: SeedContext) => Promise<void>)[] = [];
+
+/** The server settings of every emulated backend. */
+export function getDevSettings(_ports: BackendPorts): SettingValues {
+  return {
+    HASH_SECRET: 'dev-hash-secret-for-the-emulators-only',
+  };
+}

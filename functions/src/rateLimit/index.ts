@@ -1,0 +1,3 @@
+export { enforceRateLimit } from './enforceRateLimit';
+export { createMemoryRateLimiter } from './memoryRateLimiter';
+export type { RateLimit } from './rateLimit';
