@@ -1,3 +1,4 @@
 export * from './coordinates';
+export * from './mercator';
 export * from './polyline';
 export * from './spherical';

@@ -1,6 +1,8 @@
 export * from './DisjointSets';
 export * from './manifest';
 export * from './model';
+export type * from './places/model';
+export { writePlaces } from './places/writePlaces';
 export * from './recordTable';
 export * from './sections';
 export * from './Waterways';

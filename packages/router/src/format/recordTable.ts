@@ -42,7 +42,8 @@ export class RecordTable<Value> {
     return (this.records[index] ??= this.parseRecord(index));
   }
 
-  private parseRecord(index: number): Value {
+  /** Parses a record without retaining it, for tables too large to hold as objects. */
+  parseRecord(index: number): Value {
     const start = this.bytes.readUInt32LE((index + 1) * UINT32_BYTES);
     const end = this.bytes.readUInt32LE((index + 2) * UINT32_BYTES);
     return JSON.parse(this.bytes.toString('utf8', start, end));

@@ -1,0 +1,5 @@
+export * from './coordinateParser';
+export * from './poi';
+export * from './poiEndpoints';
+export * from './search';
+export * from './tiles';

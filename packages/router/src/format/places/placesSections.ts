@@ -1,0 +1,98 @@
+import type { LatLng } from '@keelway/domain/geo';
+import { type Poi, POI_TYPES, type PoiType } from '@keelway/domain/places';
+
+import { RecordTableWriter } from '../recordTable';
+import { getRangeStarts } from '../topology';
+import { encodeSpatialIndex, type GridBox, projectToGrid } from './grid';
+import { type PlaceLabel, type PlacesSections, TERM_SEPARATOR } from './layout';
+import type { NamedWater, PlacesModel } from './model';
+import { listSearchTerms, splitSearchWords } from './searchTerms';
+
+/** A named water has one entry in each cell of this size that it has a point in. */
+const WATER_CELL_SIZE_DEG = 0.05;
+
+/** The words, in the app's languages, that find a POI of each type whatever its name is. */
+const TYPE_TERMS: Record<PoiType, string[]> = {
+  marina: listSearchTerms('marinas harbour Häfen Yachthafen'),
+  anchorage: listSearchTerms('anchorages Ankerplatz'),
+  berth: listSearchTerms('berths moorings Liegeplatz Anleger'),
+  lock: listSearchTerms('locks Schleusen'),
+  bridge: listSearchTerms('bridges Brücken'),
+  ramp: listSearchTerms('ramps slipways Slipanlage'),
+  water: listSearchTerms('water Wasser Trinkwasser'),
+  fuel: listSearchTerms('fuel Tankstellen'),
+  gauge: listSearchTerms('gauges Pegel'),
+};
+
+interface LabelledEntry extends PlaceLabel {
+  position: LatLng;
+}
+
+function sampleWaters(waters: readonly NamedWater[]): LabelledEntry[] {
+  const entriesByCell = new Map<string, LabelledEntry>();
+  for (const { name, coordinates } of waters) {
+    for (let index = 0; name !== null && index < coordinates.length; index += 2) {
+      const position = { lon: coordinates[index], lat: coordinates[index + 1] };
+      const key = `${Math.floor(position.lon / WATER_CELL_SIZE_DEG)} ${Math.floor(position.lat / WATER_CELL_SIZE_DEG)} ${name}`;
+      if (!entriesByCell.has(key)) {
+        entriesByCell.set(key, { kind: 'waterway', name, position });
+      }
+    }
+  }
+  return [...entriesByCell.values()];
+}
+
+function sortPoisById(pois: readonly Poi[]): Poi[] {
+  const sortedPois = pois.toSorted((first, second) => (first.id < second.id ? -1 : 1));
+  const duplicate = sortedPois.find((poi, index) => poi.id === sortedPois[index + 1]?.id);
+  if (duplicate) {
+    throw new Error(`POI id "${duplicate.id}" is not unique`);
+  }
+  return sortedPois;
+}
+
+function buildTermSections(termsByEntry: string[][]): Pick<PlacesSections, 'terms' | 'termPostingStarts' | 'postings'> {
+  const entriesByTerm = new Map<string, number[]>();
+  termsByEntry.forEach((terms, entry) => {
+    for (const term of new Set(terms)) {
+      const entries = entriesByTerm.get(term) ?? [];
+      entries.push(entry);
+      entriesByTerm.set(term, entries);
+    }
+  });
+  const sortedTerms = [...entriesByTerm].sort(([first], [second]) => (first < second ? -1 : 1));
+  return {
+    terms: Buffer.from(sortedTerms.map(([term]) => term).join(TERM_SEPARATOR)),
+    termPostingStarts: getRangeStarts(sortedTerms.map(([, entries]) => entries.length)),
+    postings: Uint32Array.from(sortedTerms.flatMap(([, entries]) => entries)),
+  };
+}
+
+function encodePointIndex(positions: readonly LatLng[]): Uint8Array {
+  return encodeSpatialIndex(positions.map(projectToGrid).map((point): GridBox => [...point, ...point]));
+}
+
+export function buildPlacesSections(model: PlacesModel): PlacesSections {
+  const pois = sortPoisById(model.pois);
+  const poiRecords = new RecordTableWriter<Poi>();
+  pois.forEach(poi => poiRecords.addRecord(poi));
+
+  const labelledEntries: LabelledEntry[] = [...model.settlements, ...sampleWaters(model.waters)];
+  const labelRecords = new RecordTableWriter<PlaceLabel>();
+  const entryLabels = Uint32Array.from(labelledEntries, ({ kind, name }) => labelRecords.addRecord({ kind, name }));
+
+  return {
+    entryPoints: Int32Array.from([...pois, ...labelledEntries.map(entry => entry.position)].flatMap(projectToGrid)),
+    poiTypes: Uint8Array.from(pois, poi => POI_TYPES.indexOf(poi.type)),
+    poiRecords: poiRecords.encode(),
+    poiIndex: encodePointIndex(pois),
+    entryLabels,
+    entryWordCounts: Uint8Array.from(labelledEntries, entry => splitSearchWords(entry.name).length),
+    labelRecords: labelRecords.encode(),
+    settlementIndex: encodePointIndex(model.settlements.map(settlement => settlement.position)),
+    ...buildTermSections([
+      ...pois.map(poi => [...listSearchTerms(poi.name ?? ''), ...TYPE_TERMS[poi.type]]),
+      ...labelledEntries.map(entry => listSearchTerms(entry.name)),
+    ]),
+  };
+}
