@@ -10,7 +10,13 @@ import { PROJECT_ROOT } from '../projectRoot';
 export const BUNDLE_ROOT = path.join(PROJECT_ROOT, 'functions/build');
 
 /** Installed on deployment instead of bundled: the runtime loads them itself, or they hold binary files. */
-const EXTERNAL_PACKAGES = ['firebase-admin', 'firebase-functions', '@resvg/resvg-js', '@neaps/tide-database'] as const;
+const EXTERNAL_PACKAGES = [
+  'firebase-admin',
+  'firebase-functions',
+  '@resvg/resvg-js',
+  '@neaps/tide-database',
+  '@expo-google-fonts/inter',
+] as const;
 
 /** The format is CommonJS because the function names are the keys of an object, not static exports. */
 export function getBundleOptions(entryFile: string, outputDirectory: string): BuildOptions {
