@@ -1,1 +1,5 @@
+export * from './advance';
 export * from './fix';
+export { createGuidanceRoute, type GuidanceRoute } from './guidanceRoute';
+export * from './progress';
+export * from './state';

@@ -1,0 +1,43 @@
+import {
+  DocumentDirectoryPath,
+  exists,
+  getFSInfo,
+  hash,
+  mkdir,
+  readdir,
+  readFile,
+  unlink,
+  writeFile,
+} from '@dr.pogodin/react-native-fs';
+
+import type { FileService } from '../files';
+
+const DIRECTORY = `${DocumentDirectoryPath}/underway`;
+
+function getPath(fileName: string): string {
+  return `${DIRECTORY}/${fileName}`;
+}
+
+/** The files can be downloaded again, so they stay out of iCloud backups. */
+function createDirectory(): Promise<void> {
+  return mkdir(DIRECTORY, { NSURLIsExcludedFromBackupKey: true });
+}
+
+export const nativeFiles: FileService = {
+  async listFileNames() {
+    await createDirectory();
+    return readdir(DIRECTORY);
+  },
+  readText: fileName => readFile(getPath(fileName), 'utf8'),
+  async writeText(fileName, text) {
+    await createDirectory();
+    await writeFile(getPath(fileName), text, 'utf8');
+  },
+  async deleteFile(fileName) {
+    if (await exists(getPath(fileName))) {
+      await unlink(getPath(fileName));
+    }
+  },
+  getChecksum: fileName => hash(getPath(fileName), 'sha256'),
+  getFreeBytes: async () => (await getFSInfo()).freeSpace,
+};
