@@ -14,6 +14,7 @@ const APP_ESM_PACKAGES = [
   '@react-native[^/]*',
   '@react-navigation',
   '@gorhom',
+  '@notifee',
   '@shopify/flash-list',
   'firebase',
   '@firebase',
