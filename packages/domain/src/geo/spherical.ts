@@ -1,5 +1,6 @@
 import type { LatLng } from './coordinates';
 
+export const METERS_PER_KM = 1000;
 export const EARTH_RADIUS_M = 6_371_008.8;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 export const METERS_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;

@@ -1,1 +1,7 @@
+export * from './current';
 export * from './limits';
+export * from './notice';
+export * from './passingDimensions';
+export * from './structure';
+export * from './verdict';
+export * from './waterway';

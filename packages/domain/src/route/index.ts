@@ -1,3 +1,4 @@
+export * from './explanation';
 export * from './findings';
 export * from './request';
 export * from './response';

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { Endpoint } from '../api';
 import { latLngSchema } from '../geo';
 import { instantSchema, intervalSchema, utcOffsetPeriodsSchema } from '../time';
+import { detourSchema, passingDimensionsSchema } from './explanation';
 import { dataGapSchema, navigabilitySchema, STRUCTURE_KINDS, warningSchema } from './findings';
 import { routeRequestSchema } from './request';
 
@@ -11,6 +12,9 @@ import { routeRequestSchema } from './request';
 /** A period in which a notice stops this boat at a structure or on a segment. */
 const closureSchema = intervalSchema.extend({ noticeId: z.string() });
 export type Closure = z.infer<typeof closureSchema>;
+
+/** The periods in which a notice lowers the clearance or sets an unknown limit, without stopping this boat. */
+const restrictionsSchema = z.array(closureSchema);
 
 /** A stretch of the route with uniform attributes. */
 export const routeSegmentSchema = z.object({
@@ -28,6 +32,7 @@ export const routeSegmentSchema = z.object({
   maxDraftM: z.number().nullable(),
   isTidal: z.boolean(),
   closures: z.array(closureSchema),
+  restrictions: restrictionsSchema,
 });
 export type RouteSegment = z.infer<typeof routeSegmentSchema>;
 
@@ -51,9 +56,12 @@ export const routeStructureSchema = z.object({
   widthM: z.number().nullable(),
   lengthM: z.number().nullable(),
   vhf: z.string().nullable(),
-  /** Operating periods within `scheduleWindow`; null when no hours are known or the structure need not operate. */
+  /** Operating periods within `serviceWindow`; null when no hours are known or the structure need not operate. */
   serviceIntervals: z.array(intervalSchema).nullable(),
+  /** The part of `scheduleWindow` that `serviceIntervals` cover: all of it, except on a trip of several weeks. */
+  serviceWindow: intervalSchema.nullable(),
   closures: z.array(closureSchema),
+  restrictions: restrictionsSchema,
 });
 export type RouteStructure = z.infer<typeof routeStructureSchema>;
 
@@ -117,10 +125,16 @@ export const routeResponseSchema = z.object({
   segments: z.array(routeSegmentSchema),
   structures: z.array(routeStructureSchema),
   maneuvers: z.array(maneuverSchema),
-  /** The period that `serviceIntervals`, `closures` and `timeZones` cover. */
+  /** The period that `closures`, `restrictions` and `timeZones` cover. */
   scheduleWindow: intervalSchema,
+  /** The departures for which the closures that this route goes round still apply. */
+  departureWindow: intervalSchema,
   /** The time zones that the route passes, in order; each holds from its `startKm`. */
   timeZones: z.array(z.object({ startKm: z.number(), utcOffsets: utcOffsetPeriodsSchema })).min(1),
+  /** Null when the route is the direct way. */
+  detour: detourSchema.nullable(),
+  /** Null unless the route is blocked, and only by the boat's size. */
+  passingDimensions: passingDimensionsSchema.nullable(),
   isSampleData: z.boolean(),
 });
 export type RouteResponse = z.infer<typeof routeResponseSchema>;
