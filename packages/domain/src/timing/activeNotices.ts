@@ -26,8 +26,8 @@ export function getActiveNoticeKey({ period, segmentIndex, structureIndex }: Act
 export function listActiveNotices(route: TimeableRoute, timing: RouteTiming): ActiveNotice[] {
   const notices = new Map<string, ActiveNotice>();
   function addNotice(notice: ActiveNotice): void {
- notices.set(getActiveNoticeKey(notice), notice);
-}
+    notices.set(getActiveNoticeKey(notice), notice);
+  }
   for (const { segmentIndex, startMs, endMs } of timing.moves) {
     for (const period of listValidPeriods(route.segments[segmentIndex], startMs, endMs)) {
       const reachedMs = Math.max(startMs, period.startMs);

@@ -15,7 +15,10 @@ export function roundMinutes(minutes: number): number {
 }
 
 /** Returns length over effective speed plus the lock times, without waits; null when a segment has no headway. */
-export function getDurationMin({ segments, structures }: Pick<RouteResponse, 'segments' | 'structures'>): number | null {
+export function getDurationMin({
+  segments,
+  structures,
+}: Pick<RouteResponse, 'segments' | 'structures'>): number | null {
   if (segments.some(segment => segment.effectiveSpeedKmh <= 0)) {
     return null;
   }

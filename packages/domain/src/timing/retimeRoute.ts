@@ -4,7 +4,13 @@ import { formatInstant, getUtcOffsetMin, type Interval } from '../time';
 import { getActiveNoticeKey, listActiveNotices } from './activeNotices';
 import { roundMinutes } from './duration';
 import { type DarkStretch, findDarkStretches, listNightWarnings, type PositionLookup } from './night';
-import { MAX_SERVICE_WAIT_MS, type RouteTiming, type StructureTiming, timeRoute, type TimingOptions } from './timeRoute';
+import {
+  MAX_SERVICE_WAIT_MS,
+  type RouteTiming,
+  type StructureTiming,
+  timeRoute,
+  type TimingOptions,
+} from './timeRoute';
 
 export type TripTimes = Pick<
   RouteResponse,

@@ -103,7 +103,8 @@ export function timeRoute(
       }
       const moveEndKm = Math.min(segment.endKm, targetKm);
       hasHeadway &&= segment.effectiveSpeedKmh > 0;
-      const travelMin = segment.effectiveSpeedKmh > 0 ? getTravelMin(moveEndKm - positionKm, segment.effectiveSpeedKmh) : 0;
+      const travelMin =
+        segment.effectiveSpeedKmh > 0 ? getTravelMin(moveEndKm - positionKm, segment.effectiveSpeedKmh) : 0;
       const endMs = clockMs + Math.round(travelMin * MS_PER_MINUTE);
       timing.moves.push({ segmentIndex, startKm: positionKm, endKm: moveEndKm, startMs: clockMs, endMs });
       positionKm = moveEndKm;
