@@ -1,4 +1,5 @@
 export * from './coordinates';
 export * from './mercator';
+export * from './padBounds';
 export * from './polyline';
 export * from './spherical';
