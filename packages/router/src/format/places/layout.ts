@@ -17,8 +17,8 @@ export interface PlaceLabel {
 // An entry is something that search finds. The POIs come first, sorted by id, so a POI's index is its entry;
 // settlements follow, and then sample points of the named waters.
 export const PLACES_LAYOUT = {
-  /** Grid x, y of each entry. */
-  entryPoints: Int32Array,
+  /** lon, lat of each entry, multiplied by COORDINATE_SCALE. */
+  entryCoordinates: Int32Array,
   /** Index into POI_TYPES. */
   poiTypes: Uint8Array,
   poiRecords: Uint8Array,

@@ -3,6 +3,7 @@ import { type Poi, POI_TYPES, type PoiType } from '@keelway/domain/places';
 
 import { RecordTableWriter } from '../recordTable';
 import { getRangeStarts } from '../topology';
+import { COORDINATE_SCALE } from '../waterwayLayout';
 import { encodeSpatialIndex, type GridBox, projectToGrid } from './grid';
 import { type PlaceLabel, type PlacesSections, TERM_SEPARATOR } from './layout';
 import type { NamedWater, PlacesModel } from './model';
@@ -29,11 +30,12 @@ interface LabelledEntry extends PlaceLabel {
 }
 
 function sampleWaters(waters: readonly NamedWater[]): LabelledEntry[] {
+  const getCellIndex = (degrees: number): number => Math.floor(degrees / WATER_CELL_SIZE_DEG);
   const entriesByCell = new Map<string, LabelledEntry>();
   for (const { name, coordinates } of waters) {
     for (let index = 0; name !== null && index < coordinates.length; index += 2) {
       const position = { lon: coordinates[index], lat: coordinates[index + 1] };
-      const key = `${Math.floor(position.lon / WATER_CELL_SIZE_DEG)} ${Math.floor(position.lat / WATER_CELL_SIZE_DEG)} ${name}`;
+      const key = `${getCellIndex(position.lon)} ${getCellIndex(position.lat)} ${name}`;
       if (!entriesByCell.has(key)) {
         entriesByCell.set(key, { kind: 'waterway', name, position });
       }
@@ -80,9 +82,10 @@ export function buildPlacesSections(model: PlacesModel): PlacesSections {
   const labelledEntries: LabelledEntry[] = [...model.settlements, ...sampleWaters(model.waters)];
   const labelRecords = new RecordTableWriter<PlaceLabel>();
   const entryLabels = Uint32Array.from(labelledEntries, ({ kind, name }) => labelRecords.addRecord({ kind, name }));
+  const coordinates = [...pois, ...labelledEntries.map(entry => entry.position)].flatMap(({ lat, lon }) => [lon, lat]);
 
   return {
-    entryPoints: Int32Array.from([...pois, ...labelledEntries.map(entry => entry.position)].flatMap(projectToGrid)),
+    entryCoordinates: Int32Array.from(coordinates, degrees => Math.round(degrees * COORDINATE_SCALE)),
     poiTypes: Uint8Array.from(pois, poi => POI_TYPES.indexOf(poi.type)),
     poiRecords: poiRecords.encode(),
     poiIndex: encodePointIndex(pois),

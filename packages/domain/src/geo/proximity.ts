@@ -1,0 +1,34 @@
+import type { Bounds, LatLng } from './coordinates';
+import { METERS_PER_DEGREE, RADIANS_PER_DEGREE } from './spherical';
+
+export interface SegmentProjection {
+  /** Where the nearest point lies: 0 at the segment's start, 1 at its end. */
+  fraction: number;
+  /** Distance from the position to the nearest point. */
+  offsetM: number;
+}
+
+/** Projects `position` onto a segment, in a plane that is tangent at `position`. */
+export function projectOntoSegment(position: LatLng, start: LatLng, end: LatLng): SegmentProjection {
+  const lonScale = Math.cos(position.lat * RADIANS_PER_DEGREE);
+  const startX = (start.lon - position.lon) * lonScale;
+  const startY = start.lat - position.lat;
+  const deltaX = (end.lon - start.lon) * lonScale;
+  const deltaY = end.lat - start.lat;
+  const squaredLength = deltaX ** 2 + deltaY ** 2 || 1;
+  const fraction = Math.min(1, Math.max(0, -(startX * deltaX + startY * deltaY) / squaredLength));
+  const offsetDeg = Math.sqrt((startX + fraction * deltaX) ** 2 + (startY + fraction * deltaY) ** 2);
+  return { fraction, offsetM: offsetDeg * METERS_PER_DEGREE };
+}
+
+/** Extends `bounds` by at least `paddingM` on every side, up to the limits of latitude and longitude. */
+export function padBounds({ west, south, east, north }: Bounds, paddingM: number): Bounds {
+  const latPadding = paddingM / METERS_PER_DEGREE;
+  const lonPadding = latPadding / Math.cos(Math.max(Math.abs(south), Math.abs(north)) * RADIANS_PER_DEGREE);
+  return {
+    west: Math.max(-180, west - lonPadding),
+    south: Math.max(-90, south - latPadding),
+    east: Math.min(180, east + lonPadding),
+    north: Math.min(90, north + latPadding),
+  };
+}

@@ -1,0 +1,66 @@
+import { getBounds, getDistanceM, type LatLng, padBounds, projectOntoSegment } from '@keelway/domain/geo';
+import type { PlaceKind, PositionDescription } from '@keelway/domain/places';
+import type Flatbush from 'flatbush';
+
+import { projectBoundsToGrid } from '../format/places/grid';
+import type { Places } from './Places';
+
+const MAX_POI_DISTANCE_M = 50;
+const MAX_WATERWAY_DISTANCE_M = 300;
+const MAX_LOCALITY_DISTANCE_M = 20_000;
+
+/** A settlement's distance is divided by its weight, so that a city names its outskirts. */
+const SETTLEMENT_WEIGHTS: Partial<Record<PlaceKind, number>> = { city: 4, town: 2 };
+
+interface Candidate {
+  name: string | null;
+  distanceM: number;
+}
+
+function findNearestName(candidates: Candidate[], maxDistanceM: number): string | null {
+  const namedCandidates = candidates.filter(({ name, distanceM }) => name !== null && distanceM <= maxDistanceM);
+  return namedCandidates.sort((first, second) => first.distanceM - second.distanceM).at(0)?.name ?? null;
+}
+
+function searchAround(index: Flatbush | null, position: LatLng, radiusM: number): number[] {
+  return index?.search(...projectBoundsToGrid(padBounds(getBounds([position]), radiusM))) ?? [];
+}
+
+export function findLocality(places: Places, position: LatLng): string | null {
+  const candidates = searchAround(places.settlementIndex, position, MAX_LOCALITY_DISTANCE_M).map(settlement => {
+    const entry = places.poiCount + settlement;
+    const { kind, name } = places.getLabel(entry);
+    return { name, distanceM: getDistanceM(position, places.getPosition(entry)) / (SETTLEMENT_WEIGHTS[kind] ?? 1) };
+  });
+  return findNearestName(candidates, MAX_LOCALITY_DISTANCE_M);
+}
+
+/** Returns the name of the nearest line, or null when that line has none: a neighbour's name would be wrong. */
+export function findWaterwayName(places: Places, position: LatLng): string | null {
+  const waterways = places.getWaterways();
+  let nearest: Candidate = { name: null, distanceM: MAX_WATERWAY_DISTANCE_M };
+  for (const chunk of waterways.findChunks(padBounds(getBounds([position]), MAX_WATERWAY_DISTANCE_M))) {
+    for (let point = chunk.firstPoint; point < chunk.lastPoint; point += 1) {
+      const { offsetM } = projectOntoSegment(position, waterways.getPoint(point), waterways.getPoint(point + 1));
+      if (offsetM < nearest.distanceM) {
+        nearest = { name: waterways.getEdgeName(chunk.edge), distanceM: offsetM };
+      }
+    }
+  }
+  return nearest.name;
+}
+
+function findPoiName(places: Places, position: LatLng): string | null {
+  const candidates = searchAround(places.poiIndex, position, MAX_POI_DISTANCE_M).map(entry => {
+    const poi = places.getPoi(entry);
+    return { name: poi.name, distanceM: getDistanceM(position, poi) };
+  });
+  return findNearestName(candidates, MAX_POI_DISTANCE_M);
+}
+
+export function describePosition(places: Places, position: LatLng): PositionDescription {
+  const waterwayName = findWaterwayName(places, position);
+  const locality = findLocality(places, position);
+  const areaName = waterwayName && locality ? `${waterwayName}, ${locality}` : (waterwayName ?? locality);
+  return { name: findPoiName(places, position) ?? areaName, waterwayName, locality };
+}

@@ -1,0 +1,72 @@
+import { ApiError } from '@keelway/domain/api';
+import { type Bounds, TILE_SIZE } from '@keelway/domain/geo';
+import { type AreaPois, MAX_AREA_SIZE_POINTS, type PoiType, UNCLUSTERED_ZOOM } from '@keelway/domain/places';
+
+import { GRID_SIZE, projectBoundsToGrid, unprojectFromGrid } from '../format/places/grid';
+import type { Places } from './Places';
+
+/** POIs in one square of this side, in points, form a cluster. The squares are aligned with the map's tiles. */
+const CELL_SIZE_POINTS = 64;
+
+interface AreaQuery {
+  bounds: Bounds;
+  zoom: number;
+  types: readonly PoiType[];
+}
+
+interface Cell {
+  id: string;
+  firstEntry: number;
+  poiCount: number;
+  sumX: number;
+  sumY: number;
+}
+
+/** Returns the POIs in `bounds`, clustered for display at `zoom`. The east and south edges are exclusive. */
+export function findAreaPois(places: Places, { bounds, zoom, types }: AreaQuery): AreaPois {
+  const [minX, minY, endX, endY] = projectBoundsToGrid(bounds);
+  const unitsPerPoint = GRID_SIZE / (TILE_SIZE * 2 ** zoom);
+  const sizePoints = Math.round(Math.max(endX - minX, endY - minY) / unitsPerPoint);
+  if (sizePoints > MAX_AREA_SIZE_POINTS) {
+    throw new ApiError(
+      'INVALID_REQUEST',
+      `bounds span ${sizePoints} points at zoom ${zoom}; the limit is ${MAX_AREA_SIZE_POINTS}`,
+    );
+  }
+
+  const hasType = places.createTypeFilter(types);
+  if (zoom >= UNCLUSTERED_ZOOM) {
+    const entries = places.poiIndex?.search(minX, minY, endX - 1, endY - 1, hasType) ?? [];
+    return { pois: entries.map(entry => places.getPoi(entry)), clusters: [] };
+  }
+
+  const cellSize = CELL_SIZE_POINTS * unitsPerPoint;
+  const firstColumn = Math.floor(minX / cellSize);
+  const firstRow = Math.floor(minY / cellSize);
+  const columnCount = Math.floor(endX / cellSize) - firstColumn + 1;
+  const cellsByIndex = new Map<number, Cell>();
+  places.poiIndex?.search(minX, minY, endX - 1, endY - 1, (entry, x, y) => {
+    if (!hasType(entry)) {
+      return;
+    }
+    const column = Math.floor(x / cellSize);
+    const row = Math.floor(y / cellSize);
+    const cellIndex = (row - firstRow) * columnCount + column - firstColumn;
+    let cell = cellsByIndex.get(cellIndex);
+    if (!cell) {
+      cell = { id: `${zoom}/${column}/${row}`, firstEntry: entry, poiCount: 0, sumX: 0, sumY: 0 };
+      cellsByIndex.set(cellIndex, cell);
+    }
+    cell.poiCount += 1;
+    cell.sumX += x;
+    cell.sumY += y;
+  });
+
+  const cells = [...cellsByIndex.values()];
+  return {
+    pois: cells.filter(cell => cell.poiCount === 1).map(cell => places.getPoi(cell.firstEntry)),
+    clusters: cells
+      .filter(cell => cell.poiCount > 1)
+      .map(({ id, poiCount, sumX, sumY }) => ({ id, poiCount, ...unprojectFromGrid(sumX / poiCount, sumY / poiCount) })),
+  };
+}
