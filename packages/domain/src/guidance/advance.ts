@@ -1,8 +1,8 @@
-import { getDistanceM, getPointAtDistance } from '../geo';
+import { getDistanceM, getPointAtDistance, METERS_PER_KM } from '../geo';
 import { MS_PER_SECOND } from '../time';
 import { findDueAlerts, transferAlerts } from './alerts';
 import type { LocationFix } from './fix';
-import { type GuidanceRoute, METERS_PER_KM } from './guidanceRoute';
+import type { GuidanceRoute } from './guidanceRoute';
 import { matchFix } from './matching';
 import {
   createGuidanceState,

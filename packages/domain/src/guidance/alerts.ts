@@ -1,6 +1,6 @@
-import { getDistanceM } from '../geo';
+import { getDistanceM, METERS_PER_KM } from '../geo';
 import type { LocationFix } from './fix';
-import { findIndexAhead, type GuidanceRoute, METERS_PER_KM } from './guidanceRoute';
+import { findIndexAhead, type GuidanceRoute } from './guidanceRoute';
 import type { GuidanceEvent, GuidanceState } from './state';
 
 const MIN_ALERT_DISTANCE_M = 500;

@@ -6,12 +6,11 @@ import {
   getCumulativeDistancesM,
   type LatLng,
   METERS_PER_DEGREE,
+  METERS_PER_KM,
   normalizeBearingDeg,
   RADIANS_PER_DEGREE,
 } from '../geo';
 import type { RouteResponse } from '../route';
-
-export const METERS_PER_KM = 1000;
 
 /** Indexing runs of edges, not single edges, keeps the start of a long trip quick. */
 const EDGES_PER_INDEX_ITEM = 16;

@@ -1,7 +1,7 @@
 import type { BoatProfile } from '../boat';
-import type { LatLng } from '../geo';
+import { type LatLng, METERS_PER_KM } from '../geo';
 import type { Maneuver, RouteRequest, RouteSegment } from '../route';
-import { findIndexAhead, type GuidanceRoute, METERS_PER_KM } from './guidanceRoute';
+import { findIndexAhead, type GuidanceRoute } from './guidanceRoute';
 import type { GuidanceState } from './state';
 
 /** A structure or manoeuvre stays the next one until the boat is this far past its point. */

@@ -1,6 +1,5 @@
-import { getDistanceM, type LatLng } from '../geo';
+import { getDistanceM, type LatLng, METERS_PER_KM } from '../geo';
 import type { RouteStop } from '../route';
-import { METERS_PER_KM } from './guidanceRoute';
 import { OFF_ROUTE_DISTANCE_M } from './state';
 
 const VIA_RADIUS_M = OFF_ROUTE_DISTANCE_M;
@@ -15,7 +14,7 @@ function isAtStop(stop: RouteStop, position: LatLng, progressM: number, radiusM:
   );
 }
 
-export function isAtVia(via: RouteStop, position: LatLng, progressM: number): boolean {
+function isAtVia(via: RouteStop, position: LatLng, progressM: number): boolean {
   return isAtStop(via, position, progressM, VIA_RADIUS_M);
 }
 
