@@ -1,5 +1,6 @@
 export * from './DisjointSets';
 export * from './manifest';
+export * from './mesh';
 export * from './model';
 export type * from './places/model';
 export { writePlaces } from './places/writePlaces';
