@@ -47,7 +47,8 @@ export function readGpxTrack(fileName: string): LocationFix[] {
   }));
   return points.slice(1).map((point, index) => {
     const previous = points[index];
-    const speedKmh = (3600 * getDistanceM(previous.position, point.position)) / (point.timestampMs - previous.timestampMs);
+    const speedKmh =
+      (3600 * getDistanceM(previous.position, point.position)) / (point.timestampMs - previous.timestampMs);
     const headingDeg = speedKmh >= 1 ? getBearingDeg(previous.position, point.position) : null;
     return { ...point, accuracyM: ACCURACY_M, headingDeg, speedKmh };
   });
