@@ -79,6 +79,7 @@ export function createSyntheticRoute(points: LatLng[], options: SyntheticRouteOp
         maxDraftM: null,
         isTidal: false,
         closures: [],
+        restrictions: [],
         ...options.segment,
       },
     ],
@@ -97,7 +98,9 @@ export function createSyntheticRoute(points: LatLng[], options: SyntheticRouteOp
       lengthM: null,
       vhf: null,
       serviceIntervals: null,
+      serviceWindow: null,
       closures: [],
+      restrictions: [],
       ...structure,
     })),
     maneuvers: [
@@ -106,7 +109,10 @@ export function createSyntheticRoute(points: LatLng[], options: SyntheticRouteOp
       createManeuver('arrive', lastIndex),
     ],
     scheduleWindow: { startMs: departureMs, endMs: departureMs + 7 * MS_PER_DAY },
+    departureWindow: { startMs: departureMs, endMs: departureMs + 7 * MS_PER_DAY },
     timeZones: [{ startKm: 0, utcOffsets: [{ startMs: departureMs, offsetMin: 0 }] }],
+    detour: null,
+    passingDimensions: null,
     isSampleData: false,
   };
 }
