@@ -6,7 +6,10 @@ import { readGpxTrack, readNmeaTrack } from './recordedTracks';
 
 const BRIDGE_SPACING_KM = 0.4;
 
-/** Thins the track to one point every `spacingM`, so that the fixes do not lie on the line, and adds bridges. */
+/**
+ * Thins the track to one point every `spacingM` and adds bridges. The fixes lie up to `spacingM` beside the line, so
+ * below 150 m every recalculation is a false one.
+ */
 function createRouteFromTrack(fixes: LocationFix[], spacingM: number) {
   const points = [fixes[0].position];
   for (const { position } of fixes) {
@@ -34,15 +37,16 @@ function replayTrip(fixes: LocationFix[], spacingM: number) {
 }
 
 describe.each([
-  { name: 'a sail on the Finnish coast', fixes: readNmeaTrack('finland-coast-sail.nmea'), spacingM: 250 },
+  { name: 'a sail on the Finnish coast', fixes: readNmeaTrack('finland-coast-sail.nmea'), spacingM: 120 },
   { name: 'a row up and down the Cam', fixes: readGpxTrack('river-cam-row.gpx'), spacingM: 60 },
 ])('$name', ({ fixes, spacingM }) => {
   const { route, events } = replayTrip(fixes, spacingM);
 
-  it('arrives in the last tenth of the recording', () => {
-    const [startMs, endMs] = [fixes[0].timestampMs, fixes.at(-1).timestampMs];
+  it('arrives when the boat has reached its final berth', () => {
     const arrival = events.find(event => event.type === 'arrived');
-    expect(arrival.timestampMs).toBeGreaterThan(startMs + 0.9 * (endMs - startMs));
+    const laterFixes = fixes.filter(fix => fix.timestampMs >= arrival.timestampMs);
+    const distancesM = laterFixes.map(fix => getDistanceM(fix.position, fixes.at(-1).position));
+    expect(Math.max(...distancesM)).toBeLessThan(100);
   });
 
   it('is never recalculated', () => {

@@ -52,7 +52,8 @@ export function matchFix(
   { maxProgressM, maxFollowProgressM }: { maxProgressM: number; maxFollowProgressM: number },
 ): RouteMatch {
   const previousPoint = getPointAtDistance(route.points, route.distancesM, state.progressM);
-  const windowM = BASE_WINDOW_M + 2 * getDistanceM(fix.position, previousPoint);
+  const previousPointDistanceM = getDistanceM(fix.position, previousPoint);
+  const windowM = BASE_WINDOW_M + 2 * previousPointDistanceM;
   const getChangeM = (projection: EdgeProjection): number => Math.abs(projection.progressM - state.progressM);
   const isInWindow = (projection: EdgeProjection): boolean => getChangeM(projection) <= windowM;
   const getCost = (projection: EdgeProjection): number =>
@@ -80,7 +81,8 @@ export function matchFix(
   }
 
   // Far from the line the heading says nothing about the pass, so only the distance counts.
-  const distant = projectOntoEdges(route, fix.position, FOLLOW_RADIUS_M).filter(isInWindow);
+  const radiusM = Math.min(FOLLOW_RADIUS_M, previousPointDistanceM);
+  const distant = projectOntoEdges(route, fix.position, radiusM).filter(isInWindow);
   const abeam = findCheapest(distant, projection => projection.offsetM);
   return { progressM: Math.min(abeam?.progressM ?? state.progressM, maxFollowProgressM), isRejoin: false };
 }
