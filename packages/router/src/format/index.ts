@@ -8,3 +8,4 @@ export * from './recordTable';
 export * from './sections';
 export * from './Waterways';
 export { writeWaterways } from './writeWaterways';
+export { WATERWAY_FILE_NAME } from './waterwayLayout';

@@ -7,7 +7,7 @@ import { z } from 'zod';
 /** Increase this when the layout or meaning of any file in a network directory changes. */
 export const NETWORK_FORMAT_VERSION = 1;
 
-const MANIFEST_FILE_NAME = 'manifest.json';
+export const MANIFEST_FILE_NAME = 'manifest.json';
 
 const manifestSchema = z.object({
   builtAt: instantSchema,

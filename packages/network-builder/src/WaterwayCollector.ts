@@ -1,0 +1,86 @@
+import type { Bounds } from '@keelway/domain/geo';
+import type { LineString, Position } from 'geojson';
+import { clipPolyline } from 'lineclip';
+
+import { getAreaRings, getCenter, listPaths } from './geometry/positions';
+import { SegmentGraph } from './graph/SegmentGraph';
+import { isClosedLine, type SimpleGeometry } from './input/sourceFeature';
+import type { LockFeature, LockFeatures } from './structures/chambers';
+import type { OverheadFeature } from './structures/overheads';
+import { isAreaOutline, readLineAttributes, readVerticalLimits } from './tags/lineTags';
+import { isLock, isLockNegated, readLockTags } from './tags/lockTags';
+import { isSeamarkBridge, readBridgeTags, readCableTags } from './tags/overheadTags';
+import type { TagReader } from './tags/TagReader';
+
+function readLockFeature(reader: TagReader, geometry: SimpleGeometry): LockFeature {
+  return { geometry, tags: readLockTags(reader), limits: readVerticalLimits(reader) };
+}
+
+function isLockArea(reader: TagReader): boolean {
+  const isLockBasin = reader.hasKeyword('water', 'lock') || reader.hasKeyword('waterway', 'lock');
+  return (isLockBasin && !isLockNegated(reader)) || (isLock(reader) && reader.hasKeyword('natural', 'water'));
+}
+
+/** Keeps, from the stream of features, the lines and everything that stands on or across them. */
+export class WaterwayCollector {
+  readonly graph = new SegmentGraph();
+  readonly locks: LockFeatures = { points: [], areas: [], gates: [] };
+  readonly overheads: OverheadFeature[] = [];
+  /** Weirs, dams and waterfalls. */
+  readonly barriers: SimpleGeometry[] = [];
+
+  constructor(private readonly bounds: Bounds) {}
+
+  addFeature(reader: TagReader, geometry: SimpleGeometry): void {
+    const isLine = geometry.type === 'LineString' && this.addLine(reader, geometry);
+    this.addLock(reader, geometry);
+    this.addOverhead(reader, geometry, isLine);
+    if (reader.hasKeyword('waterway', 'weir', 'dam', 'waterfall')) {
+      this.barriers.push(geometry);
+    }
+  }
+
+  /** Returns whether the feature is a line of the network. */
+  private addLine(reader: TagReader, { coordinates }: LineString): boolean {
+    const attributes = isClosedLine(coordinates) && isAreaOutline(reader) ? null : readLineAttributes(reader);
+    if (attributes === null) {
+      return false;
+    }
+    this.clipLine(coordinates).forEach(part => this.graph.addLine(part, attributes));
+    return true;
+  }
+
+  private clipLine(coordinates: Position[]): Position[][] {
+    const { west, south, east, north } = this.bounds;
+    return clipPolyline(
+      coordinates.map(([lon, lat]) => [lon, lat]),
+      [west, south, east, north],
+    );
+  }
+
+  private addLock(reader: TagReader, geometry: SimpleGeometry): void {
+    if (reader.hasKeyword('waterway', 'lock_gate') && !isLockNegated(reader)) {
+      this.locks.gates.push(geometry);
+    }
+    if (geometry.type === 'Point' && (isLock(reader) || isLockArea(reader))) {
+      this.locks.points.push(readLockFeature(reader, geometry));
+    } else if (isLockArea(reader) && getAreaRings(geometry)) {
+      this.locks.areas.push(readLockFeature(reader, geometry));
+    }
+  }
+
+  private addOverhead(reader: TagReader, geometry: SimpleGeometry, isLine: boolean): void {
+    const tags = readCableTags(reader) ?? readBridgeTags(reader);
+    if (tags === null) {
+      return;
+    }
+    if (geometry.type === 'Point' || (isLine && isSeamarkBridge(reader) && !reader.isSet('bridge'))) {
+      // On a waterway line, the seamark tags describe the bridge above that line.
+      const { lat, lon } = getCenter(geometry);
+      this.overheads.push({ geometry: { type: 'Point', coordinates: [lon, lat] }, tags, isAqueduct: false });
+    } else {
+      const [coordinates] = listPaths(geometry);
+      this.overheads.push({ geometry: { type: 'LineString', coordinates }, tags, isAqueduct: isLine });
+    }
+  }
+}

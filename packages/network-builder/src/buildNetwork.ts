@@ -1,0 +1,73 @@
+import path from 'node:path';
+
+import type { Bounds } from '@keelway/domain/geo';
+import { writeManifest, writePlaces, writeWaterways } from '@keelway/router/format';
+
+import { buildWaterways } from './buildWaterways';
+import { intersectsBounds } from './geometry/positions';
+import { assertReadableSource, readSource } from './input/readSource';
+import type { FeatureHandler } from './input/sourceFeature';
+import { assertReplaceable, replaceDirectory } from './output/replaceDirectory';
+import { type BuildReport, countUnparsedValue, summarizeWaterways, type UnparsedValues } from './output/report';
+import { PlaceCollector } from './PlaceCollector';
+import { TagReader } from './tags/TagReader';
+import { WaterwayCollector } from './WaterwayCollector';
+
+/** Europe and North America. */
+export const DEFAULT_BOUNDS: Bounds = { west: -180, south: 7, east: 60, north: 81 };
+
+/** Gets the name of the current stage, and the fraction of it that is done. */
+export type ProgressHandler = (stage: string, fraction: number) => void;
+
+export interface BuildOptions {
+  outputDirectory: string;
+  /** `.osm.pbf`, `.geojson` and `.geojsonl` files; the last two may be gzipped. */
+  sourcePaths: readonly string[];
+  /** A GeoJSON file of untagged sea polygons. */
+  seaPath?: string;
+  bounds?: Bounds;
+  /** Marks the network as approximate, so that the app labels it as not for navigation. */
+  isSample?: boolean;
+  onProgress?: ProgressHandler;
+}
+
+/** Builds a network and replaces `outputDirectory` with it. After any failure, that directory is unchanged. */
+export async function buildNetwork(options: BuildOptions): Promise<BuildReport> {
+  const { outputDirectory, sourcePaths, seaPath, bounds = DEFAULT_BOUNDS, isSample = false, onProgress } = options;
+  const inputPaths = seaPath === undefined ? sourcePaths : [...sourcePaths, seaPath];
+  inputPaths.forEach(assertReadableSource);
+  assertReplaceable(outputDirectory, inputPaths);
+
+  async function readFile(filePath: string, onFeature: FeatureHandler): Promise<void> {
+    const stage = `Reading ${path.basename(filePath)}`;
+    onProgress?.(stage, 0);
+    await readSource(
+      filePath,
+      feature => intersectsBounds(feature.geometry, bounds) && onFeature(feature),
+      fraction => onProgress?.(stage, fraction),
+    );
+  }
+
+  const unparsedValues: UnparsedValues = new Map();
+  const waterwayCollector = new WaterwayCollector(bounds);
+  const placeCollector = new PlaceCollector();
+  for (const sourcePath of sourcePaths) {
+    await readFile(sourcePath, ({ tags, geometry }) => {
+      const reader = new TagReader(tags, (key, value) => countUnparsedValue(unparsedValues, key, value));
+      waterwayCollector.addFeature(reader, geometry);
+      placeCollector.addFeature(reader, geometry);
+    });
+  }
+
+  onProgress?.('Joining lines and structures', 0);
+  const waterways = buildWaterways(waterwayCollector);
+  const { graph } = waterways;
+
+  onProgress?.('Writing the network', 0);
+  return replaceDirectory(outputDirectory, directory => {
+    const { componentCount } = writeWaterways(directory, graph);
+    writePlaces(directory, placeCollector.buildModel(graph));
+    writeManifest(directory, { builtAt: new Date().toISOString(), isSample });
+    return { ...summarizeWaterways(graph, waterways), componentCount, unparsedValues };
+  });
+}

@@ -1,0 +1,52 @@
+import type { WaterwayModel } from '@keelway/router/format';
+
+import { ChainIndex } from './graph/ChainIndex';
+import { buildChains } from './graph/chains';
+import { buildWaterwayModel } from './graph/edges';
+import type { SimpleGeometry } from './input/sourceFeature';
+import { findCuts } from './structures/barriers';
+import { ChamberFinder } from './structures/chambers';
+import { placeCovers } from './structures/covers';
+import { placeLocks } from './structures/locks';
+import { type Overhead, placeOverheads } from './structures/overheads';
+import type { WaterwayCollector } from './WaterwayCollector';
+
+export interface Barrier {
+  geometry: SimpleGeometry;
+  /** `dam` is a weir, dam or waterfall; `lock` is a lock gate or lock area. */
+  kind: 'dam' | 'lock';
+}
+
+export interface WaterwayResult {
+  graph: WaterwayModel;
+  barriers: Barrier[];
+  overheads: Overhead[];
+  unattachedLockCount: number;
+  /** The number of weirs, dams and waterfalls that cut a line. */
+  barrierCount: number;
+}
+
+/** Joins the collected lines, attaches the structures to them, and cuts them at barriers. */
+export function buildWaterways({ graph, locks, overheads, barriers }: WaterwayCollector): WaterwayResult {
+  const chains = buildChains(graph);
+  const index = new ChainIndex(chains);
+  const { chambers, lockRanges, restrictions, unattachedPointCount } = new ChamberFinder(index, chains, locks);
+  const placedOverheads = placeOverheads(index, overheads);
+  const cutsByBarrier = findCuts(index, barriers, lockRanges);
+  const placements = [
+    ...placeLocks(chambers.listGroups().flat()),
+    ...placedOverheads.placements,
+    ...placeCovers(chains),
+  ];
+  const lockGeometries = [...locks.gates, ...locks.areas.map(area => area.geometry)];
+  return {
+    graph: buildWaterwayModel(chains, { placements, restrictions, cuts: cutsByBarrier.flat() }),
+    barriers: [
+      ...barriers.map((geometry): Barrier => ({ geometry, kind: 'dam' })),
+      ...lockGeometries.map((geometry): Barrier => ({ geometry, kind: 'lock' })),
+    ],
+    overheads: placedOverheads.overheads,
+    unattachedLockCount: unattachedPointCount,
+    barrierCount: cutsByBarrier.filter(cuts => cuts.length > 0).length,
+  };
+}

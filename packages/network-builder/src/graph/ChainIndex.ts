@@ -1,0 +1,121 @@
+import { type Bounds, getBounds, type LatLng, METERS_PER_DEGREE, RADIANS_PER_DEGREE } from '@keelway/domain/geo';
+import Flatbush from 'flatbush';
+import type { Position } from 'geojson';
+
+import { convertToLatLng, getPathBounds, isInsideRings } from '../geometry/positions';
+import { findIntersection, projectOnSegment } from '../geometry/segments';
+import { ChainItems } from './ChainItems';
+import {
+  type Chain,
+  type ChainLocation,
+  type ChainRange,
+  getJunction,
+  getLocationPoint,
+  getRangeMiddle,
+  OFFSET_TOLERANCE_M,
+} from './chains';
+
+/** A bridge, cable or lock point attaches to the nearest line within this distance. */
+export const ATTACHMENT_RADIUS_M = 25;
+
+/** The index has one box for each run of up to this many segments. */
+const CHUNK_SEGMENT_COUNT = 16;
+
+function expandBounds({ west, south, east, north }: Bounds, marginM: number): Bounds {
+  const latMargin = marginM / METERS_PER_DEGREE;
+  const lonMargin = latMargin / Math.cos(north * RADIANS_PER_DEGREE);
+  return { west: west - lonMargin, south: south - latMargin, east: east + lonMargin, north: north + latMargin };
+}
+
+function createLocation(chain: Chain, segment: number, fraction: number): ChainLocation {
+  const { offsetsM } = chain;
+  return { chain, offsetM: offsetsM[segment] + fraction * (offsetsM[segment + 1] - offsetsM[segment]) };
+}
+
+function isSameLocation(first: ChainLocation, second: ChainLocation): boolean {
+  const junction = getJunction(first);
+  return junction
+    ? junction === getJunction(second)
+    : first.chain === second.chain && Math.abs(first.offsetM - second.offsetM) <= OFFSET_TOLERANCE_M;
+}
+
+/** Finds where points, lines and areas meet the chains. */
+export class ChainIndex {
+  private readonly chunks: { chain: Chain; firstSegment: number }[] = [];
+  private readonly tree: Flatbush | null = null;
+
+  constructor(chains: readonly Chain[]) {
+    for (const chain of chains) {
+      for (let firstSegment = 0; firstSegment < chain.points.length - 1; firstSegment += CHUNK_SEGMENT_COUNT) {
+        this.chunks.push({ chain, firstSegment });
+      }
+    }
+    if (this.chunks.length === 0) {
+      return;
+    }
+    this.tree = new Flatbush(this.chunks.length);
+    for (const { chain, firstSegment } of this.chunks) {
+      const bounds = getBounds(chain.points.slice(firstSegment, firstSegment + CHUNK_SEGMENT_COUNT + 1));
+      this.tree.add(bounds.west, bounds.south, bounds.east, bounds.north);
+    }
+    this.tree.finish();
+  }
+
+  /** Returns the nearest location within `radiusM` of `point`; null if there is none. */
+  findNearest(point: LatLng, radiusM: number): ChainLocation | null {
+    let nearest: ChainLocation | null = null;
+    let nearestDistanceM = radiusM;
+    this.visitSegments(expandBounds(getBounds([point]), radiusM), (chain, segment) => {
+      const { fraction, distanceM } = projectOnSegment(point, chain.points[segment], chain.points[segment + 1]);
+      if (distanceM <= nearestDistanceM) {
+        nearest = createLocation(chain, segment, fraction);
+        nearestDistanceM = distanceM;
+      }
+    });
+    return nearest;
+  }
+
+  /** Returns each location at which one of `paths` crosses or touches a chain. A junction is listed once. */
+  findCrossings(paths: Position[][]): ChainLocation[] {
+    const crossings: ChainLocation[] = [];
+    for (const points of paths.map(path => path.map(convertToLatLng))) {
+      for (let index = 1; index < points.length; index += 1) {
+        const [start, end] = [points[index - 1], points[index]];
+        this.visitSegments(expandBounds(getBounds([start, end]), OFFSET_TOLERANCE_M), (chain, segment) => {
+          const fraction = findIntersection(chain.points[segment], chain.points[segment + 1], start, end);
+          const location = fraction === null ? null : createLocation(chain, segment, fraction);
+          if (location && !crossings.some(crossing => isSameLocation(crossing, location))) {
+            crossings.push(location);
+          }
+        });
+      }
+    }
+    return crossings;
+  }
+
+  /** Returns the parts of the chains that lie inside the polygon `rings`. */
+  findRangesInside(rings: Position[][]): ChainRange[] {
+    const chains = new Set<Chain>();
+    this.visitSegments(getPathBounds(rings[0]), chain => chains.add(chain));
+    const crossings = new ChainItems(this.findCrossings(rings));
+    return [...chains].flatMap(chain => {
+      const offsetsM = [0, ...crossings.getItems(chain).map(crossing => crossing.offsetM), chain.lengthM];
+      offsetsM.sort((first, second) => first - second);
+      return offsetsM
+        .slice(1)
+        .map((endM, index) => ({ chain, startM: offsetsM[index], endM }))
+        .filter(range => range.endM - range.startM > OFFSET_TOLERANCE_M)
+        .filter(range => isInsideRings(getLocationPoint(getRangeMiddle(range)), rings));
+    });
+  }
+
+  private visitSegments({ west, south, east, north }: Bounds, visit: (chain: Chain, segment: number) => void): void {
+    for (const chunkIndex of this.tree?.search(west, south, east, north) ?? []) {
+      const { chain, firstSegment } = this.chunks[chunkIndex];
+      const endSegment = Math.min(firstSegment + CHUNK_SEGMENT_COUNT, chain.points.length - 1);
+      for (let segment = firstSegment; segment < endSegment; segment += 1) {
+        visit(chain, segment);
+      }
+    }
+  }
+}

@@ -1,0 +1,85 @@
+import type { LatLng } from '@keelway/domain/geo';
+import type { Position } from 'geojson';
+
+import type { LineAttributes } from '../tags/lineTags';
+import { mergeAttributes, reverseAttributes } from './attributes';
+import { PairTable } from './PairTable';
+
+/** Positions that are equal at OpenStreetMap's precision of 1e-7 degrees are one vertex. */
+const VERTEX_SCALE = 1e7;
+
+/**
+ * The waterway lines as straight segments between shared vertices. A segment that several lines draw, as in
+ * overlapping extracts, is stored once.
+ */
+export class SegmentGraph {
+  private readonly vertices = new PairTable();
+  /** Each segment is the pair of its lower and its higher vertex index. */
+  private readonly segments = new PairTable();
+  /** Relative to the direction from the lower to the higher vertex. */
+  private readonly segmentAttributes: LineAttributes[] = [];
+  private readonly attributesByKey = new Map<string, LineAttributes>();
+  private readonly reversedAttributes = new Map<LineAttributes, LineAttributes>();
+
+  get vertexCount(): number {
+    return this.vertices.size;
+  }
+
+  get segmentCount(): number {
+    return this.segments.size;
+  }
+
+  addLine(coordinates: Position[], lineAttributes: LineAttributes): void {
+    const attributes = this.internAttributes(lineAttributes);
+    const vertices = coordinates.map(([lon, lat]) =>
+      this.vertices.addPair(Math.round(lon * VERTEX_SCALE), Math.round(lat * VERTEX_SCALE)),
+    );
+    for (let index = 1; index < vertices.length; index += 1) {
+      const [from, to] = [vertices[index - 1], vertices[index]];
+      if (from < to) {
+        this.addSegment(from, to, attributes);
+      } else if (to < from) {
+        this.addSegment(to, from, this.getReversed(attributes));
+      }
+    }
+  }
+
+  getPoint(vertex: number): LatLng {
+    return { lat: this.vertices.getSecond(vertex) / VERTEX_SCALE, lon: this.vertices.getFirst(vertex) / VERTEX_SCALE };
+  }
+
+  // An arc is a segment in one direction: `2 * segment` leaves its lower vertex, and `arc ^ 1` is the reverse.
+
+  getArcTail(arc: number): number {
+    return arc & 1 ? this.segments.getSecond(arc >> 1) : this.segments.getFirst(arc >> 1);
+  }
+
+  /** Equal attributes are the same object. */
+  getArcAttributes(arc: number): LineAttributes {
+    const attributes = this.segmentAttributes[arc >> 1];
+    return arc & 1 ? this.getReversed(attributes) : attributes;
+  }
+
+  private addSegment(lowVertex: number, highVertex: number, attributes: LineAttributes): void {
+    const segment = this.segments.addPair(lowVertex, highVertex);
+    const existing = this.segmentAttributes.at(segment) ?? attributes;
+    this.segmentAttributes[segment] =
+      existing === attributes ? attributes : this.internAttributes(mergeAttributes(existing, attributes));
+  }
+
+  private internAttributes(attributes: LineAttributes): LineAttributes {
+    const key = JSON.stringify(attributes);
+    const interned = this.attributesByKey.get(key) ?? attributes;
+    this.attributesByKey.set(key, interned);
+    return interned;
+  }
+
+  private getReversed(attributes: LineAttributes): LineAttributes {
+    let reversed = this.reversedAttributes.get(attributes);
+    if (reversed === undefined) {
+      reversed = this.internAttributes(reverseAttributes(attributes));
+      this.reversedAttributes.set(attributes, reversed);
+    }
+    return reversed;
+  }
+}

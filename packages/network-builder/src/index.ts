@@ -1,0 +1,2 @@
+export { buildNetwork, type BuildOptions, type ProgressHandler } from './buildNetwork';
+export { type BuildReport, formatReport } from './output/report';

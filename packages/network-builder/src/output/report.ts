@@ -1,0 +1,115 @@
+import { getHaversineM } from '@keelway/domain/geo';
+import type { StructureKind } from '@keelway/domain/route';
+import type { EdgeModel, WaterwayModel } from '@keelway/router/format';
+
+import type { WaterwayResult } from '../buildWaterways';
+
+/** How often each value of each key did not parse. */
+export type UnparsedValues = Map<string, Map<string, number>>;
+
+export interface BuildReport {
+  lengthKm: number;
+  typicalFlowKm: number;
+  edgeCount: number;
+  componentCount: number;
+  structureCounts: Record<StructureKind, number>;
+  /** Overhead structures of which no span has a known height. */
+  unknownClearanceCount: number;
+  barrierCount: number;
+  /** Points that are more than 25 m from any line and are not over open water. */
+  unattachedCounts: { lock: number; bridge: number; cable: number };
+  unparsedValues: UnparsedValues;
+}
+
+const MAX_LISTED_VALUES = 5;
+
+function measureEdgesKm(edges: readonly EdgeModel[]): number {
+  let lengthM = 0;
+  for (const { coordinates } of edges) {
+    for (let index = 2; index < coordinates.length; index += 2) {
+      lengthM += getHaversineM(
+        coordinates[index - 1],
+        coordinates[index - 2],
+        coordinates[index + 1],
+        coordinates[index],
+      );
+    }
+  }
+  return lengthM / 1000;
+}
+
+export function countUnparsedValue(unparsedValues: UnparsedValues, key: string, value: string): void {
+  const counts = unparsedValues.get(key) ?? new Map<string, number>();
+  unparsedValues.set(key, counts.set(value, (counts.get(value) ?? 0) + 1));
+}
+
+/** `graph` is the model as written, which open water may have extended beyond `waterways.graph`. */
+export function summarizeWaterways(
+  graph: WaterwayModel,
+  waterways: WaterwayResult,
+): Omit<BuildReport, 'componentCount' | 'unparsedValues'> {
+  const written = new Set(graph.structures);
+  const countUnattached = (kind: StructureKind): number =>
+    waterways.overheads.filter(
+      ({ geometry, structure }) =>
+        geometry.type === 'Point' && structure.limits.kind === kind && !written.has(structure),
+    ).length;
+  const countKind = (kind: StructureKind): number =>
+    graph.structures.filter(({ limits }) => limits.kind === kind).length;
+  return {
+    lengthKm: measureEdgesKm(graph.edges),
+    typicalFlowKm: measureEdgesKm(graph.edges.filter(edge => edge.facts.flowSource === 'typical')),
+    edgeCount: graph.edges.length,
+    structureCounts: {
+      lock: countKind('lock'),
+      bridge: countKind('bridge'),
+      cable: countKind('cable'),
+      tunnel: countKind('tunnel'),
+    },
+    unknownClearanceCount: graph.structures.filter(
+      ({ limits }) => limits.kind !== 'lock' && limits.spans.every(span => span.clearanceM === null),
+    ).length,
+    barrierCount: waterways.barrierCount,
+    unattachedCounts: {
+      lock: waterways.unattachedLockCount,
+      bridge: countUnattached('bridge'),
+      cable: countUnattached('cable'),
+    },
+  };
+}
+
+function formatNumber(value: number, fractionDigits = 0): string {
+  return value.toLocaleString('en-US', { maximumFractionDigits: fractionDigits });
+}
+
+function formatCounts(counts: Record<string, number>): string {
+  return Object.entries(counts)
+    .map(([name, count]) => `${name} ${formatNumber(count)}`)
+    .join(', ');
+}
+
+function sumCounts(counts: Map<string, number>): number {
+  return [...counts.values()].reduce((sum, count) => sum + count, 0);
+}
+
+function formatUnparsedKey([key, counts]: [string, Map<string, number>]): string {
+  const values = [...counts].sort(([, first], [, second]) => second - first);
+  const examples = values.slice(0, MAX_LISTED_VALUES).map(([value, count]) => `${JSON.stringify(value)} (${count})`);
+  const rest = values.length > MAX_LISTED_VALUES ? [`${values.length - MAX_LISTED_VALUES} more`] : [];
+  return `  ${key}: ${[...examples, ...rest].join(', ')}`;
+}
+
+export function formatReport(report: BuildReport): string {
+  const unparsedCount = [...report.unparsedValues.values()].reduce((sum, counts) => sum + sumCounts(counts), 0);
+  return [
+    `Waterways: ${formatNumber(report.lengthKm, 1)} km in ${formatNumber(report.edgeCount)} edges`,
+    `Components: ${formatNumber(report.componentCount)}`,
+    `Typical flow: ${formatNumber(report.typicalFlowKm, 1)} km`,
+    `Structures: ${formatCounts(report.structureCounts)}`,
+    `Overhead structures without a height: ${formatNumber(report.unknownClearanceCount)}`,
+    `Barriers that cut a line: ${formatNumber(report.barrierCount)}`,
+    `Unattached points (no line within 25 m): ${formatCounts(report.unattachedCounts)}`,
+    `Unparsed values: ${formatNumber(unparsedCount)}`,
+    ...[...report.unparsedValues].map(formatUnparsedKey),
+  ].join('\n');
+}

@@ -1,0 +1,178 @@
+import { ATTACHMENT_RADIUS_M, type ChainIndex } from '../graph/ChainIndex';
+import { ChainItems } from '../graph/ChainItems';
+import {
+  type Chain,
+  type ChainLocation,
+  type ChainRange,
+  getAttributesAt,
+  getRangeDistanceM,
+  getRangeMiddle,
+  isOnBranch,
+  listCoincidentLocations,
+  OFFSET_TOLERANCE_M,
+} from '../graph/chains';
+import type { Restriction } from '../graph/edges';
+import { convertToLatLng, getAreaRings, listPaths } from '../geometry/positions';
+import type { SimpleGeometry } from '../input/sourceFeature';
+import type { VerticalLimits } from '../tags/lineTags';
+import { isDistinctLock, type LockTags, mergeLockTags, UNKNOWN_LOCK_TAGS } from '../tags/lockTags';
+
+/** A lock point or a lock area. */
+export interface LockFeature {
+  geometry: SimpleGeometry;
+  tags: LockTags;
+  limits: VerticalLimits;
+}
+
+export interface LockFeatures {
+  points: LockFeature[];
+  areas: LockFeature[];
+  gates: SimpleGeometry[];
+}
+
+/** The part of a lock that is on one chain. A lock point has `startM === endM`. */
+export interface Chamber extends ChainRange {
+  tags: LockTags;
+}
+
+/** A gate or lock point this close to a chamber's end belongs to it, and gates this close together are one gate. */
+const GATE_TOLERANCE_M = 10;
+/** Slightly more than the largest chambers, which are 500 m long. */
+const MAX_GATE_SPACING_M = 550;
+
+function isPoint({ startM, endM }: ChainRange): boolean {
+  return startM === endM;
+}
+
+function createRangeAround({ chain, offsetM }: ChainLocation, radiusM: number): ChainRange {
+  return { chain, startM: Math.max(0, offsetM - radiusM), endM: Math.min(chain.lengthM, offsetM + radiusM) };
+}
+
+/** Finds the chambers in lock lines, lock points, lock areas and pairs of gates, in that order of precedence. */
+export class ChamberFinder {
+  readonly chambers = new ChainItems<Chamber>();
+  /** Where a barrier does not cut, because it crosses a lock. */
+  readonly lockRanges: ChainRange[] = [];
+  readonly restrictions: Restriction[] = [];
+  unattachedPointCount = 0;
+
+  constructor(
+    private readonly index: ChainIndex,
+    chains: readonly Chain[],
+    features: LockFeatures,
+  ) {
+    chains.forEach(chain => this.addLockLines(chain));
+    features.points.forEach(point => this.addLockPoint(point));
+    features.areas.forEach(area => this.addLockArea(area));
+    this.addGatePairs(features.gates);
+  }
+
+  private addLockLines(chain: Chain): void {
+    for (const { startM, endM, attributes } of chain.stretches) {
+      if (attributes.lock === null) {
+        continue;
+      }
+      this.lockRanges.push({ chain, startM, endM });
+      const previous = this.chambers.getItems(chain).at(-1);
+      if (previous?.endM === startM && !isDistinctLock(previous.tags, attributes.lock)) {
+        previous.endM = endM;
+        previous.tags = mergeLockTags(previous.tags, attributes.lock);
+      } else {
+        this.chambers.addItem({ chain, startM, endM, tags: attributes.lock });
+      }
+    }
+  }
+
+  private addLockPoint({ geometry, tags, limits }: LockFeature): void {
+    const location = this.index.findNearest(convertToLatLng(listPaths(geometry)[0][0]), ATTACHMENT_RADIUS_M);
+    if (location === null) {
+      this.unattachedPointCount += 1;
+      return;
+    }
+    const existing = this.findChamberAt(location);
+    if (existing) {
+      existing.tags = mergeLockTags(existing.tags, tags);
+      this.addRestriction(isPoint(existing) ? createRangeAround(location, GATE_TOLERANCE_M) : existing, limits);
+      return;
+    }
+    this.chambers.addItem({ ...createRangeAround(location, 0), tags });
+    this.addRestriction(createRangeAround(location, GATE_TOLERANCE_M), limits);
+    // On a junction, the surroundings of the point include the first metres of the weir stream.
+    this.lockRanges.push(createRangeAround(location, isOnBranch(location) ? 0 : ATTACHMENT_RADIUS_M));
+  }
+
+  private addLockArea({ geometry, tags, limits }: LockFeature): void {
+    const rings = getAreaRings(geometry);
+    for (const range of rings ? this.index.findRangesInside(rings) : []) {
+      if (this.addOutline(range, tags)) {
+        this.lockRanges.push(range);
+        this.addRestriction(range, limits);
+      }
+    }
+  }
+
+  private addGatePairs(gates: SimpleGeometry[]): void {
+    const freeGates = gates
+      .flatMap(gate => this.locateGate(gate))
+      .filter(location => {
+        const chamber = this.findChamberAt(location);
+        return chamber === undefined || isPoint(chamber);
+      })
+      .flatMap(listCoincidentLocations);
+
+    for (const chainGates of new ChainItems(freeGates).listGroups()) {
+      const distinctGates = chainGates
+        .toSorted((first, second) => first.offsetM - second.offsetM)
+        .filter((gate, index, sorted) => index === 0 || gate.offsetM - sorted[index - 1].offsetM > GATE_TOLERANCE_M);
+      for (let index = 1; index < distinctGates.length; index += 1) {
+        const pair = distinctGates.slice(index - 1, index + 1);
+        const range = { chain: pair[0].chain, startM: pair[0].offsetM, endM: pair[1].offsetM };
+        if (range.endM - range.startM <= MAX_GATE_SPACING_M && this.addOutline(range, UNKNOWN_LOCK_TAGS)) {
+          // A gate on a junction is also on the weir stream that leaves there, whose weir must still cut.
+          this.lockRanges.push(...(pair.some(isOnBranch) ? [] : [range]));
+          index += 1;
+        }
+      }
+    }
+  }
+
+  private locateGate(geometry: SimpleGeometry): ChainLocation[] {
+    if (geometry.type !== 'Point') {
+      return this.index.findCrossings(listPaths(geometry));
+    }
+    const location = this.index.findNearest(convertToLatLng(geometry.coordinates), ATTACHMENT_RADIUS_M);
+    return location ? [location] : [];
+  }
+
+  /** Adds the chamber that an area or a pair of gates outlines, unless it is known. Returns whether it is a lock. */
+  private addOutline(range: ChainRange, tags: LockTags): boolean {
+    const overlapping = this.chambers.getItems(range.chain).filter(chamber => {
+      const overlapM = Math.min(chamber.endM, range.endM) - Math.max(chamber.startM, range.startM);
+      return isPoint(chamber) ? overlapM >= -GATE_TOLERANCE_M : overlapM > OFFSET_TOLERANCE_M;
+    });
+    if (overlapping.length === 0) {
+      if (getAttributesAt(getRangeMiddle(range)).isLockNegated) {
+        return false;
+      }
+      this.chambers.addItem({ ...range, tags });
+    }
+    overlapping.forEach(chamber => (chamber.tags = mergeLockTags(chamber.tags, tags)));
+    return true;
+  }
+
+  private addRestriction({ chain, startM, endM }: ChainRange, limits: VerticalLimits): void {
+    if (limits.maxDraftM !== null || limits.clearanceM !== null) {
+      this.restrictions.push({ chain, startM, endM, limits });
+    }
+  }
+
+  /** Two lock points are separate locks however close they are, as in a staircase, unless they coincide. */
+  private findChamberAt(location: ChainLocation): Chamber | undefined {
+    const candidates = listCoincidentLocations(location).flatMap(({ chain, offsetM }) =>
+      this.chambers.getItems(chain).map(chamber => ({ chamber, distanceM: getRangeDistanceM(chamber, offsetM) })),
+    );
+    return candidates
+      .filter(({ chamber, distanceM }) => distanceM <= (isPoint(chamber) ? OFFSET_TOLERANCE_M : GATE_TOLERANCE_M))
+      .sort((first, second) => first.distanceM - second.distanceM)[0]?.chamber;
+  }
+}

@@ -1,0 +1,129 @@
+import type { EdgeFacts } from '@keelway/router/format';
+
+import { readExplicitAccess } from './access';
+import { isLock, isLockNegated, type LockTags, readLockTags } from './lockTags';
+import { getLeast, parseFlowKmh, parseSpeedLimitKmh } from './quantities';
+import type { TagReader } from './TagReader';
+
+/** A structure that covers a whole line. */
+export interface Cover {
+  kind: 'tunnel' | 'bridge';
+  name: string | null;
+  clearanceM: number | null;
+}
+
+/** Everything that a waterway line's tags say. Directions are relative to the order of its coordinates. */
+export interface LineAttributes {
+  name: string | null;
+  facts: EdgeFacts;
+  /** No boat passes in either direction, as in a culvert. */
+  isBarrier: boolean;
+  isAqueduct: boolean;
+  isLockNegated: boolean;
+  lock: LockTags | null;
+  cover: Cover | null;
+}
+
+export type VerticalLimits = Pick<EdgeFacts, 'maxDraftM' | 'clearanceM'>;
+
+const NAVIGABLE_WATERWAYS = ['river', 'canal', 'fairway', 'tidal_channel', 'link', 'flowline'];
+/** `waterway` values that are obstacles, outlines or facilities, whatever their access tags say. */
+const NON_LINE_WATERWAYS = [
+  ...['weir', 'dam', 'waterfall', 'lock_gate', 'sluice_gate', 'floodgate'],
+  ...['riverbank', 'boatyard', 'fuel', 'water_point', 'sanitary_dump_station'],
+];
+const FLOODED_TUNNELS = ['culvert', 'siphon', 'flooded', 'pipe'];
+const HEIGHT_KEYS = ['maxheight', 'maxairdraft'];
+const DIRECTIONS_BY_ONEWAY = new Map<string, EdgeFacts['direction']>([
+  ['yes', 'forward'],
+  ['true', 'forward'],
+  ['1', 'forward'],
+  ['-1', 'backward'],
+  ['reverse', 'backward'],
+  ['no', 'both'],
+]);
+
+function parseCemtClass(text: string): string | null {
+  return /^(0|(i{1,3}|iv|vi{0,2})\s?[abc]?)$/.test(text) ? text : null;
+}
+
+function getStrongerFlow(first: number | null, second: number | null): number | null {
+  return first === null || Math.abs(second ?? 0) > Math.abs(first) ? second : first;
+}
+
+export function readVerticalLimits(reader: TagReader): VerticalLimits {
+  return {
+    maxDraftM: reader.getLeastLengthM('maxdraft', 'maxdraught', 'draft', 'depth'),
+    clearanceM: reader.getLeastLengthM(...HEIGHT_KEYS),
+  };
+}
+
+function readCover(reader: TagReader, clearanceM: number | null): Cover | null {
+  if (reader.isSet('tunnel') || reader.hasKeyword('covered', 'yes')) {
+    return { kind: 'tunnel', name: reader.getText('tunnel:name', 'name'), clearanceM };
+  }
+  // A height limit that does not parse still says that something is overhead.
+  const hasHeightLimit = HEIGHT_KEYS.some(key => reader.hasKey(key) && !reader.hasKeyword(key, 'none', 'unlimited'));
+  return hasHeightLimit && clearanceM === null ? { kind: 'bridge', name: reader.getText('name'), clearanceM } : null;
+}
+
+function isCulvert(reader: TagReader): boolean {
+  const isBoatAllowed = reader.hasKeyword('boat', 'yes', 'designated') && !reader.hasKeyword('boat', 'no');
+  return reader.hasKeyword('tunnel', ...FLOODED_TUNNELS) && !isBoatAllowed && !isLock(reader);
+}
+
+/** Returns whether a closed line with these tags is the outline of an area and not a ring canal. */
+export function isAreaOutline(reader: TagReader): boolean {
+  return (
+    reader.hasKeyword('area', 'yes') ||
+    reader.hasKeyword('natural', 'water') ||
+    reader.hasKeyword('seamark:type', 'fairway') ||
+    reader.hasKeyword('waterway', 'dock', 'lock')
+  );
+}
+
+/** Returns null if the tags do not describe a line of the network. */
+export function readLineAttributes(reader: TagReader): LineAttributes | null {
+  if (!reader.hasKey('waterway') || reader.hasKeyword('waterway', ...NON_LINE_WATERWAYS)) {
+    return null;
+  }
+  const access = readExplicitAccess(reader);
+  const isNavigableType = reader.hasKeyword('waterway', ...NAVIGABLE_WATERWAYS);
+  if (!isNavigableType && access.motorboat !== 'allowed' && access.canoe !== 'allowed') {
+    return null;
+  }
+
+  const cemtClasses = reader.parseValues('cemt', parseCemtClass);
+  const hasCemtClass = cemtClasses.length > 0 && !cemtClasses.includes(null);
+  const isFairway = reader.hasKeyword('waterway', 'fairway') || reader.hasKeyword('seamark:type', 'fairway');
+  const untaggedAccess = isNavigableType ? 'unknown' : 'denied';
+  const defaultAccess = hasCemtClass || isFairway ? 'allowed' : untaggedAccess;
+  const { maxDraftM, clearanceM } = readVerticalLimits(reader);
+  const cover = readCover(reader, clearanceM);
+  const lock = isLock(reader) || reader.hasKeyword('waterway', 'lock') ? readLockTags(reader) : null;
+  const flowKmh = reader.parseValues('flow_speed', parseFlowKmh).reduce(getStrongerFlow, null);
+  const directions = reader.parseValues('oneway:boat', text => DIRECTIONS_BY_ONEWAY.get(text) ?? null);
+
+  return {
+    name: reader.getText('name'),
+    facts: {
+      motorboatAccess: access.motorboat ?? defaultAccess,
+      canoeAccess: access.canoe ?? defaultAccess,
+      maxDraftM,
+      hasCemtDepth: hasCemtClass && !cemtClasses.includes('0'),
+      maxWidthM: lock ? null : reader.getLeastLengthM('maxwidth'),
+      maxLengthM: lock ? null : reader.getLeastLengthM('maxlength'),
+      clearanceM: cover ? null : clearanceM,
+      flowKmh: flowKmh ?? 0,
+      flowSource: flowKmh === null ? 'none' : 'mapped',
+      speedLimitKmh: getLeast(...reader.parseValues('maxspeed', parseSpeedLimitKmh)),
+      direction: directions.find(direction => direction !== null && direction !== 'both') ?? 'both',
+      isTidal: reader.hasKeyword('tidal', 'yes'),
+    },
+    isBarrier: isCulvert(reader),
+    isAqueduct: reader.isSet('bridge'),
+    isLockNegated: isLockNegated(reader),
+    lock,
+    cover,
+  };
+}
