@@ -2,6 +2,7 @@ import { initializeApp } from 'firebase-admin/app';
 import { type Auth, getAuth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 
+import { type ReceiptVerifier, unavailableReceiptVerifier } from './entitlement/receiptVerifier';
 import { createSettingReader, type GetSetting, type SettingValues } from './settings';
 
 /** What the functions take from outside. A handler declares the part that it uses with `Pick`. */
@@ -13,9 +14,10 @@ export interface Dependencies {
   getFirestore: () => Promise<Firestore>;
   /** The output directory of the `network:build` command. */
   networkDirectory: string;
+  receiptVerifier: ReceiptVerifier;
 }
 
-/** Creates the dependencies that the production entry and the dev entry have in common. */
+/** Creates the dependencies of the production entry. The dev entry replaces `receiptVerifier`. */
 export function createDependencies(networkDirectory: string): Dependencies {
   const app = initializeApp();
   return {
@@ -24,5 +26,6 @@ export function createDependencies(networkDirectory: string): Dependencies {
     auth: getAuth(app),
     getFirestore: async () => (await import('firebase-admin/firestore')).getFirestore(app),
     networkDirectory,
+    receiptVerifier: unavailableReceiptVerifier,
   };
 }

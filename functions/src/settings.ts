@@ -6,6 +6,8 @@ const feedUrlSchema = z.url({ protocol: /^https?$/ }).optional();
 /** Every server setting, by its environment variable. docs/deployment.md describes each one. */
 const SETTING_SCHEMAS = {
   HASH_SECRET: secretSchema,
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  MAIL_FROM: z.string().includes('@'),
   WEATHER_BASE_URL: feedUrlSchema,
   MARINE_BASE_URL: feedUrlSchema,
   WEATHER_API_KEY: z.string().optional(),
@@ -22,7 +24,7 @@ export type GetSetting = <Name extends SettingName>(name: Name) => z.output<(typ
 export const SETTING_NAMES = Object.keys(SETTING_SCHEMAS) as SettingName[];
 
 /** The settings that production reads from Secret Manager instead of the deployed .env file. */
-export const SECRET_SETTING_NAMES: SettingName[] = ['HASH_SECRET'];
+export const SECRET_SETTING_NAMES: SettingName[] = ['HASH_SECRET', 'SMTP_URL'];
 
 /**
  * Returns a reader that validates one setting per call; an empty value counts as missing.

@@ -10,6 +10,8 @@ export interface Caller {
   isGuest: boolean;
   email: string | null;
   ipAddress: string | null;
+  /** The epoch second at which the token's session signed in. */
+  authTimeSec: number;
 }
 
 /** Returns the verified caller, or throws when the ID token is missing or below `accessLevel`. */
@@ -25,5 +27,11 @@ export function authorizeCaller(request: CallableRequest<unknown>, accessLevel: 
   if (accessLevel === 'editor' && token.editor !== true) {
     throw new ApiError('PERMISSION_DENIED', 'The ID token lacks the editor claim');
   }
-  return { uid, isGuest, email: token.email ?? null, ipAddress: request.rawRequest.ip ?? null };
+  return {
+    uid,
+    isGuest,
+    email: token.email ?? null,
+    ipAddress: request.rawRequest.ip ?? null,
+    authTimeSec: token.auth_time,
+  };
 }

@@ -1,0 +1,19 @@
+import { saveRouteEndpoint } from '@keelway/domain/savedRoute';
+import type { HttpsFunction } from 'firebase-functions/https';
+
+import { createCallable } from '../callable/createCallable';
+import type { Dependencies } from '../dependencies';
+import { saveRoute } from './saveRoute';
+
+export function createSavedRouteFunctions(dependencies: Dependencies): Record<string, HttpsFunction> {
+  return {
+    saveRoute: createCallable({
+      endpoint: saveRouteEndpoint,
+      accessLevel: 'account',
+      maxBodyBytes: 16 * 1024 * 1024,
+      maxCallsPerMinute: 30,
+      runtimeOptions: { memory: '1GiB', concurrency: 8 },
+      handleRequest: async (request, caller) => ({ route: await saveRoute(dependencies, request, caller) }),
+    }),
+  };
+}

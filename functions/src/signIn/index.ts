@@ -1,0 +1,26 @@
+import { requestCodeEndpoint, verifyCodeEndpoint } from '@keelway/domain/account';
+import type { HttpsFunction } from 'firebase-functions/https';
+
+import { createCallable } from '../callable/createCallable';
+import type { Dependencies } from '../dependencies';
+import { requestCode } from './requestCode';
+import { verifyCode } from './verifyCode';
+
+export function createSignInFunctions(dependencies: Dependencies): Record<string, HttpsFunction> {
+  return {
+    requestCode: createCallable({
+      endpoint: requestCodeEndpoint,
+      accessLevel: 'guest',
+      handleRequest: async (request, caller) => {
+        await requestCode(dependencies, request, caller);
+        return {};
+      },
+    }),
+    verifyCode: createCallable({
+      endpoint: verifyCodeEndpoint,
+      accessLevel: 'guest',
+      maxCallsPerMinute: 30,
+      handleRequest: request => verifyCode(dependencies, request),
+    }),
+  };
+}
