@@ -4,8 +4,10 @@ import { createAccountFunctions } from './account';
 import type { Dependencies } from './dependencies';
 import { createEntitlementFunctions } from './entitlement';
 import { createFeedbackFunctions } from './feedback';
+import { createPlaceFunctions } from './places';
 import { createSavedRouteFunctions } from './savedRoutes';
 import { createSignInFunctions } from './signIn';
+import { createTileFunctions } from './tiles';
 
 /**
  * Returns every function by its deployed name. Each instance loads this module, so a feature imports its heavy modules
@@ -16,7 +18,9 @@ export function createFunctions(dependencies: Dependencies): Record<string, Http
     ...createAccountFunctions(dependencies),
     ...createEntitlementFunctions(dependencies),
     ...createFeedbackFunctions(dependencies),
+    ...createPlaceFunctions(dependencies),
     ...createSavedRouteFunctions(dependencies),
     ...createSignInFunctions(dependencies),
+    ...createTileFunctions(dependencies),
   };
 }

@@ -44,6 +44,8 @@ const poiScheduleSchema = z.object({
   /** Consecutive local days, from midnight to midnight; the first is the day of the request. */
   days: z.array(intervalSchema).min(1),
   openIntervals: z.array(intervalSchema),
+  /** False when the hours have an open end or a condition, such as "on request". */
+  isCertain: z.boolean(),
   utcOffsets: utcOffsetPeriodsSchema,
 });
 export type PoiSchedule = z.infer<typeof poiScheduleSchema>;

@@ -17,6 +17,9 @@ export const createTileTokenEndpoint = {
   responseSchema: z.object({
     token: z.string(),
     expiresAt: instantSchema,
+    /** The attributions that the network's sources require. */
+    credits: z.array(z.string()),
+    isSampleData: z.boolean(),
   }),
 } satisfies Endpoint;
 

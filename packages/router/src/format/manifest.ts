@@ -13,6 +13,8 @@ const manifestSchema = z.object({
   builtAt: instantSchema,
   /** The data is approximate, and the app labels it as not for navigation. */
   isSample: z.boolean(),
+  /** The attributions that the sources require; the map shows them. */
+  credits: z.array(z.string()).default(['© OpenStreetMap contributors']),
 });
 export type Manifest = z.infer<typeof manifestSchema>;
 
@@ -24,7 +26,7 @@ export function assertFormatVersion(formatVersion: unknown, sourceName: string):
   }
 }
 
-export function writeManifest(networkDirectory: string, manifest: Manifest): void {
+export function writeManifest(networkDirectory: string, manifest: z.input<typeof manifestSchema>): void {
   const text = JSON.stringify({ formatVersion: NETWORK_FORMAT_VERSION, ...manifest }, null, 2);
   writeFileSync(path.join(networkDirectory, MANIFEST_FILE_NAME), `${text}\n`);
 }

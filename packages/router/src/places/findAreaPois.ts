@@ -67,6 +67,10 @@ export function findAreaPois(places: Places, { bounds, zoom, types }: AreaQuery)
     pois: cells.filter(cell => cell.poiCount === 1).map(cell => places.getPoi(cell.firstEntry)),
     clusters: cells
       .filter(cell => cell.poiCount > 1)
-      .map(({ id, poiCount, sumX, sumY }) => ({ id, poiCount, ...unprojectFromGrid(sumX / poiCount, sumY / poiCount) })),
+      .map(({ id, poiCount, sumX, sumY }) => ({
+        id,
+        poiCount,
+        ...unprojectFromGrid(sumX / poiCount, sumY / poiCount),
+      })),
   };
 }

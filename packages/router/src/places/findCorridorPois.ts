@@ -1,5 +1,12 @@
 import { ApiError } from '@keelway/domain/api';
-import { getBounds, getCumulativeDistancesM, type LatLng, padBounds, projectOntoSegment } from '@keelway/domain/geo';
+import {
+  getBounds,
+  getCumulativeDistancesM,
+  type LatLng,
+  METERS_PER_KM,
+  padBounds,
+  projectOntoSegment,
+} from '@keelway/domain/geo';
 import { type CorridorPois, MAX_CORRIDOR_POI_COUNT, type PoiType } from '@keelway/domain/places';
 
 import { projectBoundsToGrid } from '../format/places/grid';
@@ -19,7 +26,7 @@ export function findCorridorPois(
   { radiusM, types }: CorridorQuery,
 ): CorridorPois {
   const distancesM = getCumulativeDistancesM(points);
-  const lengthKm = (distancesM.at(-1) ?? 0) / 1000;
+  const lengthKm = (distancesM.at(-1) ?? 0) / METERS_PER_KM;
   if (lengthKm > MAX_CORRIDOR_LENGTH_KM) {
     throw new ApiError(
       'INVALID_REQUEST',
@@ -36,7 +43,7 @@ export function findCorridorPois(
       const { fraction, offsetM } = projectOntoSegment(places.getPosition(entry), start, end);
       if (offsetM < (approachesByEntry.get(entry)?.offsetM ?? radiusM)) {
         const distanceM = distancesM[index - 1] + fraction * (distancesM[index] - distancesM[index - 1]);
-        approachesByEntry.set(entry, { distanceKm: Math.round(distanceM) / 1000, offsetM });
+        approachesByEntry.set(entry, { distanceKm: Math.round(distanceM) / METERS_PER_KM, offsetM });
       }
     }
   }

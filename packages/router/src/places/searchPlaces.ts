@@ -59,7 +59,11 @@ export function searchPlaces(places: Places, query: string, near: LatLng): Place
   const words = splitSearchWords(query);
   const queue = rankMatches(places, matchEntries(places, words), words.length, near);
   const placesByKey = new Map<string | number, Place>();
-  for (let entry = queue.pop(); entry !== undefined && placesByKey.size < MAX_SEARCH_RESULT_COUNT; entry = queue.pop()) {
+  for (
+    let entry = queue.pop();
+    entry !== undefined && placesByKey.size < MAX_SEARCH_RESULT_COUNT;
+    entry = queue.pop()
+  ) {
     const key = getPlaceKey(places, entry);
     if (!placesByKey.has(key)) {
       placesByKey.set(key, getPlace(places, entry));

@@ -1,4 +1,4 @@
-import type { Bounds, LatLng } from './coordinates';
+import type { LatLng } from './coordinates';
 import { METERS_PER_DEGREE, RADIANS_PER_DEGREE } from './spherical';
 
 export interface SegmentProjection {
@@ -19,16 +19,4 @@ export function projectOntoSegment(position: LatLng, start: LatLng, end: LatLng)
   const fraction = Math.min(1, Math.max(0, -(startX * deltaX + startY * deltaY) / squaredLength));
   const offsetDeg = Math.sqrt((startX + fraction * deltaX) ** 2 + (startY + fraction * deltaY) ** 2);
   return { fraction, offsetM: offsetDeg * METERS_PER_DEGREE };
-}
-
-/** Extends `bounds` by at least `paddingM` on every side, up to the limits of latitude and longitude. */
-export function padBounds({ west, south, east, north }: Bounds, paddingM: number): Bounds {
-  const latPadding = paddingM / METERS_PER_DEGREE;
-  const lonPadding = latPadding / Math.cos(Math.max(Math.abs(south), Math.abs(north)) * RADIANS_PER_DEGREE);
-  return {
-    west: Math.max(-180, west - lonPadding),
-    south: Math.max(-90, south - latPadding),
-    east: Math.min(180, east + lonPadding),
-    north: Math.min(90, north + latPadding),
-  };
 }

@@ -1,0 +1,31 @@
+import { Chart } from '@keelway/router/places';
+import { Resvg, type ResvgRenderOptions } from '@resvg/resvg-js';
+
+import { drawTile, wrapSvg } from './drawTile';
+import type { TileRequest } from './tileRequest';
+
+const RENDER_OPTIONS: ResvgRenderOptions = {
+  // Two pixels a point keep symbols sharp on a phone's screen.
+  fitTo: { mode: 'zoom', value: 2 },
+  font: {
+    loadSystemFonts: false,
+    fontFiles: [require.resolve('@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf')],
+    defaultFontFamily: 'Inter',
+  },
+};
+
+export type TileRenderer = (request: TileRequest) => Buffer;
+
+function renderPng(svg: string): Buffer {
+  return new Resvg(svg, RENDER_OPTIONS).render().asPng();
+}
+
+/** Returns a function that renders tiles of the nautical overlay as PNG. */
+export function createTileRenderer(networkDirectory: string): TileRenderer {
+  const chart = new Chart(networkDirectory);
+  const emptyTile = renderPng(wrapSvg(''));
+  return request => {
+    const svg = drawTile(chart, request);
+    return svg === null ? emptyTile : renderPng(svg);
+  };
+}
