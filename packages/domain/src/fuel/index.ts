@@ -31,6 +31,8 @@ export const fuelPricesSchema = z
   });
 export type FuelPrices = z.infer<typeof fuelPricesSchema>;
 
+export const fuelPriceRowsSchema = z.array(fuelPricesSchema).min(1).max(MAX_FUEL_PRICE_BATCH_SIZE);
+
 export const fuelPricesEndpoint = {
   name: 'fuelPrices',
   requestSchema: z.object({ position: latLngSchema }),
@@ -39,6 +41,6 @@ export const fuelPricesEndpoint = {
 
 export const publishFuelPricesEndpoint = {
   name: 'publishFuelPrices',
-  requestSchema: z.object({ stations: z.array(fuelPricesSchema).min(1).max(MAX_FUEL_PRICE_BATCH_SIZE) }),
+  requestSchema: z.object({ stations: fuelPriceRowsSchema }),
   responseSchema: z.object({ publishedCount: z.number().int() }),
 } satisfies Endpoint;

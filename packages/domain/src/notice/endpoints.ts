@@ -15,7 +15,7 @@ const MAX_NOTICE_BATCH_SIZE = 500;
 const { shape } = noticeSchema;
 
 /** A notice as an editor writes it. Unknown fields are refused, so that a misspelt limit is not dropped. */
-export const noticeDraftSchema = z
+const noticeDraftSchema = z
   .strictObject({
     ...shape,
     publishedAt: shape.publishedAt.optional(),
@@ -38,10 +38,24 @@ export const noticeDraftSchema = z
   });
 export type NoticeDraft = z.infer<typeof noticeDraftSchema>;
 
+export const noticeDraftsSchema = z
+  .array(noticeDraftSchema)
+  .min(1)
+  .max(MAX_NOTICE_BATCH_SIZE)
+  .superRefine((drafts, context) => {
+    const seenIds = new Set<string>();
+    drafts.forEach(({ id }, index) => {
+      if (seenIds.has(id)) {
+        context.addIssue({ code: 'custom', path: [index, 'id'], input: id, message: 'repeats an earlier id' });
+      }
+      seenIds.add(id);
+    });
+  });
+
 /** Creates notices, or replaces those with the same id. */
 export const publishNoticeEndpoint = {
   name: 'publishNotice',
-  requestSchema: z.object({ notices: z.array(noticeDraftSchema).min(1).max(MAX_NOTICE_BATCH_SIZE) }),
+  requestSchema: z.object({ notices: noticeDraftsSchema }),
   responseSchema: z.object({ publishedCount: z.number().int() }),
 } satisfies Endpoint;
 

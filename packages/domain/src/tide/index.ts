@@ -16,6 +16,8 @@ export type TideExtreme = z.infer<typeof tideExtremeSchema>;
 export const tidePredictionSchema = z.object({
   station: z.object({
     name: z.string(),
+    /** The bay or town of the station; some station names are only codes. */
+    area: z.string().nullable(),
     position: latLngSchema,
     distanceKm: z.number(),
     /** The abbreviation of the level that heights refer to, such as LAT, MLLW or MSL. */

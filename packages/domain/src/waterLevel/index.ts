@@ -4,7 +4,7 @@ import type { Endpoint } from '../api';
 import { latLngSchema } from '../geo';
 import { instantSchema, MS_PER_HOUR } from '../time';
 
-const MAX_GAUGE_RADIUS_KM = 50;
+export const MAX_GAUGE_RADIUS_KM = 50;
 /** A dead gauge keeps its last value; a reading older than this is marked as outdated. */
 const OUTDATED_READING_AGE_MS = 3 * MS_PER_HOUR;
 

@@ -1,0 +1,27 @@
+import { fuelPricesEndpoint, publishFuelPricesEndpoint } from '@keelway/domain/fuel';
+import type { HttpsFunction } from 'firebase-functions/https';
+
+import { createCallable } from '../callable/createCallable';
+import type { Dependencies } from '../dependencies';
+import { findFuelPrices, publishFuelPrices } from './fuelPriceStore';
+
+const MAX_PUBLISH_BODY_BYTES = 256 * 1024;
+
+export function createFuelPriceFunctions({ getFirestore }: Dependencies): Record<string, HttpsFunction> {
+  return {
+    fuelPrices: createCallable({
+      endpoint: fuelPricesEndpoint,
+      accessLevel: 'guest',
+      handleRequest: async ({ position }) => ({ prices: await findFuelPrices(await getFirestore(), position) }),
+    }),
+    publishFuelPrices: createCallable({
+      endpoint: publishFuelPricesEndpoint,
+      accessLevel: 'editor',
+      maxBodyBytes: MAX_PUBLISH_BODY_BYTES,
+      handleRequest: async ({ stations }) => {
+        await publishFuelPrices(await getFirestore(), stations);
+        return { publishedCount: stations.length };
+      },
+    }),
+  };
+}

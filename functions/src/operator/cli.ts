@@ -1,0 +1,66 @@
+import { fuelPriceRowsSchema } from '@keelway/domain/fuel';
+import { noticeDraftsSchema } from '@keelway/domain/notice';
+import { Command } from 'commander';
+import { initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+import type { z } from 'zod';
+
+import { publishFuelPrices } from '../fuelPrices/fuelPriceStore';
+import { publishNotices } from '../notices/noticeStore';
+import { setEditorClaim } from './editorClaim';
+import { readRowFile } from './rowFile';
+
+const app = initializeApp();
+const program = new Command('npm run operator --').description(
+  "Administers the project in GCLOUD_PROJECT with the operator's application default credentials.",
+);
+
+function addPublishCommand<Row>(
+  name: string,
+  description: string,
+  rowsSchema: z.ZodType<Row[]>,
+  publishRows: (rows: Row[]) => Promise<void>,
+): void {
+  program
+    .command(name)
+    .description(description)
+    .argument('<file>', 'a JSON array of rows')
+    .option('--dry-run', 'print the rows as they would be published, and write nothing')
+    .action(async (filePath: string, { dryRun }: { dryRun?: boolean }) => {
+      const rows = await readRowFile(filePath, rowsSchema);
+      if (dryRun) {
+        console.log(JSON.stringify(rows, null, 2));
+        return;
+      }
+      await publishRows(rows);
+      console.log(`Rows published: ${rows.length}`);
+    });
+}
+
+addPublishCommand('publish-notices', 'create or replace notices', noticeDraftsSchema, drafts =>
+  publishNotices(getFirestore(app), drafts, Date.now()),
+);
+addPublishCommand('publish-fuel-prices', 'create or replace fuel prices', fuelPriceRowsSchema, stations =>
+  publishFuelPrices(getFirestore(app), stations),
+);
+
+program
+  .command('grant-editor')
+  .description('allow an account to call publishNotice and publishFuelPrices')
+  .argument('<email>')
+  .action(async (email: string) => {
+    await setEditorClaim(getAuth(app), email, true);
+    console.log(`${email} is an editor from the next ID token on`);
+  });
+
+program
+  .command('revoke-editor')
+  .description('remove the editor claim from an account')
+  .argument('<email>')
+  .action(async (email: string) => {
+    await setEditorClaim(getAuth(app), email, false);
+    console.log(`${email} is no editor once the current ID token expires, within an hour`);
+  });
+
+program.parseAsync().catch((error: Error) => program.error(error.message));

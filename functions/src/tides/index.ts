@@ -1,0 +1,19 @@
+import { tidesEndpoint } from '@keelway/domain/tide';
+import type { HttpsFunction } from 'firebase-functions/https';
+
+import { createCallable } from '../callable/createCallable';
+import type { Dependencies } from '../dependencies';
+
+export function createTideFunctions({ getNowMs }: Dependencies): Record<string, HttpsFunction> {
+  return {
+    tides: createCallable({
+      endpoint: tidesEndpoint,
+      accessLevel: 'guest',
+      runtimeOptions: { memory: '512MiB' },
+      handleRequest: async ({ position }) => {
+        const { predictTides } = await import('./predictTides');
+        return { prediction: predictTides(position, getNowMs()) };
+      },
+    }),
+  };
+}

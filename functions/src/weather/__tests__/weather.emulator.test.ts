@@ -1,0 +1,23 @@
+import { weatherEndpoint } from '@keelway/domain/weather';
+
+import { callFunction, createGuest } from '../../../../tests/support';
+
+const KIEL_BAY = { lat: 54.6, lon: 10.4 };
+const RENDSBURG = { lat: 54.3, lon: 9.67 };
+
+test('a guest gets wind everywhere and waves at sea', async () => {
+  const { forecasts } = await callFunction(weatherEndpoint, { positions: [KIEL_BAY, RENDSBURG] }, await createGuest());
+
+  expect(forecasts).toMatchObject([
+    { waveStatus: 'available', current: { windKmh: expect.any(Number), waveHeightM: expect.any(Number) } },
+    { waveStatus: 'notCovered', current: { windKmh: expect.any(Number), waveHeightM: null } },
+  ]);
+});
+
+test('thirteen positions are refused', async () => {
+  const request = { positions: Array(13).fill(KIEL_BAY) };
+
+  await expect(callFunction(weatherEndpoint, request, await createGuest())).rejects.toMatchObject({
+    code: 'INVALID_REQUEST',
+  });
+});

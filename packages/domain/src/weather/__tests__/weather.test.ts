@@ -1,0 +1,35 @@
+import { MS_PER_HOUR } from '../../time';
+import { findHourlyConditions, type Forecast, getBeaufortForce, getCompassPoint } from '..';
+
+test.each([
+  [0, 'N'],
+  [22, 'N'],
+  [23, 'NE'],
+  [225, 'SW'],
+  [350, 'N'],
+  [360, 'N'],
+])('bearing %d is %s', (bearingDeg, expectedPoint) => {
+  expect(getCompassPoint(bearingDeg)).toBe(expectedPoint);
+});
+
+test.each([
+  [0.4, 0],
+  [28, 4],
+  [29, 5],
+  [62, 8],
+  [150, 12],
+])('%d km/h is force %d', (windKmh, expectedForce) => {
+  expect(getBeaufortForce(windKmh)).toBe(expectedForce);
+});
+
+describe('findHourlyConditions', () => {
+  const forecast = { hourly: [10, 11, 12].map(hour => ({ timeMs: hour * MS_PER_HOUR })) } as Forecast;
+
+  test('returns the nearest step', () => {
+    expect(findHourlyConditions(forecast, 10.7 * MS_PER_HOUR)).toBe(forecast.hourly[1]);
+  });
+
+  test.each([9, 13])('returns null at hour %d, outside the forecast', hour => {
+    expect(findHourlyConditions(forecast, hour * MS_PER_HOUR)).toBeNull();
+  });
+});
