@@ -3,6 +3,7 @@ import type { App } from 'firebase-admin/app';
 import type { SettingValues } from '../../functions/src/settings';
 import { seedTestLogins } from '../accounts/seedTestLogins';
 import { startMailCatcher } from '../mail/mailCatcher';
+import { getFeedSettings, startFeedServer } from '../feeds/feedServer';
 import type { BackendPorts } from '../ports';
 import type { Stop } from '../process/session';
 import { type BackendAddresses, LOOPBACK_HOST } from './addresses';
@@ -14,7 +15,7 @@ export interface SeedContext {
 }
 
 /** The loopback servers that stand in for outside services. Each resolves once it listens. */
-export const SERVER_STARTERS: ((ports: BackendPorts) => Promise<Stop>)[] = [startMailCatcher];
+export const SERVER_STARTERS: ((ports: BackendPorts) => Promise<Stop>)[] = [startFeedServer, startMailCatcher];
 
 /** Run in order, once the emulators and the loopback servers are ready. */
 export const SEEDERS: ((context: SeedContext) => Promise<void>)[] = [seedTestLogins];
@@ -23,6 +24,7 @@ export const SEEDERS: ((context: SeedContext) => Promise<void>)[] = [seedTestLog
 export function getDevSettings(ports: BackendPorts): SettingValues {
   return {
     HASH_SECRET: 'dev-hash-secret-for-the-emulators-only',
+    ...getFeedSettings(ports),
     SMTP_URL: `smtp://${LOOPBACK_HOST}:${ports.smtp}`,
     MAIL_FROM: 'Keelway <sign-in@example.com>',
   };

@@ -1,13 +1,19 @@
 import type { HttpsFunction } from 'firebase-functions/https';
 
 import { createAccountFunctions } from './account';
+import { createAisFunctions } from './ais';
 import type { Dependencies } from './dependencies';
 import { createEntitlementFunctions } from './entitlement';
 import { createFeedbackFunctions } from './feedback';
+import { createFuelPriceFunctions } from './fuelPrices';
+import { createNoticeFunctions } from './notices';
 import { createPlaceFunctions } from './places';
 import { createSavedRouteFunctions } from './savedRoutes';
 import { createSignInFunctions } from './signIn';
+import { createTideFunctions } from './tides';
 import { createTileFunctions } from './tiles';
+import { createWaterLevelFunctions } from './waterLevels';
+import { createWeatherFunctions } from './weather';
 
 /**
  * Returns every function by its deployed name. Each instance loads this module, so a feature imports its heavy modules
@@ -22,5 +28,11 @@ export function createFunctions(dependencies: Dependencies): Record<string, Http
     ...createSavedRouteFunctions(dependencies),
     ...createSignInFunctions(dependencies),
     ...createTileFunctions(dependencies),
+    ...createAisFunctions(dependencies),
+    ...createFuelPriceFunctions(dependencies),
+    ...createNoticeFunctions(dependencies),
+    ...createTideFunctions(dependencies),
+    ...createWaterLevelFunctions(dependencies),
+    ...createWeatherFunctions(dependencies),
   };
 }
