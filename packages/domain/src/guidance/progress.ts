@@ -5,7 +5,7 @@ import { findIndexAhead, type GuidanceRoute } from './guidanceRoute';
 import type { GuidanceState } from './state';
 
 /** A structure or manoeuvre stays the next one until the boat is this far past its point. */
-const PASSED_DISTANCE_M = 20;
+export const PASSED_DISTANCE_M = 20;
 
 /** What lies ahead of the boat. */
 export interface RouteProgress {
