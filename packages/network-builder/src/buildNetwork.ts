@@ -28,6 +28,8 @@ export interface BuildOptions {
   bounds?: Bounds;
   /** Marks the network as approximate, so that the app labels it as not for navigation. */
   isSample?: boolean;
+  /** The attributions that the map shows. Defaults to OpenStreetMap's. */
+  credits?: string[];
   onProgress?: ProgressHandler;
 }
 
@@ -67,7 +69,7 @@ export async function buildNetwork(options: BuildOptions): Promise<BuildReport> 
   return replaceDirectory(outputDirectory, directory => {
     const { componentCount } = writeWaterways(directory, graph);
     writePlaces(directory, placeCollector.buildModel(graph));
-    writeManifest(directory, { builtAt: new Date().toISOString(), isSample });
+    writeManifest(directory, { builtAt: new Date().toISOString(), isSample, credits: options.credits });
     return { ...summarizeWaterways(graph, waterways), componentCount, unparsedValues };
   });
 }

@@ -11,6 +11,7 @@ interface CommandOptions {
   sea?: string;
   bbox?: Bounds;
   sample?: boolean;
+  credit?: string[];
 }
 
 function parseBounds(text: string): Bounds {
@@ -64,6 +65,7 @@ async function runBuild(sourcePaths: string[], options: CommandOptions, command:
       seaPath: options.sea,
       bounds: options.bbox,
       isSample: options.sample,
+      credits: options.credit,
       onProgress,
     });
     stop(true);
@@ -84,5 +86,10 @@ void new Command('network:build')
   .option('--sea <file>', 'untagged sea polygons, as GeoJSON')
   .option('--bbox <west,south,east,north>', 'the area to keep (default: Europe and North America)', parseBounds)
   .option('--sample', 'mark the network as sample data that is not for navigation')
+  .option(
+    '--credit <text>',
+    'an attribution to show on the map; repeat it for each source (default: OpenStreetMap)',
+    (text, credits: string[] = []) => [...credits, text],
+  )
   .action(runBuild)
   .parseAsync();

@@ -14,13 +14,16 @@ const TYPO_DISTANCE_PENALTY_M = 200_000;
 /** A settlement or waterway that the query names in full leads, unless another match is nearer by more than this. */
 const FULL_NAME_BONUS_M = 500_000;
 
+function getCostM(distanceM: number, matchFlags: number): number {
+  return matchFlags & TYPO_MATCH ? distanceM * TYPO_DISTANCE_FACTOR + TYPO_DISTANCE_PENALTY_M : distanceM;
+}
+
 /** Returns the matching entries in a queue that yields the best one first. */
 function rankMatches(places: Places, { entries, flags }: Matches, wordCount: number, near: LatLng): FlatQueue<number> {
   const queue = new FlatQueue<number>();
   let fullName: { entry: number; costM: number } | null = null;
   for (const entry of entries) {
-    const distanceM = getDistanceM(near, places.getPosition(entry));
-    const costM = flags[entry] & TYPO_MATCH ? distanceM * TYPO_DISTANCE_FACTOR + TYPO_DISTANCE_PENALTY_M : distanceM;
+    const costM = getCostM(getDistanceM(near, places.getPosition(entry)), flags[entry]);
     queue.push(entry, costM);
     const isFullName =
       entry >= places.poiCount &&
@@ -33,7 +36,8 @@ function rankMatches(places: Places, { entries, flags }: Matches, wordCount: num
   // A corrected name does not overtake a match that needed no correction.
   const bestEntry = queue.peek();
   if (fullName && bestEntry !== undefined && (flags[fullName.entry] & TYPO_MATCH) <= (flags[bestEntry] & TYPO_MATCH)) {
-    queue.push(fullName.entry, fullName.costM - FULL_NAME_BONUS_M);
+    const distanceM = getDistanceM(near, places.getPosition(fullName.entry));
+    queue.push(fullName.entry, getCostM(distanceM - FULL_NAME_BONUS_M, flags[fullName.entry]));
   }
   return queue;
 }
