@@ -1,5 +1,5 @@
 import type { BoatProfile } from '../boat';
-import type { DataGapKind, Navigability, Warning } from '../route';
+import type { DataGapKind, Navigability, Warning, WarningReason } from '../route';
 
 /** A boat needs this much above its air draft and below its draft. */
 export const SAFETY_MARGIN_M = 0.3;
@@ -7,7 +7,9 @@ export const SAFETY_MARGIN_M = 0.3;
 const CENTIMETERS_PER_METER = 100;
 
 /** A rule that the boat fails. */
-export type Violation = Pick<Warning, 'code' | 'reason' | 'required' | 'available'>;
+export interface Violation extends Pick<Warning, 'code' | 'required' | 'available'> {
+  reason: Exclude<WarningReason, 'darkArrival' | 'darkUnderway'>;
+}
 
 export interface Verdict {
   /** Each one blocks the boat. */

@@ -97,6 +97,6 @@ export function buildExtentSections(graph: Graph, structures: readonly Structure
     extentStructures: Uint32Array.from(extents, extent => extent.structure),
     extentStartsM: Float32Array.from(extents, extent => extent.startM),
     extentEndsM: Float32Array.from(extents, extent => extent.endM),
-    extentShares: Float32Array.from(extents, extent => extent.share),
+    extentShares: Float64Array.from(extents, extent => extent.share),
   };
 }

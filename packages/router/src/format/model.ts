@@ -9,6 +9,8 @@ export interface EdgeFacts extends WaterwayLimits {
   speedLimitKmh: number | null;
   direction: 'both' | 'forward' | 'backward';
   isTidal: boolean;
+  /** The edge crosses open water, as beneath a bridge over a strait, and is reported as such. */
+  isOpenWater?: boolean;
 }
 
 /** A line between two nodes. Loops and parallel edges are allowed. Edges connect only through equal node indexes. */

@@ -1,8 +1,11 @@
 import { DisjointSets } from './DisjointSets';
 import type { WaterwayModel } from './model';
-import type { WaterwaySections } from './waterwayLayout';
+import { NO_NODE, type WaterwaySections } from './waterwayLayout';
 
-export type Topology = Pick<WaterwaySections, 'nodeComponents' | 'nodeArcStarts' | 'nodeArcs' | 'arcHeads'>;
+export type Topology = Pick<
+  WaterwaySections,
+  'nodeComponents' | 'nodeExits' | 'nodeArcStarts' | 'nodeArcs' | 'arcHeads'
+>;
 
 /** Returns the running totals of `counts`, starting with 0. */
 export function getRangeStarts(counts: ArrayLike<number>): Uint32Array {
@@ -17,6 +20,21 @@ function labelComponents({ nodeCount, edges }: WaterwayModel): Uint32Array {
   const sets = new DisjointSets(nodeCount);
   edges.forEach(edge => sets.mergeSets(edge.fromNode, edge.toNode));
   return new Uint32Array(nodeCount).map((_, node) => sets.findRoot(node));
+}
+
+/** Removes nodes with one edge until none is left, and records the neighbour that each had last. */
+function findDeadEndExits(nodeArcStarts: Uint32Array, nodeArcs: Uint32Array, arcHeads: Uint32Array): Int32Array {
+  const degrees = nodeArcStarts.subarray(1).map((end, node) => end - nodeArcStarts[node]);
+  const exits = new Int32Array(degrees.length).fill(NO_NODE);
+  for (let leaf = 0; leaf < degrees.length; leaf += 1) {
+    for (let node = leaf; degrees[node] === 1; node = exits[node]) {
+      const neighbours = nodeArcs.subarray(nodeArcStarts[node], nodeArcStarts[node + 1]).map(arc => arcHeads[arc]);
+      [exits[node]] = neighbours.filter(neighbour => degrees[neighbour] > 0);
+      degrees[node] = 0;
+      degrees[exits[node]] -= 1;
+    }
+  }
+  return exits;
 }
 
 export function buildTopology(model: WaterwayModel): Topology {
@@ -40,5 +58,6 @@ export function buildTopology(model: WaterwayModel): Topology {
     nodeArcs[nextSlots[tail]] = arc;
     nextSlots[tail] += 1;
   }
-  return { nodeComponents: labelComponents(model), nodeArcStarts, nodeArcs, arcHeads };
+  const nodeExits = findDeadEndExits(nodeArcStarts, nodeArcs, arcHeads);
+  return { nodeComponents: labelComponents(model), nodeExits, nodeArcStarts, nodeArcs, arcHeads };
 }

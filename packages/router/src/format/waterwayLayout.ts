@@ -13,6 +13,8 @@ export const CHUNK_SEGMENT_COUNT = 16;
 /** Two offsets on an edge that differ by no more than this are the same position. */
 export const OFFSET_TOLERANCE_M = 0.5;
 
+export const NO_NODE = -1;
+
 /** The fields of a structure that no search reads. */
 export interface StructureDetails {
   name: string | null;
@@ -29,6 +31,8 @@ export const WATERWAY_LAYOUT = {
   nodeCoordinates: Int32Array,
   /** Connected components, ignoring one-way rules. */
   nodeComponents: Uint32Array,
+  /** In a dead-end tree, the neighbour that leads out of it; otherwise `NO_NODE`. */
+  nodeExits: Int32Array,
   nodeArcStarts: Uint32Array,
   /** The arcs that leave each node. */
   nodeArcs: Uint32Array,
@@ -50,7 +54,7 @@ export const WATERWAY_LAYOUT = {
   extentStartsM: Float32Array,
   extentEndsM: Float32Array,
   /** The fraction of its structure's cost that an extent carries; the shares of one passage add up to 1. */
-  extentShares: Float32Array,
+  extentShares: Float64Array,
 
   /** Index into `limitRecords`. */
   structureLimits: Uint32Array,

@@ -1,0 +1,107 @@
+import { NO_NODE } from '../format/waterwayLayout';
+import type { Waterways } from '../format/Waterways';
+import type { SearchCosts } from './CostModel';
+import { Frontier, NO_ARC } from './Frontier';
+import { type EdgePosition, findDirectLeg, type Link, listLinks } from './links';
+import { createArcStep, type Leg, type LineStep } from './steps';
+
+/** Bidirectional Dijkstra on the line network, which enters only the dead-end trees that hold an endpoint. */
+export class LineSearch {
+  private readonly forward: Frontier;
+  private readonly backward: Frontier;
+  /** A dead-end node may be entered while its element equals `searchId`. */
+  private readonly admittedSearchIds: Uint32Array;
+  private searchId = 0;
+  private bestCost = Infinity;
+  private meetingNode = NO_NODE;
+
+  constructor(private readonly waterways: Waterways) {
+    this.forward = new Frontier(waterways.nodeCount);
+    this.backward = new Frontier(waterways.nodeCount);
+    this.admittedSearchIds = new Uint32Array(waterways.nodeCount);
+  }
+
+  /** Returns the cheapest leg, or null if the positions are unconnected or one-way rules separate them. */
+  findLeg(from: EdgePosition, to: EdgePosition, costs: SearchCosts): Leg<LineStep> | null {
+    const { forward, backward } = this;
+    const directLeg = findDirectLeg(costs, from, to);
+    const outboundLinks = listLinks(this.waterways, costs, from, 'outbound');
+    const inboundLinks = listLinks(this.waterways, costs, to, 'inbound');
+    this.searchId += 1;
+    this.bestCost = directLeg?.cost ?? Infinity;
+    this.meetingNode = NO_NODE;
+    forward.clear();
+    backward.clear();
+    outboundLinks.forEach(link => this.seedFrontier(forward, backward, link));
+    inboundLinks.forEach(link => this.seedFrontier(backward, forward, link));
+
+    while (forward.getMinCost() + backward.getMinCost() < this.bestCost) {
+      if (forward.queue.length <= backward.queue.length) {
+        this.settleNextNode(forward, backward, costs, 0);
+      } else {
+        this.settleNextNode(backward, forward, costs, 1);
+      }
+    }
+    return this.meetingNode === NO_NODE ? directLeg : this.buildLeg(outboundLinks, inboundLinks);
+  }
+
+  private seedFrontier(frontier: Frontier, opposite: Frontier, { node, cost }: Link): void {
+    const { nodeExits } = this.waterways.sections;
+    for (let treeNode = node; treeNode !== NO_NODE; treeNode = nodeExits[treeNode]) {
+      this.admittedSearchIds[treeNode] = this.searchId;
+    }
+    this.reachNode(frontier, opposite, node, cost, NO_ARC);
+  }
+
+  private reachNode(frontier: Frontier, opposite: Frontier, node: number, cost: number, parentArc: number): void {
+    if (frontier.relaxNode(node, cost, parentArc) && cost + opposite.costs[node] < this.bestCost) {
+      this.bestCost = cost + opposite.costs[node];
+      this.meetingNode = node;
+    }
+  }
+
+  /** `reversal` is 1 for the backward search, in which the boat travels each arc in reverse. */
+  private settleNextNode(frontier: Frontier, opposite: Frontier, costs: SearchCosts, reversal: 0 | 1): void {
+    const { nodeArcStarts, nodeArcs, arcHeads, nodeExits } = this.waterways.sections;
+    const cost = frontier.getMinCost();
+    const node = frontier.queue.pop();
+    if (node === undefined || cost > frontier.costs[node]) {
+      return;
+    }
+    for (let slot = nodeArcStarts[node]; slot < nodeArcStarts[node + 1]; slot += 1) {
+      const arc = nodeArcs[slot];
+      const head = arcHeads[arc];
+      const isAdmitted = nodeExits[head] === NO_NODE || this.admittedSearchIds[head] === this.searchId;
+      if (isAdmitted && frontier.costs[head] > cost) {
+        this.reachNode(frontier, opposite, head, cost + costs.getArcCost(arc ^ reversal), arc);
+      }
+    }
+  }
+
+  /** Follows the parents from the meeting node; returns their arcs and the link at which the frontier started. */
+  private traceBack(frontier: Frontier, links: Link[]): { arcs: number[]; link: Link } {
+    const arcs = [];
+    let node = this.meetingNode;
+    for (let arc = frontier.parentArcs[node]; arc !== NO_ARC; arc = frontier.parentArcs[node]) {
+      arcs.push(arc);
+      node = this.waterways.sections.arcHeads[arc ^ 1];
+    }
+    // Both links of a loop edge lead to the same node.
+    const [link] = links.filter(candidate => candidate.node === node && candidate.cost === frontier.costs[node]);
+    return { arcs, link };
+  }
+
+  private buildLeg(outboundLinks: Link[], inboundLinks: Link[]): Leg<LineStep> {
+    const firstHalf = this.traceBack(this.forward, outboundLinks);
+    const secondHalf = this.traceBack(this.backward, inboundLinks);
+    const arcs = [...firstHalf.arcs.reverse(), ...secondHalf.arcs.map(arc => arc ^ 1)];
+    return {
+      cost: this.bestCost,
+      steps: [
+        ...firstHalf.link.steps,
+        ...arcs.map(arc => createArcStep(this.waterways, arc)),
+        ...secondHalf.link.steps,
+      ],
+    };
+  }
+}
