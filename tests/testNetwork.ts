@@ -1,11 +1,15 @@
-import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 
-import { PROJECT_ROOT } from '../scripts/projectRoot';
+import { buildCachedNetwork, NETWORK_CACHE_DIRECTORY } from '../dev/network/buildCachedNetwork';
 
-export const TEST_NETWORK_DIRECTORY = path.join(PROJECT_ROOT, '.cache/networks/test');
+const NETWORK_NAME = 'test';
 
-export async function buildTestNetwork(): Promise<string> {
-  await mkdir(TEST_NETWORK_DIRECTORY, { recursive: true });
-  return TEST_NETWORK_DIRECTORY;
+export const TEST_NETWORK_DIRECTORY = path.join(NETWORK_CACHE_DIRECTORY, NETWORK_NAME);
+export const FIXTURE_SOURCE_FILES = ['inland.geojsonl', 'open-water.geojsonl'].map(name =>
+  path.join(__dirname, 'fixtures', name),
+);
+
+/** The fixtures and the sample region, without the dev coast, which is slow to build. */
+export function buildTestNetwork(): string {
+  return buildCachedNetwork({ name: NETWORK_NAME, sourceFiles: FIXTURE_SOURCE_FILES, builderOptions: ['--sample'] });
 }

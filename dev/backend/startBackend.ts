@@ -15,7 +15,7 @@ import { startEmulators } from './startEmulators';
 interface BackendOptions {
   profile: Profile;
   /** Returns the network directory. It is called once the prerequisites and ports have been checked. */
-  buildNetwork: () => Promise<string>;
+  buildNetwork: () => string | Promise<string>;
   /** The address that the emulators bind. Defaults to loopback. */
   host?: string;
   /** Rebundles the functions when their source changes. */

@@ -1,19 +1,19 @@
 import { createHash } from 'node:crypto';
-import { readdirSync, readFileSync, statSync } from 'node:fs';
-import path from 'node:path';
+import { statSync } from 'node:fs';
 
-/** Returns a hash of the names and contents of the files under `directories`, without their tests. */
-export function hashSourceCode(directories: string[]): string {
-  const hash = createHash('sha256');
-  for (const directory of directories) {
-    for (const name of readdirSync(directory, { recursive: true, encoding: 'utf8' }).sort()) {
-      const file = path.join(directory, name);
-      if (!name.includes('__tests__') && statSync(file).isFile()) {
-        hash.update(name).update(readFileSync(file));
-      }
-    }
-  }
-  return hash.digest('hex');
+import { buildSync } from 'esbuild';
+
+/** Returns a hash of the code that `entryFile` runs, with its imports. */
+export function hashProgram(entryFile: string): string {
+  const { outputFiles } = buildSync({
+    entryPoints: [entryFile],
+    bundle: true,
+    platform: 'node',
+    minify: true,
+    write: false,
+    logLevel: 'silent',
+  });
+  return createHash('sha256').update(outputFiles[0].contents).digest('hex');
 }
 
 /** Identifies a version of `file` without reading it: an OSM extract can have many gigabytes. */

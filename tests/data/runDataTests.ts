@@ -13,7 +13,7 @@ void runSession(async session => {
   }
   return runNode(
     session,
-    [require.resolve('jest/bin/jest'), '--config', path.join(__dirname, 'jest.config.js'), ...jestArguments],
+    [require.resolve('jest/bin/jest'), '--selectProjects=data', '--config=tests/jest.config.js', ...jestArguments],
     { ...OFFLINE_ENVIRONMENT, KEELWAY_DATA_DIRECTORY: path.resolve(dataDirectory) },
   );
 });

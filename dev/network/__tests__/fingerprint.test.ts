@@ -1,29 +1,31 @@
-import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { describeFileVersion, hashSourceCode } from '../fingerprint';
+import { describeFileVersion, hashProgram } from '../fingerprint';
 
 let directory;
+let entryFile;
 
 beforeEach(() => {
   directory = mkdtempSync(path.join(tmpdir(), 'fingerprint-'));
-  mkdirSync(path.join(directory, 'nested/__tests__'), { recursive: true });
-  writeFileSync(path.join(directory, 'nested/rule.ts'), 'first');
+  entryFile = path.join(directory, 'main.ts');
+  writeFileSync(entryFile, 'import { limit } from "./rule"; console.log(limit);');
+  writeFileSync(path.join(directory, 'rule.ts'), 'export const limit = 1;');
 });
 
 afterEach(() => rmSync(directory, { recursive: true }));
 
-test('the code hash changes with a nested file', () => {
-  const previousHash = hashSourceCode([directory]);
-  writeFileSync(path.join(directory, 'nested/rule.ts'), 'other');
-  expect(hashSourceCode([directory])).not.toBe(previousHash);
+test('the program hash changes with an imported file', () => {
+  const previousHash = hashProgram(entryFile);
+  writeFileSync(path.join(directory, 'rule.ts'), 'export const limit = 2;');
+  expect(hashProgram(entryFile)).not.toBe(previousHash);
 });
 
-test('the code hash ignores tests', () => {
-  const previousHash = hashSourceCode([directory]);
-  writeFileSync(path.join(directory, 'nested/__tests__/rule.test.ts'), 'test');
-  expect(hashSourceCode([directory])).toBe(previousHash);
+test('the program hash ignores a file that is not imported', () => {
+  const previousHash = hashProgram(entryFile);
+  writeFileSync(path.join(directory, 'other.ts'), 'export const limit = 2;');
+  expect(hashProgram(entryFile)).toBe(previousHash);
 });
 
 test('a missing input file is named', () => {
