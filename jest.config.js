@@ -20,7 +20,9 @@ const APP_ESM_PACKAGES = [
   '@firebase',
   'flatbush',
   'flatqueue',
+  'kdbush',
   'standard-navigation',
+  'supercluster',
   'suncalc',
 ];
 

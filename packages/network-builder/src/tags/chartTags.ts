@@ -20,7 +20,7 @@ export function readSeamark(reader: TagReader): Omit<Seamark, 'position'> | null
     name: reader.getText('seamark:name', 'name'),
     colours: colours ?? [],
     shape: reader.getKeywords(`seamark:${type}:shape`).at(0) ?? null,
-    category: reader.getKeywords(`seamark:${type}:category`).at(0) ?? null,
+    category: kind === 'hazard' ? type : (reader.getKeywords(`seamark:${type}:category`).at(0) ?? null),
     isLit: kind === 'light' || Object.keys(reader.tags).some(key => key.startsWith('seamark:light:')),
   };
 }

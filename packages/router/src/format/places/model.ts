@@ -25,7 +25,7 @@ export interface Seamark {
   colours: string[];
   /** `seamark:<type>:shape`, such as `can` or `conical`. */
   shape: string | null;
-  /** `seamark:<type>:category`, such as `north` or `port`. */
+  /** `seamark:<type>:category`, such as `north` or `port`; for a hazard, its `seamark:type`. */
   category: string | null;
   isLit: boolean;
 }
