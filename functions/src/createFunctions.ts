@@ -8,6 +8,7 @@ import { createFeedbackFunctions } from './feedback';
 import { createFuelPriceFunctions } from './fuelPrices';
 import { createNoticeFunctions } from './notices';
 import { createPlaceFunctions } from './places';
+import { createRouteFunctions } from './route';
 import { createSavedRouteFunctions } from './savedRoutes';
 import { createSignInFunctions } from './signIn';
 import { createTideFunctions } from './tides';
@@ -25,6 +26,7 @@ export function createFunctions(dependencies: Dependencies): Record<string, Http
     ...createEntitlementFunctions(dependencies),
     ...createFeedbackFunctions(dependencies),
     ...createPlaceFunctions(dependencies),
+    ...createRouteFunctions(dependencies),
     ...createSavedRouteFunctions(dependencies),
     ...createSignInFunctions(dependencies),
     ...createTileFunctions(dependencies),
