@@ -54,6 +54,7 @@ const appProject = {
   transformIgnorePatterns: [`node_modules/(?!(${APP_ESM_PACKAGES.join('|')})/)`],
   moduleNameMapper: { '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src' },
   setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/tests/support/jestSetupApp.ts'],
 };
 
 module.exports = {
