@@ -4,6 +4,7 @@ import { type CallableFunction, type CallableOptions, onCall } from 'firebase-fu
 
 import { createMemoryRateLimiter } from '../rateLimit';
 import { type AccessLevel, authorizeCaller, type Caller } from './caller';
+import { compressResponse } from './compressResponse';
 import { toHttpsError } from './httpsError';
 
 const DEFAULT_MAX_BODY_BYTES = 32 * 1024;
@@ -35,6 +36,7 @@ export function createCallable<T extends Endpoint>({
     windowMs: MS_PER_MINUTE,
   });
   return onCall(runtimeOptions, async request => {
+    compressResponse(request.rawRequest);
     try {
       const caller = authorizeCaller(request, accessLevel);
       countUserCall(caller.uid, performance.now());
