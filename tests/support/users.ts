@@ -12,7 +12,10 @@ export interface TestAccount extends TestUser {
   password: string;
 }
 
-async function requestIdToken(method: 'signUp' | 'signInWithPassword', credentials = {}): Promise<TestUser> {
+export async function requestIdToken(
+  method: 'signUp' | 'signInWithPassword' | 'signInWithCustomToken',
+  credentials = {},
+): Promise<TestUser> {
   const url = `${addresses.authUrl}/identitytoolkit.googleapis.com/v1/accounts:${method}?key=${addresses.apiKey}`;
   const response = await fetch(url, {
     method: 'POST',

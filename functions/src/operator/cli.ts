@@ -9,6 +9,7 @@ import type { z } from 'zod';
 import { publishFuelPrices } from '../fuelPrices/fuelPriceStore';
 import { publishNotices } from '../notices/noticeStore';
 import { setEditorClaim } from './editorClaim';
+import { grantPremium, revokePremium } from './premiumGrant';
 import { readRowFile } from './rowFile';
 
 const app = initializeApp();
@@ -61,6 +62,25 @@ program
   .action(async (email: string) => {
     await setEditorClaim(getAuth(app), email, false);
     console.log(`${email} is no editor once the current ID token expires, within an hour`);
+  });
+
+program
+  .command('grant-premium')
+  .description("replace an account's entitlement with Premium that needs no purchase")
+  .argument('<email>')
+  .argument('<last-date>', 'the last day of access, as YYYY-MM-DD in UTC')
+  .action(async (email: string, lastDate: string) => {
+    await grantPremium(getAuth(app), getFirestore(app), email, lastDate);
+    console.log(`${email} has Premium through ${lastDate}`);
+  });
+
+program
+  .command('revoke-premium')
+  .description("remove an account's entitlement; a store subscription can still be restored")
+  .argument('<email>')
+  .action(async (email: string) => {
+    await revokePremium(getAuth(app), getFirestore(app), email);
+    console.log(`${email} has no entitlement`);
   });
 
 program.parseAsync().catch((error: Error) => program.error(error.message));

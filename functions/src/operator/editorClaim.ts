@@ -1,12 +1,10 @@
 import type { Auth } from 'firebase-admin/auth';
 
+import { getVerifiedUser } from './verifiedUser';
+
 /** Sets or removes the `editor` claim, and keeps the account's other claims. */
 export async function setEditorClaim(auth: Auth, email: string, isEditor: boolean): Promise<void> {
-  const user = await auth.getUserByEmail(email.trim());
-  // Anyone can register any address, so only a verified one identifies its owner.
-  if (isEditor && !user.emailVerified) {
-    throw new Error(`The address ${email} is not verified; its owner must sign in with a one-time code first`);
-  }
+  const user = await (isEditor ? getVerifiedUser(auth, email) : auth.getUserByEmail(email.trim()));
   const { editor, ...otherClaims } = user.customClaims ?? {};
   await auth.setCustomUserClaims(user.uid, isEditor ? { ...otherClaims, editor: true } : otherClaims);
 }

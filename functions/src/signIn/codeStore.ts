@@ -7,6 +7,9 @@ import type { DocumentReference, Timestamp } from 'firebase-admin/firestore';
 
 import type { Dependencies } from '../dependencies';
 
+/** A parallel guess can lose to every counted failure before it reads a void code; the default of 5 is too few. */
+const MAX_TRANSACTION_ATTEMPT_COUNT = 2 * SIGN_IN_CODE.maxFailureCount;
+
 type StoreDependencies = Pick<Dependencies, 'getFirestore' | 'getSetting'>;
 type TimedStoreDependencies = StoreDependencies & Pick<Dependencies, 'getNowMs'>;
 
@@ -52,22 +55,25 @@ export async function consumeSignInCode(
   code: string,
 ): Promise<boolean> {
   const reference = await getCodeReference(dependencies, email);
-  return reference.firestore.runTransaction(async transaction => {
-    const stored = (await transaction.get(reference)).data() as SignInCodeDocument | undefined;
-    if (
-      !stored ||
-      stored.expiresAt.toMillis() <= dependencies.getNowMs() ||
-      stored.failureCount >= SIGN_IN_CODE.maxFailureCount
-    ) {
-      return false;
-    }
-    if (!timingSafeEqual(stored.codeHash, hashCode(dependencies, email, code))) {
-      transaction.update(reference, { failureCount: stored.failureCount + 1 });
-      return false;
-    }
-    transaction.delete(reference);
-    return true;
-  });
+  return reference.firestore.runTransaction(
+    async transaction => {
+      const stored = (await transaction.get(reference)).data() as SignInCodeDocument | undefined;
+      if (
+        !stored ||
+        stored.expiresAt.toMillis() <= dependencies.getNowMs() ||
+        stored.failureCount >= SIGN_IN_CODE.maxFailureCount
+      ) {
+        return false;
+      }
+      if (!timingSafeEqual(stored.codeHash, hashCode(dependencies, email, code))) {
+        transaction.update(reference, { failureCount: stored.failureCount + 1 });
+        return false;
+      }
+      transaction.delete(reference);
+      return true;
+    },
+    { maxAttempts: MAX_TRANSACTION_ATTEMPT_COUNT },
+  );
 }
 
 export async function deleteSignInCode(dependencies: StoreDependencies, email: string): Promise<void> {
