@@ -28,16 +28,6 @@ function isOnSegment(fraction: number, segment: Vector): boolean {
   return Math.abs(fraction - clampFraction(fraction)) * Math.hypot(segment.eastM, segment.northM) <= TOUCH_TOLERANCE_M;
 }
 
-/** Returns the fraction of the segment from `start` to `end` that is nearest to `point`, and the distance to it. */
-export function projectOnSegment(point: LatLng, start: LatLng, end: LatLng): { fraction: number; distanceM: number } {
-  const segment = getVector(start, end, point.lat);
-  const offset = getVector(start, point, point.lat);
-  const squaredLength = segment.eastM ** 2 + segment.northM ** 2;
-  const fraction = clampFraction((offset.eastM * segment.eastM + offset.northM * segment.northM) / squaredLength);
-  const distanceM = Math.hypot(offset.eastM - fraction * segment.eastM, offset.northM - fraction * segment.northM);
-  return { fraction, distanceM };
-}
-
 /** Returns the fraction of the first segment at which the second crosses or touches it; null if it does not. */
 export function findIntersection(start: LatLng, end: LatLng, otherStart: LatLng, otherEnd: LatLng): number | null {
   const segment = getVector(start, end, otherStart.lat);

@@ -1,9 +1,9 @@
-import { type Bounds, getBounds, type LatLng, METERS_PER_DEGREE, RADIANS_PER_DEGREE } from '@keelway/domain/geo';
+import { type Bounds, getBounds, type LatLng, padBounds, projectOntoSegment } from '@keelway/domain/geo';
 import Flatbush from 'flatbush';
 import type { Position } from 'geojson';
 
 import { convertToLatLng, getPathBounds, isInsideRings } from '../geometry/positions';
-import { findIntersection, projectOnSegment } from '../geometry/segments';
+import { findIntersection } from '../geometry/segments';
 import { ChainItems } from './ChainItems';
 import {
   type Chain,
@@ -20,12 +20,6 @@ export const ATTACHMENT_RADIUS_M = 25;
 
 /** The index has one box for each run of up to this many segments. */
 const CHUNK_SEGMENT_COUNT = 16;
-
-function expandBounds({ west, south, east, north }: Bounds, marginM: number): Bounds {
-  const latMargin = marginM / METERS_PER_DEGREE;
-  const lonMargin = latMargin / Math.cos(north * RADIANS_PER_DEGREE);
-  return { west: west - lonMargin, south: south - latMargin, east: east + lonMargin, north: north + latMargin };
-}
 
 function createLocation(chain: Chain, segment: number, fraction: number): ChainLocation {
   const { offsetsM } = chain;
@@ -65,8 +59,12 @@ export class ChainIndex {
   findNearest(point: LatLng, radiusM: number): ChainLocation | null {
     let nearest: ChainLocation | null = null;
     let nearestDistanceM = radiusM;
-    this.visitSegments(expandBounds(getBounds([point]), radiusM), (chain, segment) => {
-      const { fraction, distanceM } = projectOnSegment(point, chain.points[segment], chain.points[segment + 1]);
+    this.visitSegments(padBounds(getBounds([point]), radiusM), (chain, segment) => {
+      const { fraction, offsetM: distanceM } = projectOntoSegment(
+        point,
+        chain.points[segment],
+        chain.points[segment + 1],
+      );
       if (distanceM <= nearestDistanceM) {
         nearest = createLocation(chain, segment, fraction);
         nearestDistanceM = distanceM;
@@ -81,7 +79,7 @@ export class ChainIndex {
     for (const points of paths.map(path => path.map(convertToLatLng))) {
       for (let index = 1; index < points.length; index += 1) {
         const [start, end] = [points[index - 1], points[index]];
-        this.visitSegments(expandBounds(getBounds([start, end]), OFFSET_TOLERANCE_M), (chain, segment) => {
+        this.visitSegments(padBounds(getBounds([start, end]), OFFSET_TOLERANCE_M), (chain, segment) => {
           const fraction = findIntersection(chain.points[segment], chain.points[segment + 1], start, end);
           const location = fraction === null ? null : createLocation(chain, segment, fraction);
           if (location && !crossings.some(crossing => isSameLocation(crossing, location))) {

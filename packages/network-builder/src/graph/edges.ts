@@ -13,6 +13,7 @@ import {
   getAttributesAt,
   getRangeDistanceM,
   type Junction,
+  listCoincidentLocations,
   OFFSET_TOLERANCE_M,
 } from './chains';
 
@@ -85,6 +86,19 @@ function getCoordinates({ points, offsetsM }: Chain, { startM, endM }: Piece): F
   return coordinates;
 }
 
+/** A point on a junction is put on each of its chains, because a culvert or a cut may disconnect any one of them. */
+function spreadOverJunction(placement: Placement): Placement[] {
+  const { chain, startM, endM, structure } = placement;
+  return startM < endM
+    ? [placement]
+    : listCoincidentLocations({ chain, offsetM: startM }).map(({ chain, offsetM }) => ({
+        chain,
+        startM: offsetM,
+        endM: offsetM,
+        structure,
+      }));
+}
+
 /** Returns the pieces that a placement is on: each one that a range overlaps, or the first that has a point. */
 function findOccupiedPieces(pieces: Piece[], { startM, endM }: Placement): Piece[] {
   const overlapping = pieces.filter(piece => Math.min(endM, piece.endM) > Math.max(startM, piece.startM));
@@ -95,7 +109,7 @@ function findOccupiedPieces(pieces: Piece[], { startM, endM }: Placement): Piece
 
 /** Turns the chains into edges, and fills in the `extents` of each placed structure. */
 export function buildWaterwayModel(chains: readonly Chain[], features: ChainFeatures): WaterwayModel {
-  const placements = new ChainItems(features.placements);
+  const placements = new ChainItems(features.placements.flatMap(spreadOverJunction));
   const restrictions = new ChainItems(features.restrictions);
   const cuts = new ChainItems(features.cuts);
   const edges: EdgeModel[] = [];
