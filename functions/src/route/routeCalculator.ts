@@ -2,14 +2,27 @@ import type { RouteRequest, RouteResponse } from '@keelway/domain/route';
 import { loadNetwork, planRoute } from '@keelway/router';
 
 import type { Dependencies } from '../dependencies';
+import { listRoutingNotices } from '../notices/noticeStore';
+import { createRoutingNoticeGetter, markNoticesUnavailable } from '../notices/routingNotices';
 
 /** Loads the network, and returns the handler of the `route` function. */
 export function createRouteCalculator({
   networkDirectory,
+  getFirestore,
   getNowMs,
-}: Pick<Dependencies, 'networkDirectory' | 'getNowMs'>): (request: RouteRequest) => Promise<RouteResponse> {
+}: Pick<Dependencies, 'networkDirectory' | 'getFirestore' | 'getNowMs'>): (
+  request: RouteRequest,
+) => Promise<RouteResponse> {
   const network = loadNetwork(networkDirectory);
+  const getNotices = createRoutingNoticeGetter(async fromMs => listRoutingNotices(await getFirestore(), fromMs));
+
   return async function calculateRoute(request) {
-    return planRoute(network, request, { nowMs: getNowMs() });
+    const nowMs = getNowMs();
+    const departureMs = request.departureAt === undefined ? nowMs : Date.parse(request.departureAt);
+    const notices = await getNotices(Math.min(nowMs, departureMs));
+    if (notices === null) {
+      return markNoticesUnavailable(planRoute(network, request, { nowMs }));
+    }
+    return planRoute(network, request, { nowMs, notices });
   };
 }
