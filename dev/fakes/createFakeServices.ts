@@ -1,0 +1,41 @@
+import type { Persistence } from 'firebase/auth';
+
+import type { AppServices, DeviceLocale } from '../../src/services/AppServices';
+import { createBackend } from '../../src/services/backend';
+import type { MapComponents } from '../../src/services/map';
+import { createFakeClock, type FakeClock } from './clock';
+import { createFakeConnectivity, type FakeConnectivity } from './connectivity';
+import { connectEmulators, type EmulatorAddresses, getEmulatorBackendConfig } from './emulatorBackend';
+import { createFakeHaptics, type FakeHaptics } from './haptics';
+import { createFakeLocation, type FakeLocation } from './location';
+
+export interface FakeServices extends AppServices {
+  clock: FakeClock;
+  connectivity: FakeConnectivity;
+  haptics: FakeHaptics;
+  location: FakeLocation;
+}
+
+interface FakeServicesOptions {
+  addresses: EmulatorAddresses;
+  authPersistence: Persistence;
+  locale: DeviceLocale;
+  map: MapComponents;
+}
+
+/** The services of the browser preview and the acceptance tests: the real emulators, and a fake device. */
+export function createFakeServices({ addresses, authPersistence, locale, map }: FakeServicesOptions): FakeServices {
+  const clock = createFakeClock();
+  const connectivity = createFakeConnectivity();
+  const backend = createBackend(getEmulatorBackendConfig(addresses), authPersistence, connectivity);
+  connectEmulators(backend, addresses);
+  return {
+    backend,
+    clock,
+    connectivity,
+    haptics: createFakeHaptics(),
+    locale,
+    location: createFakeLocation({ permission: 'undetermined', getNowMs: clock.getTimeMs }),
+    map,
+  };
+}

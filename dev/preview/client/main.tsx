@@ -1,0 +1,32 @@
+import 'maplibre-gl/dist/maplibre-gl.css';
+import './preview.css';
+
+import { browserLocalPersistence } from 'firebase/auth';
+import { createRoot } from 'react-dom/client';
+
+import { App } from '../../../App';
+import { createFakeServices, type FakeServices } from '../../fakes/createFakeServices';
+import type { EmulatorAddresses } from '../../fakes/emulatorBackend';
+import { previewMap } from './map';
+import { type MapDriver, mapDriver } from './map/mapDriver';
+
+/** Defined by `startPreview`. */
+declare const EMULATOR_ADDRESSES: EmulatorAddresses;
+
+declare global {
+  interface Window {
+    /** Lets the screenshot scenes and the browser console control the fake device. */
+    preview: { services: FakeServices; map: MapDriver };
+  }
+}
+
+const services = createFakeServices({
+  addresses: EMULATOR_ADDRESSES,
+  authPersistence: browserLocalPersistence,
+  locale: { languageCodes: navigator.languages.map(tag => tag.split('-')[0]), uses24HourClock: true },
+  map: previewMap,
+});
+
+window.preview = { services, map: mapDriver };
+
+createRoot(document.querySelector('#root') ?? document.body).render(<App services={services} />);

@@ -1,0 +1,128 @@
+import path from 'node:path';
+
+import type { LatLng } from '@keelway/domain/geo';
+import type { TFunction } from 'i18next';
+import type { Locator, Page } from 'playwright-core';
+
+import { type Device, EXTRA_DEVICES, PHONE } from './devices';
+
+const SETTLE_MS = 500;
+const CONTROL_SELECTOR = ['button', 'radio', 'switch', 'checkbox', 'link', 'tab']
+  .map(role => `[role="${role}"]`)
+  .concat('button', 'a', 'input', 'textarea')
+  .join(',');
+
+interface AppDriverOptions {
+  page: Page;
+  t: TFunction;
+  language: string;
+  outputDirectory: string;
+  hasExtraDevices: boolean;
+  emulateDevice: (device: Device) => Promise<void>;
+}
+
+/** Operates the preview as a user would. `t` gives the app's texts in the run's language. */
+export class AppDriver {
+  readonly page: Page;
+  readonly t: TFunction;
+
+  constructor(private readonly options: AppDriverOptions) {
+    this.page = options.page;
+    this.t = options.t;
+  }
+
+  /** Finds the visible control whose label or text contains `name`, on the topmost screen. */
+  getControl(name: string): Locator {
+    const controls = this.page.locator(CONTROL_SELECTOR).filter({ visible: true });
+    const labelledControls = this.page.getByLabel(name).and(controls);
+    return labelledControls.or(controls.filter({ hasText: name })).last();
+  }
+
+  async tap(name: string): Promise<void> {
+    await this.getControl(name).click();
+  }
+
+  async fill(label: string, text: string): Promise<void> {
+    await this.page.getByRole('textbox', { name: label }).last().fill(text);
+  }
+
+  async waitForText(text: string | RegExp): Promise<void> {
+    await this.page.getByText(text).filter({ visible: true }).first().waitFor();
+  }
+
+  async moveMap(center: LatLng, zoom: number): Promise<void> {
+    await this.page.waitForFunction(() => window.preview.map.isVisible());
+    await this.page.evaluate(camera => window.preview.map.jumpTo(camera.center, camera.zoom), { center, zoom });
+  }
+
+  async longPressMap(position: LatLng): Promise<void> {
+    await this.page.waitForFunction(() => window.preview.map.isVisible());
+    await this.page.evaluate(point => window.preview.map.longPress(point), position);
+  }
+
+  async setOnline(isOnline: boolean): Promise<void> {
+    await this.page.evaluate(value => window.preview.services.connectivity.setOnline(value), isOnline);
+  }
+
+  /** Sets the app's clock; the backend keeps the real time. */
+  async setTime(instant: string): Promise<void> {
+    await this.page.evaluate(epochMs => window.preview.services.clock.setTime(epochMs), Date.parse(instant));
+  }
+
+  /** Makes calls to a function fail with a network error, or never answer, until `restoreFunctions`. */
+  async breakFunction(name: string, fault: 'unreachable' | 'unanswered'): Promise<void> {
+    await this.page.route(`**/${name}`, route => (fault === 'unreachable' ? route.abort() : undefined));
+  }
+
+  async restoreFunctions(): Promise<void> {
+    await this.page.unrouteAll({ behavior: 'ignoreErrors' });
+  }
+
+  /** Saves the current state as `<name>.<variant>.png`, in light and dark and on the scene's other devices. */
+  async capture(name: string): Promise<void> {
+    const { language, hasExtraDevices, emulateDevice } = this.options;
+    await this.assertControlsAreLabelled(name);
+    if (language !== 'en') {
+      await this.saveScreenshot(`${name}.${language}`);
+      return;
+    }
+    await this.saveScreenshot(`${name}.light`);
+    await this.page.emulateMedia({ colorScheme: 'dark' });
+    await this.saveScreenshot(`${name}.dark`);
+    await this.page.emulateMedia({ colorScheme: 'light' });
+    if (hasExtraDevices) {
+      for (const [deviceName, device] of Object.entries(EXTRA_DEVICES)) {
+        await emulateDevice(device);
+        await this.saveScreenshot(`${name}.${deviceName}`);
+      }
+      await emulateDevice(PHONE);
+      await this.waitUntilSettled();
+    }
+  }
+
+  async waitUntilSettled(): Promise<void> {
+    // Twice, because a camera that comes to rest makes the app load what is in view.
+    for (let round = 0; round < 2; round += 1) {
+      await this.page.waitForTimeout(SETTLE_MS);
+      await this.page.waitForFunction(() => window.preview.map.isIdle() && document.fonts.status === 'loaded');
+    }
+  }
+
+  private async saveScreenshot(fileName: string): Promise<void> {
+    await this.waitUntilSettled();
+    await this.page.screenshot({ path: path.join(this.options.outputDirectory, `${fileName}.png`) });
+  }
+
+  private async assertControlsAreLabelled(name: string): Promise<void> {
+    const unlabelledControls = await this.page.locator(CONTROL_SELECTOR).evaluateAll(controls =>
+      controls
+        // An icon's glyph is text too, so a label must have a letter or a digit.
+        .filter(control => !/[\p{L}\p{N}]/u.test(`${control.getAttribute('aria-label') ?? ''}${control.textContent}`))
+        .filter(control => !control.closest('[aria-hidden="true"]'))
+        .map(control => control.outerHTML.slice(0, 200)),
+    );
+    if (unlabelledControls.length > 0) {
+      throw new Error(`${name} has controls without a label: ${unlabelledControls.join('\n')}`);
+    }
+  }
+}

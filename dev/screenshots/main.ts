@@ -1,0 +1,78 @@
+import { existsSync } from 'node:fs';
+import { mkdir, readdir } from 'node:fs/promises';
+import path from 'node:path';
+
+import { Command } from 'commander';
+import { chromium } from 'playwright-core';
+
+import { LOOPBACK_HOST } from '../backend/addresses';
+import { startBackend } from '../backend/startBackend';
+import { buildDevNetwork } from '../network/buildDevNetwork';
+import { getPreviewPort } from '../ports';
+import { startPreview } from '../preview/startPreview';
+import { runSession, type Session } from '../process/session';
+import { runScene } from './runScene';
+import type { Scene } from './scene';
+
+const SCENE_DIRECTORY = path.join(__dirname, 'scenes');
+const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+
+const program = new Command('screenshots')
+  .argument('[pattern]', 'run only the scenes whose name matches this regular expression', '')
+  .option('--output <directory>', 'where the PNG files go', 'screenshots')
+  .option('--attach', 'use the running "npm run dev" instead of starting a backend')
+  .option('--quick', 'capture only the phone, in light and dark')
+  .option('--scenes <file>', 'take the scenes from this module instead of dev/screenshots/scenes')
+  .parse();
+const options = program.opts<{ output: string; attach?: true; quick?: true; scenes?: string }>();
+
+function findChromium(): string {
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const candidates = CHROMIUM_COMMANDS.flatMap(command => directories.map(directory => path.join(directory, command)));
+  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(candidate => existsSync(candidate));
+  if (!executablePath) {
+    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
+  }
+  return executablePath;
+}
+
+async function loadScenes(pattern: RegExp): Promise<Scene[]> {
+  const files = options.scenes
+    ? [path.resolve(options.scenes)]
+    : (await readdir(SCENE_DIRECTORY)).map(name => path.join(SCENE_DIRECTORY, name));
+  const modules: { scenes: Scene[] }[] = await Promise.all(files.map(file => import(file)));
+  return modules.flatMap(module => module.scenes).filter(scene => pattern.test(scene.name));
+}
+
+/** Returns the preview's port. */
+async function startServers(session: Session): Promise<number> {
+  const backend = await startBackend(session, { profile: 'screenshots', buildNetwork: async () => buildDevNetwork() });
+  const port = getPreviewPort('screenshots');
+  session.defer(await startPreview({ port, ...backend }));
+  return port;
+}
+
+void runSession(async session => {
+  const executablePath = findChromium();
+  const scenes = await loadScenes(new RegExp(program.processedArgs[0]));
+  const previewUrl = `http://${LOOPBACK_HOST}:${options.attach ? getPreviewPort('dev') : await startServers(session)}`;
+  const outputDirectory = path.resolve(options.output);
+  await mkdir(outputDirectory, { recursive: true });
+  const browser = await chromium.launch({ executablePath });
+  session.defer(() => browser.close());
+
+  let failedCount = 0;
+  for (const scene of scenes) {
+    const hasExtraDevices = scene.isMain === true && !options.quick;
+    const failures = [];
+    for (const language of hasExtraDevices ? ['en', 'de'] : ['en']) {
+      failures.push(...(await runScene(scene, { browser, previewUrl, outputDirectory, language, hasExtraDevices })));
+    }
+    console.log([`${failures.length === 0 ? 'ok  ' : 'FAIL'} ${scene.name}`, ...new Set(failures)].join('\n  '));
+    failedCount += failures.length === 0 ? 0 : 1;
+  }
+  console.log(
+    `${scenes.length - failedCount} scenes passed and ${failedCount} failed; pictures are in ${outputDirectory}`,
+  );
+  return failedCount === 0 && scenes.length > 0 ? 0 : 1;
+});

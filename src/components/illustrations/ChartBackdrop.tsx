@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
+
+import { darkPalette } from '../../theme/palettes/dark';
+
+const { map } = darkPalette;
+
+const SEA = 'M215 -10C222 22 246 30 262 48C280 68 304 58 322 74C342 92 366 78 400 96V-10Z';
+const RIVER = 'M290 50C282 84 300 100 286 126C272 152 236 150 232 184C228 216 262 226 268 252C272 274 256 296 262 330';
+const CANAL = 'M286 126C312 132 338 128 348 150C358 172 346 196 356 216C364 236 336 252 318 268L266 286';
+const BROOKS =
+  'M232 184C206 178 190 196 164 190S120 160 92 168M356 216L400 226M268 252C240 262 226 286 196 292M240 26C214 50 180 44 160 70S110 92 84 84';
+const ROUTE = 'M288 84C290 100 294 112 286 126C312 132 338 128 348 150C358 172 346 196 356 216C364 236 336 252 318 268';
+
+/** A dark chart with a route, which fills its parent behind a hero's title. */
+export function ChartBackdrop(): ReactElement {
+  return (
+    <Svg
+      style={StyleSheet.absoluteFill}
+      width="100%"
+      height="100%"
+      viewBox="0 0 390 310"
+      preserveAspectRatio="xMaxYMid slice"
+      aria-hidden
+    >
+      <Rect width={390} height={310} fill={darkPalette.background} />
+      <G fill="none" strokeLinecap="round" strokeLinejoin="round">
+        {[72, 48, 24].map(strokeWidth => (
+          <Path key={strokeWidth} d={SEA} stroke={map.waterOffshore} strokeWidth={strokeWidth} opacity={0.16} />
+        ))}
+        <Path d={SEA} fill={map.waterOffshore} stroke={map.shoreline} strokeWidth={1.2} />
+        <Path d={BROOKS} stroke={map.waterMinor} strokeWidth={2} opacity={0.8} />
+        <Path d={RIVER} stroke={map.waterOffshore} strokeWidth={8} />
+        <Path d={CANAL} stroke={map.waterOffshore} strokeWidth={5} />
+        <Path d={ROUTE} stroke={map.routeCasing} strokeWidth={9} />
+        <Path d={ROUTE} stroke={map.route} strokeWidth={4.5} />
+      </G>
+      <Circle cx={288} cy={84} r={7.5} fill={map.routeCasing} stroke={map.route} strokeWidth={4} />
+      <Circle cx={318} cy={268} r={13} fill={darkPalette.text} stroke={map.routeCasing} strokeWidth={2} />
+      <Path
+        d="M313.500 275V262H323L321 265.500L323 269H313.500"
+        fill={map.routeCasing}
+        stroke={map.routeCasing}
+        strokeWidth={1.6}
+        strokeLinejoin="round"
+      />
+    </Svg>
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { type ColorName, createStyles } from '../../theme';
+import { Row } from '../Stack';
+import { Text } from '../Text';
+
+interface MapLabelProps {
+  text: string;
+  color?: ColorName;
+  leading?: ReactNode;
+}
+
+/** A small caption that floats on the map, such as a credit or a legend entry. */
+export function MapLabel({ text, color = 'textSecondary', leading }: MapLabelProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Row gap="xs" style={styles.label}>
+      {leading}
+      <Text variant="caption" color={color} maxFontSizeMultiplier={1.3} style={styles.text}>
+        {text}
+      </Text>
+    </Row>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  label: {
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xxs,
+    borderRadius: radii.badge,
+    backgroundColor: colors.surface,
+    pointerEvents: 'none',
+  },
+  text: { flexShrink: 1 },
+}));

@@ -1,0 +1,140 @@
+import BottomSheet, { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { type LayoutChangeEvent, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyles, useTheme } from '../../theme';
+import { useBottomInset } from '../Screen';
+
+const HANDLE_HEIGHT = 18;
+const MAX_RESTING_HEIGHT_RATIO = 0.66;
+
+export interface MapSheetHandle {
+  expand(): void;
+  /** Returns to the height that shows the header and the summary. */
+  rest(): void;
+}
+
+/** The sheet has up to three heights: the header alone, the header with the summary, and the whole screen. */
+export interface MapSheetContent {
+  ref?: Ref<MapSheetHandle>;
+  header: ReactNode;
+  summary?: ReactNode;
+  details?: ReactNode;
+  /** Stays visible at every height. */
+  footer?: ReactNode;
+}
+
+interface MapSheetProps extends MapSheetContent {
+  containerHeight: number;
+  onRestingHeightChange: (height: number) => void;
+}
+
+function useMeasuredHeight(): [number, (event: LayoutChangeEvent) => void] {
+  const [height, setHeight] = useState(0);
+  return [height, event => setHeight(Math.round(event.nativeEvent.layout.height))];
+}
+
+export function MapSheet({
+  ref,
+  header,
+  summary,
+  details,
+  footer,
+  containerHeight,
+  onRestingHeightChange,
+}: MapSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { spacing } = useTheme();
+  const styles = useStyles();
+  const topInset = useSafeAreaInsets().top + spacing.sm;
+  const bottomInset = useBottomInset();
+  const sheetRef = useRef<BottomSheet>(null);
+  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
+  const [headerHeight, measureHeader] = useMeasuredHeight();
+  const [summaryHeight, measureSummary] = useMeasuredHeight();
+  const [footerHeight, measureFooter] = useMeasuredHeight();
+
+  const maxRestingHeight = Math.round(containerHeight * MAX_RESTING_HEIGHT_RATIO);
+  const headerOnlyHeight = HANDLE_HEIGHT + headerHeight + footerHeight;
+  const restingHeight = Math.min(headerOnlyHeight + summaryHeight, maxRestingHeight);
+  const isExpandable = Boolean(details) || headerOnlyHeight + summaryHeight > maxRestingHeight;
+  const isCollapsible = Boolean(summary);
+  // Keeps the count of snap points constant while the content is measured, so the resting index stays valid.
+  const collapsedHeight = Math.min(headerOnlyHeight, restingHeight - 1);
+  const restingIndex = isCollapsible ? 1 : 0;
+  const snapPoints = useMemo(
+    () => [...(isCollapsible ? [collapsedHeight] : []), restingHeight, ...(isExpandable ? ['100%'] : [])],
+    [isCollapsible, collapsedHeight, restingHeight, isExpandable],
+  );
+
+  useEffect(() => onRestingHeightChange(restingHeight), [onRestingHeightChange, restingHeight]);
+  useImperativeHandle(
+    ref,
+    () => ({
+      expand: () => sheetRef.current?.expand(),
+      rest() {
+        scrollRef.current?.scrollTo({ y: 0, animated: false });
+        sheetRef.current?.snapToIndex(restingIndex);
+      },
+    }),
+    [restingIndex],
+  );
+
+  return (
+    <>
+      <BottomSheet
+        ref={sheetRef}
+        index={restingIndex}
+        snapPoints={snapPoints}
+        topInset={topInset}
+        enableDynamicSizing={false}
+        accessible={false}
+        accessibilityLabel={t('map.sheet')}
+        backgroundStyle={styles.background}
+        handleStyle={styles.handle}
+        handleIndicatorStyle={styles.handleIndicator}
+      >
+        <BottomSheetScrollView ref={scrollRef} contentContainerStyle={{ paddingBottom: footerHeight }}>
+          <View onLayout={measureHeader} style={styles.block}>
+            {header}
+          </View>
+          <View onLayout={measureSummary}>{summary && <View style={styles.block}>{summary}</View>}</View>
+          {details && <View style={[styles.block, styles.details]}>{details}</View>}
+        </BottomSheetScrollView>
+      </BottomSheet>
+      <View
+        onLayout={measureFooter}
+        style={[styles.footer, { paddingBottom: footer ? Math.max(bottomInset, spacing.md) : bottomInset }]}
+      >
+        {footer && <View style={styles.footerContent}>{footer}</View>}
+      </View>
+    </>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
+  background: {
+    backgroundColor: colors.surface,
+    borderRadius: 0,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    ...shadows.sheet,
+  },
+  handle: { height: HANDLE_HEIGHT, padding: 0, justifyContent: 'center' },
+  handleIndicator: { width: 36, height: 5, backgroundColor: colors.inputBorder },
+  block: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md, gap: spacing.md },
+  details: { paddingTop: spacing.sm, gap: spacing.xl },
+  footer: { position: 'absolute', left: 0, right: 0, bottom: 0, backgroundColor: colors.surface },
+  footerContent: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, gap: spacing.sm },
+}));

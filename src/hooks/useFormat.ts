@@ -1,0 +1,24 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '../services/ServicesContext';
+import { useSettingsStore } from '../stores/settingsStore';
+import { createQuantityFormat, type QuantityFormat } from '../utils/quantityFormat';
+import { createTimeFormat, type TimeFormat } from '../utils/timeFormat';
+
+export type Format = QuantityFormat & TimeFormat;
+
+/** Formats quantities and times in the user's language and units. */
+export function useFormat(): Format {
+  const { t, i18n } = useTranslation();
+  const { uses24HourClock } = useServices().locale;
+  const units = useSettingsStore(settings => settings.units);
+  const prefersNauticalUnits = useSettingsStore(settings => settings.prefersNauticalUnits);
+  return useMemo(
+    () => ({
+      ...createQuantityFormat(t, i18n.language, { units, prefersNauticalUnits }),
+      ...createTimeFormat(t, i18n.language, uses24HourClock),
+    }),
+    [t, i18n.language, units, prefersNauticalUnits, uses24HourClock],
+  );
+}

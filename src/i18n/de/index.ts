@@ -1,0 +1,13 @@
+import { common } from './common';
+import { map } from './map';
+import { planner } from './planner';
+import { result } from './result';
+import { safety } from './safety';
+
+export const de = {
+  ...common,
+  ...map,
+  ...planner,
+  ...result,
+  ...safety,
+};

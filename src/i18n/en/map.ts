@@ -1,0 +1,25 @@
+export const map = {
+  map: {
+    label: 'Map',
+    sheet: 'Details',
+    yourPosition: 'Your position',
+    locate: 'Show my position',
+    locationOffTitle: 'Location is off',
+    locationOffMessage: 'Allow precise location for Keelway in the settings to see your position and use live routing.',
+    openSettings: 'Open settings',
+    boatHeight: '{{height}} high',
+    changeBoat: 'Change boat: {{name}}, {{height}}',
+    sampleData: 'Sample data – not for navigation',
+    pressedPoint: 'Dropped pin',
+    setStart: 'Set as start',
+    setDestination: 'Set as destination',
+    addVia: 'Add as via point',
+    planRoute: 'Plan route',
+    progress: {
+      empty: { title: 'Where to?', hint: 'Touch and hold the map' },
+      hasStart: { title: 'Start is set', hint: 'Now hold your destination' },
+      hasDestination: { title: 'Destination is set', hint: 'Now hold your start' },
+      complete: { title: 'Stops are set', hint: 'Ready to calculate' },
+    },
+  },
+} as const;

@@ -1,0 +1,64 @@
+import { DarkTheme, DefaultTheme, NavigationContainer, type Theme as NavigationTheme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StatusBar } from 'react-native';
+
+import { SAFETY_ACK_VERSION } from '../config/versions';
+import { BoatPickerScreen } from '../screens/boatPicker/BoatPickerScreen';
+import { PlannerScreen } from '../screens/planner/PlannerScreen';
+import { RouteResultScreen } from '../screens/routeResult/RouteResultScreen';
+import { SafetyNoticeScreen } from '../screens/safetyNotice/SafetyNoticeScreen';
+import { StopPickerScreen } from '../screens/stopPicker/StopPickerScreen';
+import { UsageInstructionsScreen } from '../screens/usageInstructions/UsageInstructionsScreen';
+import { useSettingsStore } from '../stores/settingsStore';
+import { type Theme, useTheme } from '../theme';
+import { MainTabs } from './MainTabs';
+import type { StackParamList } from './types';
+import { useHeaderOptions } from './useHeaderOptions';
+
+const Stack = createNativeStackNavigator<StackParamList>();
+
+function createNavigationTheme({ colors, isDark }: Theme): NavigationTheme {
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  const { primary, background, surface, text, border } = colors;
+  return { ...baseTheme, colors: { ...baseTheme.colors, primary, background, card: surface, text, border } };
+}
+
+export function AppNavigator(): ReactElement {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const headerOptions = useHeaderOptions();
+  const hasAcceptedNotice = useSettingsStore(settings => settings.safetyAckVersion === SAFETY_ACK_VERSION);
+  return (
+    <NavigationContainer theme={createNavigationTheme(theme)}>
+      <StatusBar barStyle="light-content" />
+      <Stack.Navigator screenOptions={{ ...headerOptions, headerBackButtonDisplayMode: 'minimal' }}>
+        {hasAcceptedNotice ? (
+          <>
+            <Stack.Screen
+              name="Tabs"
+              component={MainTabs}
+              options={{ title: t('common.appName'), headerShown: false }}
+            />
+            <Stack.Screen name="Planner" component={PlannerScreen} options={{ title: t('planner.title') }} />
+            <Stack.Screen name="StopPicker" component={StopPickerScreen} options={{ headerShown: false }} />
+            <Stack.Screen name="BoatPicker" component={BoatPickerScreen} options={{ title: t('boatPicker.title') }} />
+            <Stack.Screen name="RouteResult" component={RouteResultScreen} options={{ headerShown: false }} />
+          </>
+        ) : (
+          <Stack.Screen
+            name="SafetyNotice"
+            component={SafetyNoticeScreen}
+            options={{ title: t('common.appName'), headerShown: false }}
+          />
+        )}
+        <Stack.Screen
+          name="UsageInstructions"
+          component={UsageInstructionsScreen}
+          options={{ title: t('usage.title') }}
+        />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

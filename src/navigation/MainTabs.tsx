@@ -1,0 +1,35 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MapScreen } from '../screens/map/MapScreen';
+import { useTheme } from '../theme';
+import { TabIcon } from './TabIcon';
+import type { TabParamList } from './types';
+import { useHeaderOptions } from './useHeaderOptions';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+export function MainTabs(): ReactElement {
+  const { t } = useTranslation();
+  const { colors, sizes, typography } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  const headerOptions = useHeaderOptions();
+  return (
+    <Tab.Navigator
+      screenOptions={({ route }) => ({
+        ...headerOptions,
+        tabBarIcon: ({ focused }) => <TabIcon name={route.name} isFocused={focused} />,
+        tabBarActiveTintColor: colors.primaryText,
+        tabBarInactiveTintColor: colors.textSecondary,
+        tabBarLabelPosition: 'below-icon',
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: typography.captionStrong,
+        tabBarStyle: { height: sizes.tabBarHeight + bottom, backgroundColor: colors.surface },
+      })}
+    >
+      <Tab.Screen name="Map" component={MapScreen} options={{ title: t('tabs.map'), headerShown: false }} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,24 @@
+import type { TextStyle } from 'react-native';
+
+import { useTheme } from '../theme';
+
+interface HeaderOptions {
+  headerStyle: { backgroundColor: string };
+  headerTintColor: string;
+  headerTitleStyle: Pick<TextStyle, 'fontSize' | 'fontWeight'>;
+  headerTitleAlign: 'center';
+  headerShadowVisible: false;
+}
+
+/** The navy header that the stack and the tabs share. */
+export function useHeaderOptions(): HeaderOptions {
+  const { colors, typography } = useTheme();
+  const { fontSize, fontWeight } = typography.headline;
+  return {
+    headerStyle: { backgroundColor: colors.header },
+    headerTintColor: colors.onHeader,
+    headerTitleStyle: { fontSize, fontWeight },
+    headerTitleAlign: 'center',
+    headerShadowVisible: false,
+  };
+}

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Column, Row } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { usePlannerStore } from '../../stores/plannerStore';
+
+function getProgressKey(
+  hasStart: boolean,
+  hasDestination: boolean,
+): 'empty' | 'hasStart' | 'hasDestination' | 'complete' {
+  if (hasStart) {
+    return hasDestination ? 'complete' : 'hasStart';
+  }
+  return hasDestination ? 'hasDestination' : 'empty';
+}
+
+/** The resting content of the map's sheet: the next step of the plan, and the way into the planner. */
+export function PlanSummary(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const stops = usePlannerStore(planner => planner.stops);
+  const progressKey = getProgressKey(stops[0] !== null, stops[stops.length - 1] !== null);
+  return (
+    <Row gap="md" isWrapping>
+      <Column style={styles.texts}>
+        <Text variant="headline">{t(`map.progress.${progressKey}.title`)}</Text>
+        <Text variant="subhead" color="textSecondary">
+          {t(`map.progress.${progressKey}.hint`)}
+        </Text>
+      </Column>
+      <Button label={t('map.planRoute')} icon="directions" onPress={() => navigation.navigate('Planner')} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ texts: { flexGrow: 1, flexBasis: 130 } });

@@ -1,0 +1,54 @@
+import type { LatLng } from '@keelway/domain/geo';
+import type { RouteResponse } from '@keelway/domain/route';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { RowGroup, Section } from '../../components/Card';
+import { Text } from '../../components/Text';
+import { useFormat } from '../../hooks/useFormat';
+import { usePagedItems } from '../../hooks/usePagedItems';
+import { describeWarning } from '../../utils/findingText';
+import { getStructureKind } from '../../utils/routeVerdict';
+import { FindingRow } from './FindingRow';
+
+const FIRST_PAGE_SIZE = 6;
+
+interface WarningListProps {
+  response: RouteResponse;
+  onShowPosition: (position: LatLng) => void;
+}
+
+/** The route's warnings, blocking ones first. */
+export function WarningList({ response, onShowPosition }: WarningListProps): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const warnings = [...response.warnings].sort((first, second) => Number(second.isBlocking) - Number(first.isBlocking));
+  const { visibleItems, hiddenCount, showMore } = usePagedItems(warnings, FIRST_PAGE_SIZE);
+  if (warnings.length === 0) {
+    return null;
+  }
+  return (
+    <Section title={t('result.warnings')}>
+      <RowGroup>
+        {visibleItems.map((warning, index) => (
+          <FindingRow
+            key={index}
+            tone={warning.isBlocking ? 'danger' : 'warning'}
+            {...describeWarning(t, format, warning, getStructureKind(response, warning))}
+            trailing={
+              <Text variant="footnote" color="textSecondary">
+                {format.formatRoutePosition(warning.startKm)}
+              </Text>
+            }
+            accessibilityHint={t('result.showOnMap')}
+            onPress={() => onShowPosition(warning.position)}
+          />
+        ))}
+        {hiddenCount > 0 && (
+          <Button variant="text" label={t('result.showMore', { count: hiddenCount })} onPress={showMore} />
+        )}
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,26 @@
+import type { Backend } from './backend';
+import type { ConnectivityService } from './connectivity';
+import type { HapticsService } from './haptics';
+import type { LocationService } from './location';
+import type { MapComponents } from './map';
+
+export interface Clock {
+  getTimeMs(): number;
+}
+
+export interface DeviceLocale {
+  /** ISO 639-1 codes, most preferred first. */
+  languageCodes: string[];
+  uses24HourClock: boolean;
+}
+
+/** Everything that the app takes from the platform. Each entry point builds one and hands it to `App`. */
+export interface AppServices {
+  backend: Backend;
+  clock: Clock;
+  connectivity: ConnectivityService;
+  haptics: HapticsService;
+  locale: DeviceLocale;
+  location: LocationService;
+  map: MapComponents;
+}

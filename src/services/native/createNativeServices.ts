@@ -1,0 +1,22 @@
+import { getLocales, uses24HourClock } from 'react-native-localize';
+
+import type { AppServices } from '../AppServices';
+import { type BackendConfig, createBackend } from '../backend';
+import { nativeAuthPersistence } from './authPersistence';
+import { createNativeConnectivity } from './connectivity';
+import { nativeHaptics } from './haptics';
+import { createNativeLocation } from './location';
+import { googleMap } from './map';
+
+export function createNativeServices(backendConfig: BackendConfig): AppServices {
+  const connectivity = createNativeConnectivity();
+  return {
+    backend: createBackend(backendConfig, nativeAuthPersistence, connectivity),
+    clock: { getTimeMs: Date.now },
+    connectivity,
+    haptics: nativeHaptics,
+    locale: { languageCodes: getLocales().map(locale => locale.languageCode), uses24HourClock: uses24HourClock() },
+    location: createNativeLocation(),
+    map: googleMap,
+  };
+}

@@ -1,0 +1,22 @@
+import type { BoatProfile } from '@keelway/domain/boat';
+import type { RouteContent } from '@keelway/domain/savedRoute';
+
+import { createMemoryStore } from './createStore';
+
+/** The boat that a route is planned with. `id` and `name` are null for a preset. */
+export interface PlanningBoat {
+  id: string | null;
+  name: string | null;
+  profile: BoatProfile;
+}
+
+export interface PlannedRoute extends RouteContent {
+  boat: PlanningBoat;
+}
+
+/** The route that the RouteResult screen shows. */
+export const usePlannedRouteStore = createMemoryStore<{ route: PlannedRoute | null }>({ route: null });
+
+export function setPlannedRoute(route: PlannedRoute): void {
+  usePlannedRouteStore.setState({ route });
+}

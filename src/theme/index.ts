@@ -1,0 +1,6 @@
+export { createStyles } from './createStyles';
+export type { TextVariant } from './metrics';
+export type { Palette } from './palettes/light';
+export type { ColorName, PaletteName, Theme } from './theme';
+export { ThemeProvider, useTheme } from './ThemeProvider';
+export { type Tone, TONES } from './tones';

@@ -1,0 +1,59 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { deleteApp, getApps } from 'firebase/app';
+
+import { App } from '../../../App';
+import { getBackendAddresses } from '../../../dev/backend/addresses';
+import { createFakeServices, type FakeServices } from '../../../dev/fakes/createFakeServices';
+import { fakeMap } from '../../../dev/fakes/map';
+import { nativeAuthPersistence } from '../../../src/services/native/authPersistence';
+import { resetMemoryStores } from '../../../src/stores/createStore';
+
+// A function's first call starts its process.
+configure({ asyncUtilTimeout: 30_000 });
+
+export const addresses = getBackendAddresses('test');
+
+interface LaunchOptions {
+  /** Prepares or replaces services before the first render. */
+  setUp?: (services: FakeServices) => unknown;
+  languageCode?: string;
+}
+
+let isRunning = false;
+
+/** Ends the app as the system would: memory is lost, and device storage stays. */
+export async function killApp() {
+  if (isRunning) {
+    await screen.unmountAsync();
+  }
+  isRunning = false;
+  resetMemoryStores();
+  await Promise.all(getApps().map(deleteApp));
+}
+
+/** Starts the real app against the emulators, on whatever device storage holds. A running app is killed first. */
+export async function launchApp({ setUp, languageCode = 'en' }: LaunchOptions = {}) {
+  await killApp();
+  const services = createFakeServices({
+    addresses,
+    authPersistence: nativeAuthPersistence,
+    locale: { languageCodes: [languageCode], uses24HourClock: true },
+    map: fakeMap,
+  });
+  await setUp?.(services);
+  render(<App services={services} />);
+  isRunning = true;
+  return services;
+}
+
+/** Launches a fresh install and accepts the safety notice. */
+export async function launchToMap(options?: LaunchOptions) {
+  const services = await launchApp(options);
+  fireEvent.press(await screen.findByRole('button', { name: /I understand|Verstanden/ }));
+  await screen.findByTestId('map');
+  return services;
+}
+
+beforeEach(() => AsyncStorage.clear());
+afterEach(killApp);
