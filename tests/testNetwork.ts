@@ -1,6 +1,7 @@
 import path from 'node:path';
 
 import { buildCachedNetwork, NETWORK_CACHE_DIRECTORY } from '../dev/network/buildCachedNetwork';
+import { writeSampleRegionSource } from '../dev/network/generatedSources';
 
 const NETWORK_NAME = 'test';
 
@@ -11,5 +12,9 @@ export const FIXTURE_SOURCE_FILES = ['inland.geojsonl', 'open-water.geojsonl'].m
 
 /** The fixtures and the sample region, without the dev coast, which is slow to build. */
 export function buildTestNetwork(): string {
-  return buildCachedNetwork({ name: NETWORK_NAME, sourceFiles: FIXTURE_SOURCE_FILES, builderOptions: ['--sample'] });
+  return buildCachedNetwork({
+    name: NETWORK_NAME,
+    sourceFiles: [...FIXTURE_SOURCE_FILES, writeSampleRegionSource()],
+    builderOptions: ['--sample'],
+  });
 }

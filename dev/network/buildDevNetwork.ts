@@ -1,7 +1,7 @@
 import path from 'node:path';
 
 import { buildCachedNetwork, DEV_COAST_FILE } from './buildCachedNetwork';
-import { writeTownSource } from './generatedSources';
+import { writeSampleRegionSource, writeTownSource } from './generatedSources';
 
 /**
  * Returns the directory of the dev network: the dev coast, town names, and `sourceFiles` or else the sample region.
@@ -9,11 +9,11 @@ import { writeTownSource } from './generatedSources';
  */
 export function buildDevNetwork(sourceFiles: string[] = []): string {
   const isCustom = sourceFiles.length > 0;
-  const inlandFiles = sourceFiles.map(file => path.resolve(file));
+  const inlandFiles = isCustom ? sourceFiles.map(file => path.resolve(file)) : [writeSampleRegionSource()];
   return buildCachedNetwork({
     name: isCustom ? 'dev-custom' : 'dev',
     sourceFiles: [...inlandFiles, writeTownSource()],
     seaFile: DEV_COAST_FILE,
-    builderOptions: ['--sample'],
+    builderOptions: ['--sample', '--credit', '© OpenStreetMap contributors', '--credit', 'GeoNames'],
   });
 }
