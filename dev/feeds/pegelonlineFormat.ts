@@ -14,7 +14,6 @@ export function getPegelonlineBody(path: string, nowMs: number): unknown {
       longname: gauge.name.toUpperCase(),
       latitude: gauge.lat,
       longitude: gauge.lon,
-      water: { longname: gauge.waterwayName.toUpperCase() },
       timeseries: [
         {
           shortname: 'W',

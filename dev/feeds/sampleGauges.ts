@@ -1,6 +1,8 @@
 import type { LatLng } from '@keelway/domain/geo';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '@keelway/domain/time';
 
+import { listSamplePoints } from './sampleRegionData';
+
 const READING_INTERVAL_MS = 15 * MS_PER_MINUTE;
 const HISTORY_READING_COUNT = 24;
 
@@ -8,7 +10,6 @@ const HISTORY_READING_COUNT = 24;
 export interface SampleGauge extends LatLng {
   id: string;
   name: string;
-  waterwayName: string;
   meanCm: number;
   amplitudeCm: number;
   periodHours: number;
@@ -23,16 +24,25 @@ const TIDAL = { meanCm: 520, amplitudeCm: 160, periodHours: 12.42 };
 const RIVER = { meanCm: 480, amplitudeCm: 60, periodHours: 140 };
 const STILL = { meanCm: 502, amplitudeCm: 12, periodHours: 27 };
 
-export const EUROPEAN_GAUGES: SampleGauge[] = [
-  { id: 'kiel', name: 'Kiel-Holtenau', waterwayName: 'Kieler Förde', lat: 54.372, lon: 10.157, ...STILL },
-  { id: 'cuxhaven', name: 'Cuxhaven', waterwayName: 'Elbe', lat: 53.868, lon: 8.717, ...TIDAL },
-];
+const REGIMES_BY_NAME: Record<string, typeof STILL | undefined> = {
+  'Cuxhaven Steubenhöft': TIDAL,
+  'Hamburg St. Pauli': TIDAL,
+  Tönning: TIDAL,
+  Hohnstorf: RIVER,
+};
+
+/** One gauge for each gauge POI of the sample region. */
+export const EUROPEAN_GAUGES = listSamplePoints('seamark:type', 'waterway_gauge').map(
+  ({ lat, lon, tags }, index): SampleGauge => {
+    const name = tags.name.replace('Pegel ', '');
+    return { id: `gauge-${index}`, name, lat, lon, ...(REGIMES_BY_NAME[name] ?? STILL) };
+  },
+);
 
 export const AMERICAN_GAUGES: SampleGauge[] = [
   {
     id: 'st-louis',
     name: 'Mississippi River at St. Louis, MO',
-    waterwayName: 'Mississippi',
     lat: 38.629,
     lon: -90.18,
     ...RIVER,

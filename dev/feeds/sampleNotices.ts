@@ -1,0 +1,75 @@
+import { type NoticeDraft, noticeDraftsSchema } from '@keelway/domain/notice';
+import { formatInstant, MS_PER_DAY, MS_PER_HOUR } from '@keelway/domain/time';
+
+/** Model-written notices in the sample region, dated relative to `nowMs`. None limits one of the sample trips. */
+export function createSampleNotices(nowMs: number): NoticeDraft[] {
+  const inDays = (dayCount: number): string => formatInstant(nowMs - (nowMs % MS_PER_HOUR) + dayCount * MS_PER_DAY);
+
+  return noticeDraftsSchema.parse([
+    {
+      id: 'sample-rathausschleuse',
+      title: 'Rathausschleuse closed for gate repairs',
+      body: 'Both chambers are closed while the lower gates are replaced. The Alster cannot be reached from the Elbe.\n\nBoats can wait at the City Sporthafen.',
+      region: 'Alsterfleet · Hamburg',
+      publishedAt: inDays(0),
+      validFrom: inDays(-1),
+      validUntil: inDays(12),
+      positions: [{ lat: 53.5513, lon: 9.9915 }],
+      limitationCode: 'OBSTRU',
+    },
+    {
+      id: 'sample-kattwyk',
+      title: 'Kattwykbrücke does not lift during cable works',
+      body: 'The lift span stays down. Boats that fit under the closed bridge can pass at any time.',
+      region: 'Süderelbe · Hamburg',
+      publishedAt: inDays(-2),
+      validFrom: inDays(3),
+      validUntil: inDays(9),
+      positions: [{ lat: 53.4945, lon: 9.9515 }],
+      limitationCode: 'NOSERV',
+    },
+    {
+      id: 'sample-elbe-level',
+      title: 'Upper Elbe expected to rise 40 cm',
+      body: 'Rain in the upper catchment reaches Lauenburg this week. Expect driftwood, and less height under the bridges.',
+      region: 'Elbe · Lauenburg',
+      publishedAt: inDays(-4),
+      validFrom: inDays(-4),
+      validUntil: inDays(5),
+    },
+    {
+      id: 'sample-regatta',
+      title: 'Speed limit during regatta week',
+      body: 'Keep below 6 knots between Düsternbrook and Holtenau, and give way to the race fleets.',
+      region: 'Kiel Fjord · Schleswig-Holstein',
+      publishedAt: inDays(-10),
+      validFrom: inDays(-3),
+      validUntil: inDays(4),
+      positions: [
+        { lat: 54.3365, lon: 10.165 },
+        { lat: 54.3655, lon: 10.17 },
+      ],
+      limitationCode: 'SPEED',
+    },
+    {
+      id: 'sample-canal-dues',
+      title: 'Canal dues can be paid at new ticket machines',
+      body: 'Pleasure craft pay at the waiting berths in Holtenau and Brunsbüttel. Keep the receipt on board.',
+      region: 'Kiel Canal',
+      publishedAt: inDays(-18),
+      validFrom: inDays(-18),
+    },
+    {
+      // Too old for the news list, and still valid for routing.
+      id: 'sample-lombardsbruecke',
+      title: 'Scaffolding under the Lombardsbrücke',
+      body: 'Scaffolding hangs in all three arches while the vaults are restored.',
+      region: 'Alster · Hamburg',
+      publishedAt: inDays(-45),
+      validFrom: inDays(-40),
+      positions: [{ lat: 53.5572, lon: 9.9985 }],
+      limitationCode: 'CLEHEI',
+      valueM: 2.4,
+    },
+  ]);
+}
