@@ -2,8 +2,9 @@ import type { App } from 'firebase-admin/app';
 
 import type { SettingValues } from '../../functions/src/settings';
 import { seedTestLogins } from '../accounts/seedTestLogins';
-import { startMailCatcher } from '../mail/mailCatcher';
 import { getFeedSettings, startFeedServer } from '../feeds/feedServer';
+import { seedPublications } from '../feeds/seedPublications';
+import { startMailCatcher } from '../mail/mailCatcher';
 import type { BackendPorts } from '../ports';
 import type { Stop } from '../process/session';
 import { type BackendAddresses, LOOPBACK_HOST } from './addresses';
@@ -18,7 +19,7 @@ export interface SeedContext {
 export const SERVER_STARTERS: ((ports: BackendPorts) => Promise<Stop>)[] = [startFeedServer, startMailCatcher];
 
 /** Run in order, once the emulators and the loopback servers are ready. */
-export const SEEDERS: ((context: SeedContext) => Promise<void>)[] = [seedTestLogins];
+export const SEEDERS: ((context: SeedContext) => Promise<void>)[] = [seedTestLogins, seedPublications];
 
 /** The server settings of every emulated backend. */
 export function getDevSettings(ports: BackendPorts): SettingValues {
