@@ -1,3 +1,4 @@
+import { TILE_PIXEL_RATIO } from '@keelway/domain/places';
 import { Chart } from '@keelway/router/places';
 import { Resvg, type ResvgRenderOptions } from '@resvg/resvg-js';
 
@@ -5,8 +6,7 @@ import { drawTile, wrapSvg } from './drawTile';
 import type { TileRequest } from './tileRequest';
 
 const RENDER_OPTIONS: ResvgRenderOptions = {
-  // Two pixels a point keep symbols sharp on a phone's screen.
-  fitTo: { mode: 'zoom', value: 2 },
+  fitTo: { mode: 'zoom', value: TILE_PIXEL_RATIO },
   font: {
     loadSystemFonts: false,
     fontFiles: [require.resolve('@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf')],

@@ -6,6 +6,10 @@ import { structureLimitsSchema } from '../navigability';
 export const POI_TYPES = ['marina', 'anchorage', 'berth', 'lock', 'bridge', 'ramp', 'water', 'fuel', 'gauge'] as const;
 export type PoiType = (typeof POI_TYPES)[number];
 
+export function isPoiType(kind: string): kind is PoiType {
+  return POI_TYPES.some(type => type === kind);
+}
+
 /** A point of interest. An absent field is unknown. */
 export const poiSchema = latLngSchema.extend({
   /** Unique in the network. A lock or bridge has the id that it has in a route's `structures`. */

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import type { Endpoint } from '../api';
-import { latLngSchema } from '../geo';
-import { POI_TYPES } from './poi';
+import { type LatLng, latLngSchema } from '../geo';
+import { type Poi, POI_TYPES } from './poi';
 
 export const MIN_SEARCH_QUERY_LENGTH = 2;
 export const MAX_SEARCH_QUERY_LENGTH = 100;
@@ -11,13 +11,13 @@ export const MAX_SEARCH_RESULT_COUNT = 20;
 export const SETTLEMENT_KINDS = ['city', 'town', 'village'] as const;
 export type SettlementKind = (typeof SETTLEMENT_KINDS)[number];
 
-export const PLACE_KINDS = [...POI_TYPES, ...SETTLEMENT_KINDS, 'waterway'] as const;
+export const PLACE_KINDS = [...POI_TYPES, ...SETTLEMENT_KINDS, 'waterway', 'coordinates'] as const;
 export type PlaceKind = (typeof PLACE_KINDS)[number];
 
-/** A search result: a POI, a settlement or a waterway. */
+/** A search result: a POI, a settlement, a waterway or typed coordinates. */
 export const placeSchema = z.object({
   kind: z.enum(PLACE_KINDS),
-  /** Null for a POI without a name. */
+  /** Null for coordinates, and for a POI without a name. */
   name: z.string().nullable(),
   position: latLngSchema,
   poiId: z.string().nullable(),
@@ -50,3 +50,11 @@ export const reverseGeocodeEndpoint = {
   requestSchema: z.object({ position: latLngSchema }),
   responseSchema: positionDescriptionSchema,
 } satisfies Endpoint;
+
+export function createCoordinatesPlace(position: LatLng): Place {
+  return { kind: 'coordinates', name: null, position, poiId: null, locality: null };
+}
+
+export function createPoiPlace({ id, type, name, lat, lon }: Poi): Place {
+  return { kind: type, name, position: { lat, lon }, poiId: id, locality: null };
+}

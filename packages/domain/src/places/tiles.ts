@@ -7,6 +7,8 @@ import { instantSchema } from '../time';
 export const TILE_FUNCTION_NAME = 'getTile';
 export const MIN_TILE_ZOOM = 8;
 export const MAX_TILE_ZOOM = 20;
+/** Pixels per point of a tile image, which keeps symbols sharp on a phone. */
+export const TILE_PIXEL_RATIO = 2;
 
 export const TILE_PALETTE_NAMES = ['light', 'dark', 'night'] as const;
 export type TilePaletteName = (typeof TILE_PALETTE_NAMES)[number];

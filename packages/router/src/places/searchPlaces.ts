@@ -1,5 +1,11 @@
 import { getDistanceM, type LatLng } from '@keelway/domain/geo';
-import { MAX_SEARCH_RESULT_COUNT, type Place } from '@keelway/domain/places';
+import {
+  createCoordinatesPlace,
+  createPoiPlace,
+  MAX_SEARCH_RESULT_COUNT,
+  parseCoordinates,
+  type Place,
+} from '@keelway/domain/places';
 import FlatQueue from 'flatqueue';
 
 import { splitSearchWords } from '../format/places/searchTerms';
@@ -45,8 +51,7 @@ function rankMatches(places: Places, { entries, flags }: Matches, wordCount: num
 function getPlace(places: Places, entry: number): Place {
   const position = places.getPosition(entry);
   if (entry < places.poiCount) {
-    const { id, type, name } = places.getPoi(entry);
-    return { kind: type, name, position, poiId: id, locality: findLocality(places, position) };
+    return { ...createPoiPlace(places.getPoi(entry)), locality: findLocality(places, position) };
   }
   const { kind, name } = places.getLabel(entry);
   return { kind, name, position, poiId: null, locality: kind === 'waterway' ? findLocality(places, position) : null };
@@ -58,8 +63,12 @@ function getPlaceKey(places: Places, entry: number): string | number {
   return entry < firstWaterEntry ? entry : `water ${places.sections.entryLabels[entry - places.poiCount]}`;
 }
 
-/** Finds POIs, settlements and waterways by the start of each word in `query`, nearest to `near` first. */
+/** Finds POIs, settlements and waterways by the start of each word in `query`, nearest first; or reads coordinates. */
 export function searchPlaces(places: Places, query: string, near: LatLng): Place[] {
+  const position = parseCoordinates(query);
+  if (position) {
+    return [{ ...createCoordinatesPlace(position), locality: findLocality(places, position) }];
+  }
   const words = splitSearchWords(query);
   const queue = rankMatches(places, matchEntries(places, words), words.length, near);
   const placesByKey = new Map<string | number, Place>();

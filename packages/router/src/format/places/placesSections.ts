@@ -15,13 +15,13 @@ const WATER_CELL_SIZE_DEG = 0.05;
 /** The words, in the app's languages, that find a POI of each type whatever its name is. */
 const TYPE_TERMS: Record<PoiType, string[]> = {
   marina: listSearchTerms('marinas harbour Häfen Yachthafen'),
-  anchorage: listSearchTerms('anchorages Ankerplatz'),
-  berth: listSearchTerms('berths moorings Liegeplatz Anleger'),
+  anchorage: listSearchTerms('anchorages Ankerplatz Ankerplätze'),
+  berth: listSearchTerms('berths moorings Liegeplatz Liegeplätze Anleger'),
   lock: listSearchTerms('locks Schleusen'),
   bridge: listSearchTerms('bridges Brücken'),
-  ramp: listSearchTerms('ramps slipways Slipanlage'),
-  water: listSearchTerms('water Wasser Trinkwasser'),
-  fuel: listSearchTerms('fuel Tankstellen'),
+  ramp: listSearchTerms('slip ramps slipways Slipanlagen'),
+  water: listSearchTerms('water stations Wasser Trinkwasser'),
+  fuel: listSearchTerms('fuel stations Tankstellen'),
   gauge: listSearchTerms('gauges Pegel'),
 };
 

@@ -96,6 +96,14 @@ describe('searchPlaces', () => {
     expect(searchPlaces(places, 'quay', ORIGIN)[0].locality).toBe('Plön');
   });
 
+  it('answers coordinates with their position and locality', () => {
+    const places = createPlaces({ settlements: [createTown('Plön', 900)] });
+
+    expect(searchPlaces(places, '54°00′ N 10°00′ E', getPosition(9000))).toMatchObject([
+      { kind: 'coordinates', position: ORIGIN, locality: 'Plön' },
+    ]);
+  });
+
   it('returns at most 20 results', () => {
     const pois = Array.from({ length: 30 }, (_, index) => createPoi(`Quay ${index}`, 'berth', getPosition(index)));
 
