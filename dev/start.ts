@@ -1,0 +1,59 @@
+import { program } from 'commander';
+
+import { PROJECT_ROOT } from '../scripts/projectRoot';
+import { TEST_LOGINS } from './accounts/testLogins';
+import { LOOPBACK_HOST } from './backend/addresses';
+import { startBackend } from './backend/startBackend';
+import { buildDevNetwork } from './network/buildDevNetwork';
+import { getBackendPorts, getMetroPort, getPreviewPort } from './ports';
+import { startPreview } from './preview/startPreview';
+import { checkPortsAreFree } from './process/prerequisites';
+import { runSession, type Session, waitForSignal } from './process/session';
+import { startServerProcess } from './process/startServerProcess';
+
+const { source, host } = program
+  .name('npm run dev --')
+  .description('Starts the emulators, the stand-ins, Metro and the browser preview.')
+  .option('--source <file...>', 'waterway files to use in place of the sample region')
+  .option('--host <address>', 'the address that the emulators and Metro bind; 0.0.0.0 admits phones', LOOPBACK_HOST)
+  .parse()
+  .opts<{ source?: string[]; host: string }>();
+
+function startMetro(session: Session): Promise<void> {
+  return startServerProcess(session, {
+    name: 'Metro',
+    command: process.execPath,
+    commandArguments: ['node_modules/.bin/react-native', 'start', '--host', host, '--port', String(getMetroPort())],
+    workingDirectory: PROJECT_ROOT,
+    readyPattern: /Dev server ready/,
+    onLine: line => /\b(BUNDLE|ERROR)\b/.test(line) && console.log(line),
+  });
+}
+
+function printAddresses(functionsUrl: string): void {
+  const logins = Object.values(TEST_LOGINS);
+  console.log(`
+Keelway is running. Ctrl-C stops it (process ${process.pid}).
+
+  Preview      http://${LOOPBACK_HOST}:${getPreviewPort('dev')}
+  Metro        http://${LOOPBACK_HOST}:${getMetroPort()}, for "npm run android" and "npm run ios"
+  Functions    ${functionsUrl}
+  Mailbox      http://${LOOPBACK_HOST}:${getBackendPorts('dev').mailbox}
+  Test logins  ${logins.map(login => login.email).join(', ')}; password ${logins[0].password}
+`);
+}
+
+void runSession(async session => {
+  const previewPort = getPreviewPort('dev');
+  await checkPortsAreFree({ metro: getMetroPort(), preview: previewPort }, host);
+  const backend = await startBackend(session, {
+    profile: 'dev',
+    buildNetwork: () => buildDevNetwork(source),
+    host,
+    isWatching: true,
+  });
+  session.defer(await startPreview({ port: previewPort, ...backend }));
+  await startMetro(session);
+  printAddresses(backend.addresses.functionsUrl);
+  return waitForSignal();
+});
