@@ -3,6 +3,7 @@ import type { Persistence } from 'firebase/auth';
 import type { AppServices, DeviceLocale } from '../../src/services/AppServices';
 import { createBackend } from '../../src/services/backend';
 import type { MapComponents } from '../../src/services/map';
+import { createFakeClipboard, type FakeClipboard } from './clipboard';
 import { createFakeClock, type FakeClock } from './clock';
 import { createFakeConnectivity, type FakeConnectivity } from './connectivity';
 import { connectEmulators, type EmulatorAddresses, getEmulatorBackendConfig } from './emulatorBackend';
@@ -10,6 +11,7 @@ import { createFakeHaptics, type FakeHaptics } from './haptics';
 import { createFakeLocation, type FakeLocation } from './location';
 
 export interface FakeServices extends AppServices {
+  clipboard: FakeClipboard;
   clock: FakeClock;
   connectivity: FakeConnectivity;
   haptics: FakeHaptics;
@@ -31,6 +33,7 @@ export function createFakeServices({ addresses, authPersistence, locale, map }: 
   connectEmulators(backend, addresses);
   return {
     backend,
+    clipboard: createFakeClipboard(),
     clock,
     connectivity,
     haptics: createFakeHaptics(),

@@ -9,6 +9,7 @@ import { BoatPickerScreen } from '../screens/boatPicker/BoatPickerScreen';
 import { PlannerScreen } from '../screens/planner/PlannerScreen';
 import { RouteResultScreen } from '../screens/routeResult/RouteResultScreen';
 import { SafetyNoticeScreen } from '../screens/safetyNotice/SafetyNoticeScreen';
+import { SearchScreen } from '../screens/search/SearchScreen';
 import { StopPickerScreen } from '../screens/stopPicker/StopPickerScreen';
 import { UsageInstructionsScreen } from '../screens/usageInstructions/UsageInstructionsScreen';
 import { useSettingsStore } from '../stores/settingsStore';
@@ -42,6 +43,11 @@ export function AppNavigator(): ReactElement {
               options={{ title: t('common.appName'), headerShown: false }}
             />
             <Stack.Screen name="Planner" component={PlannerScreen} options={{ title: t('planner.title') }} />
+            <Stack.Screen
+              name="Search"
+              component={SearchScreen}
+              options={{ title: t('search.title'), headerShown: false, animation: 'fade' }}
+            />
             <Stack.Screen name="StopPicker" component={StopPickerScreen} options={{ headerShown: false }} />
             <Stack.Screen name="BoatPicker" component={BoatPickerScreen} options={{ title: t('boatPicker.title') }} />
             <Stack.Screen name="RouteResult" component={RouteResultScreen} options={{ headerShown: false }} />

@@ -1,3 +1,5 @@
+import type { LatLng } from '@keelway/domain/geo';
+import type { Place } from '@keelway/domain/places';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
@@ -5,7 +7,9 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { StopTarget } from '../stores/plannerStore';
 
 export type TabParamList = {
-  Map: undefined;
+  /** `place` moves the camera there and opens its sheet. */
+  Map: { place: Place } | undefined;
+  Weather: { position: LatLng; name: string | null } | undefined;
 };
 
 export type StackParamList = {
@@ -13,6 +17,7 @@ export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   UsageInstructions: undefined;
   Planner: undefined;
+  Search: { purpose: 'map' | 'weather' } | { purpose: 'stop'; target: StopTarget };
   StopPicker: { target: StopTarget };
   BoatPicker: undefined;
   RouteResult: undefined;

@@ -1,4 +1,5 @@
 import type { Backend } from './backend';
+import type { ClipboardService } from './clipboard';
 import type { ConnectivityService } from './connectivity';
 import type { HapticsService } from './haptics';
 import type { LocationService } from './location';
@@ -17,6 +18,7 @@ export interface DeviceLocale {
 /** Everything that the app takes from the platform. Each entry point builds one and hands it to `App`. */
 export interface AppServices {
   backend: Backend;
+  clipboard: ClipboardService;
   clock: Clock;
   connectivity: ConnectivityService;
   haptics: HapticsService;

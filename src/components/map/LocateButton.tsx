@@ -1,8 +1,9 @@
 import type { LatLng } from '@keelway/domain/geo';
-import { type ReactElement, useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { DeviceLocation } from '../../hooks/useDeviceLocation';
+import { useLocateAction } from '../../hooks/useLocateAction';
 import { IconButton } from '../IconButton';
 import { LocationSettingsDialog } from '../LocationSettingsDialog';
 
@@ -15,24 +16,8 @@ interface LocateButtonProps {
 /** Without the permission the button is greyed out, and a press leads to the system settings. */
 export function LocateButton({ deviceLocation, onLocate }: LocateButtonProps): ReactElement {
   const { t } = useTranslation();
-  const { permission, fix, requestAccess } = deviceLocation;
-  const [isWaitingForFix, setIsWaitingForFix] = useState(false);
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const isRefused = permission === 'denied' || permission === 'blocked';
-
-  useEffect(() => {
-    if (isWaitingForFix && fix) {
-      setIsWaitingForFix(false);
-      onLocate(fix.position);
-    }
-  }, [isWaitingForFix, fix, onLocate]);
-
-  async function locate(): Promise<void> {
-    const isGranted = await requestAccess();
-    setIsWaitingForFix(isGranted);
-    setIsDialogOpen(!isGranted);
-  }
-
+  const { locate, isWaitingForFix, isPromptOpen, closePrompt } = useLocateAction(deviceLocation, onLocate);
+  const isRefused = deviceLocation.permission === 'denied' || deviceLocation.permission === 'blocked';
   const activeIcon = isWaitingForFix ? 'crosshairs-question' : 'crosshairs-gps';
   return (
     <>
@@ -43,7 +28,7 @@ export function LocateButton({ deviceLocation, onLocate }: LocateButtonProps): R
         accessibilityLabel={t('map.locate')}
         onPress={locate}
       />
-      {isDialogOpen && <LocationSettingsDialog onClose={() => setIsDialogOpen(false)} />}
+      {isPromptOpen && <LocationSettingsDialog onClose={closePrompt} />}
     </>
   );
 }

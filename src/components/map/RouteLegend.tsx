@@ -5,10 +5,10 @@ import Svg, { Line } from 'react-native-svg';
 
 import { useFormat } from '../../hooks/useFormat';
 import { useTheme } from '../../theme';
-import { Icon } from '../Icon';
 import { Row } from '../Stack';
 import { MapLabel } from './MapLabel';
 import { getLineAppearance, type LineAppearance, MIN_DRAWN_GAP_M } from './RouteLine';
+import { SampleDataLabel } from './SampleDataLabel';
 
 const SAMPLE_WIDTH = 24;
 
@@ -32,7 +32,7 @@ function LineSample({ color, dash }: LineAppearance): ReactElement {
 export function RouteLegend({ response }: { response: RouteResponse }): ReactElement {
   const { t } = useTranslation();
   const { formatShortDistance } = useFormat();
-  const { colors, sizes } = useTheme();
+  const { colors } = useTheme();
   const maxGapM = Math.max(...response.stops.map(stop => stop.gapM));
   const entries = [
     { style: 'blocked', isShown: response.navigability === 'blocked' },
@@ -51,13 +51,7 @@ export function RouteLegend({ response }: { response: RouteResponse }): ReactEle
             />
           ),
       )}
-      {response.isSampleData && (
-        <MapLabel
-          color="warning"
-          leading={<Icon name="alert" size={sizes.iconBadge} color="warning" />}
-          text={t('map.sampleData')}
-        />
-      )}
+      {response.isSampleData && <SampleDataLabel />}
     </Row>
   );
 }

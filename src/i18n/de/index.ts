@@ -1,5 +1,6 @@
 import { common } from './common';
 import { map } from './map';
+import { places } from './places';
 import { planner } from './planner';
 import { result } from './result';
 import { safety } from './safety';
@@ -7,6 +8,7 @@ import { safety } from './safety';
 export const de = {
   ...common,
   ...map,
+  ...places,
   ...planner,
   ...result,
   ...safety,

@@ -1,97 +1,170 @@
-import type { LatLng } from '@keelway/domain/geo';
-import { type ReactElement, useRef, useState } from 'react';
+import {
+  createCoordinatesPlace,
+  createPoiPlace,
+  isPoiType,
+  type PlaceKind,
+  UNCLUSTERED_ZOOM,
+} from '@keelway/domain/places';
+import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { IconButton } from '../../components/IconButton';
 import { LocateButton } from '../../components/map/LocateButton';
 import { MapControlRow } from '../../components/map/MapControlRow';
+import { MapCredits } from '../../components/map/MapCredits';
 import { type MapHandle, MapScaffold } from '../../components/map/MapScaffold';
-import type { MapSheetContent } from '../../components/map/MapSheet';
-import { Pin } from '../../components/map/Pin';
+import type { MapSheetHandle } from '../../components/map/MapSheet';
+import { NauticalOverlay } from '../../components/map/NauticalOverlay';
 import { PositionMarker } from '../../components/map/PositionMarker';
 import { StopMarkers } from '../../components/map/StopMarkers';
-import { MAP_Z_INDEX } from '../../components/map/zIndex';
-import { SheetHeader } from '../../components/SheetHeader';
+import { useAreaPois } from '../../hooks/queries/useAreaPois';
+import { useStopNaming } from '../../hooks/queries/usePositionDescription';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { useDeviceLocation } from '../../hooks/useDeviceLocation';
-import { useFormat } from '../../hooks/useFormat';
 import type { TabScreenProps } from '../../navigation/types';
+import type { MapViewport } from '../../services/map';
 import { useServices } from '../../services/ServicesContext';
 import { saveMapCamera, selectMapCamera, useMapCameraStore } from '../../stores/mapCameraStore';
-import { getCompleteStops, setStop, type StopTarget, usePlannerStore } from '../../stores/plannerStore';
+import { useMapLayerStore } from '../../stores/mapLayerStore';
+import { setStop, usePlannerStore } from '../../stores/plannerStore';
+import type { PoiGroup } from '../../utils/poiClustering';
 import { BoatChip } from './BoatChip';
-import { PlanSummary } from './PlanSummary';
-import { PressedPointActions } from './PressedPointActions';
+import { type MapPanel, PLAN_PANEL } from './mapPanel';
+import { PlacePin } from './PlacePin';
+import { PoiMarkers } from './PoiMarkers';
+import { PoiStatus } from './PoiStatus';
+import { SearchPill } from './SearchPill';
+import { useMapSheet } from './useMapSheet';
 
 const LOCATE_ZOOM = 13;
+const CLUSTER_ZOOM_STEP = 2;
+/** From here on, a cluster lists its POIs instead of zooming in. */
+const CLUSTER_LIST_ZOOM = UNCLUSTERED_ZOOM - 0.5;
 
-export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactElement {
+function getPlaceZoom(kind: PlaceKind): number {
+  return isPoiType(kind) || kind === 'coordinates' ? 15 : 12;
+}
+
+export function MapScreen({ route }: TabScreenProps<'Map'>): ReactElement {
   const { t } = useTranslation();
-  const { formatCoordinates } = useFormat();
-  const { haptics, map } = useServices();
+  const { haptics } = useServices();
   const mapRef = useRef<MapHandle>(null);
+  const sheetRef = useRef<MapSheetHandle>(null);
   const deviceLocation = useDeviceLocation();
   const { stops, refusal } = usePlannerStore();
   const [initialCamera] = useState(() => selectMapCamera(useMapCameraStore.getState()));
-  const [pressedPosition, setPressedPosition] = useState<LatLng | null>(null);
+  const [viewport, setViewport] = useState<MapViewport | null>(null);
+  const [panel, setPanel] = useState(PLAN_PANEL);
+  const areaPois = useAreaPois(
+    viewport,
+    useMapLayerStore(layers => layers.visibleTypes),
+  );
+  const sheet = useMapSheet(panel, setPanel);
+  const selectedPlace = panel.kind === 'place' ? panel.place : null;
+  const closePanel = (): void => setPanel(PLAN_PANEL);
 
-  const clearPressedPosition = (): void => setPressedPosition(null);
-  useBackHandler(pressedPosition && clearPressedPosition);
+  useStopNaming();
+  useBackHandler(panel === PLAN_PANEL ? null : closePanel);
+  useEffect(() => sheetRef.current?.rest(), [panel]);
 
-  function chooseStop(target: StopTarget, position: LatLng): void {
-    setStop(target, { name: null, position });
-    clearPressedPosition();
-    if (target !== 'via' && getCompleteStops(usePlannerStore.getState().stops)) {
-      navigation.navigate('Planner');
+  const requestedPlace = route.params?.place;
+  useEffect(() => {
+    if (requestedPlace) {
+      setPanel({ kind: 'place', place: requestedPlace, markerPoi: null });
+      mapRef.current?.moveCamera({ center: requestedPlace.position, zoom: getPlaceZoom(requestedPlace.kind) });
     }
-  }
+  }, [requestedPlace]);
 
-  const sheet: MapSheetContent = pressedPosition
-    ? {
-        header: (
-          <SheetHeader
-            title={t('map.pressedPoint')}
-            subtitle={formatCoordinates(pressedPosition)}
-            onClose={clearPressedPosition}
-          />
-        ),
-        footer: <PressedPointActions onChoose={target => chooseStop(target, pressedPosition)} />,
+  const zoom = viewport?.zoom ?? initialCamera.zoom;
+  const openGroup = useCallback(
+    ({ position, poiCount, pois }: PoiGroup) => {
+      if (poiCount === 1) {
+        setPanel({ kind: 'place', place: createPoiPlace(pois[0]), markerPoi: pois[0] });
+        mapRef.current?.moveCamera({ center: position });
+      } else if (zoom >= CLUSTER_LIST_ZOOM && pois.length === poiCount) {
+        setPanel({ kind: 'poiList', pois });
+      } else {
+        mapRef.current?.moveCamera({ center: position, zoom: zoom + CLUSTER_ZOOM_STEP });
       }
-    : { header: <PlanSummary /> };
+    },
+    [zoom],
+  );
+
+  // A POI's sheet leaves little of the map, so the search and boat controls make way.
+  const hasTallPanel = panel.kind === 'poiList' || Boolean(selectedPlace?.poiId);
+  const layersPanel: MapPanel = { kind: 'layers' };
 
   return (
     <MapScaffold
       ref={mapRef}
       initialCamera={initialCamera}
-      onViewportChange={saveMapCamera}
-      onPress={clearPressedPosition}
+      onViewportChange={newViewport => {
+        setViewport(newViewport);
+        saveMapCamera(newViewport);
+      }}
+      onPress={closePanel}
       onLongPress={position => {
         haptics.play('confirmation');
-        setPressedPosition(position);
+        setPanel({ kind: 'place', place: createCoordinatesPlace(position), markerPoi: null });
       }}
-      topControls={<MapControlRow start={<BoatChip />} />}
-      bottomControls={
+      topControls={
         <MapControlRow
-          isBottomAligned
+          start={
+            !hasTallPanel && (
+              <>
+                <SearchPill />
+                <BoatChip />
+              </>
+            )
+          }
           end={
-            <LocateButton
-              deviceLocation={deviceLocation}
-              onLocate={center => mapRef.current?.moveCamera({ center, zoom: LOCATE_ZOOM })}
+            <IconButton
+              variant="floating"
+              icon={panel.kind === 'layers' ? 'layers' : 'layers-outline'}
+              accessibilityLabel={t('layers.title')}
+              isSelected={panel.kind === 'layers'}
+              onPress={() => setPanel(panel.kind === 'layers' ? PLAN_PANEL : layersPanel)}
             />
           }
         />
       }
-      sheet={sheet}
+      bottomControls={
+        <MapControlRow
+          isBottomAligned
+          start={
+            <>
+              <PoiStatus query={areaPois} />
+              <MapCredits />
+            </>
+          }
+          end={
+            !hasTallPanel &&
+            panel.kind !== 'layers' && (
+              <LocateButton
+                deviceLocation={deviceLocation}
+                onLocate={center => mapRef.current?.moveCamera({ center, zoom: Math.max(zoom, LOCATE_ZOOM) })}
+              />
+            )
+          }
+        />
+      }
+      sheet={{ ...sheet, ref: sheetRef }}
     >
+      <NauticalOverlay />
+      {viewport && areaPois.data && (
+        <PoiMarkers
+          area={areaPois.data}
+          viewport={viewport}
+          selectedPoiId={selectedPlace?.poiId ?? null}
+          onPress={openGroup}
+        />
+      )}
       <StopMarkers
         stops={stops}
         invalidStopIndex={refusal?.context.stopIndex}
         onMove={(stopIndex, position) => setStop(stopIndex, { name: null, position })}
       />
-      {pressedPosition && (
-        <map.Marker position={pressedPosition} zIndex={MAP_Z_INDEX.alert} accessibilityLabel={t('map.pressedPoint')}>
-          <Pin />
-        </map.Marker>
-      )}
+      {selectedPlace && <PlacePin place={selectedPlace} />}
       {deviceLocation.fix && <PositionMarker fix={deviceLocation.fix} />}
     </MapScaffold>
   );

@@ -24,7 +24,7 @@ export function StopsCard(): ReactElement {
           stopIndex={stopIndex}
           stopCount={stops.length}
           error={refusal?.context.stopIndex === stopIndex ? t('errors.POINT_OFF_WATERWAY') : undefined}
-          onPress={() => navigation.navigate('StopPicker', { target: stopIndex })}
+          onPress={() => navigation.navigate('Search', { purpose: 'stop', target: stopIndex })}
           trailing={
             stopIndex > 0 &&
             stopIndex < stops.length - 1 && (
@@ -44,7 +44,7 @@ export function StopsCard(): ReactElement {
           icon="plus"
           label={t('planner.addVia')}
           isDisabled={!canAddVia(stops)}
-          onPress={() => navigation.navigate('StopPicker', { target: 'via' })}
+          onPress={() => navigation.navigate('Search', { purpose: 'stop', target: 'via' })}
           style={styles.action}
         />
         <Button

@@ -4,8 +4,10 @@ import { useWindowDimensions } from 'react-native';
 
 import { BackButton } from '../../components/map/BackButton';
 import { MapControlRow } from '../../components/map/MapControlRow';
+import { MapCredits } from '../../components/map/MapCredits';
 import { type MapHandle, MapScaffold } from '../../components/map/MapScaffold';
 import type { MapSheetHandle } from '../../components/map/MapSheet';
+import { NauticalOverlay } from '../../components/map/NauticalOverlay';
 import { RouteLegend } from '../../components/map/RouteLegend';
 import { RouteLine } from '../../components/map/RouteLine';
 import { RouteStructureMarkers } from '../../components/map/RouteStructureMarkers';
@@ -45,7 +47,12 @@ function RouteResult({ route }: { route: PlannedRoute }): ReactElement {
       initialCamera={initialCamera}
       fittedBounds={bounds}
       topControls={<MapControlRow start={<BackButton />} />}
-      bottomControls={<RouteLegend response={response} />}
+      bottomControls={
+        <>
+          <RouteLegend response={response} />
+          <MapCredits hasSampleLabel={false} />
+        </>
+      }
       sheet={{
         ref: sheetRef,
         header: <RouteHeader route={route} onClose={navigation.popToTop} />,
@@ -68,6 +75,7 @@ function RouteResult({ route }: { route: PlannedRoute }): ReactElement {
         footer: <RouteActions route={route} />,
       }}
     >
+      <NauticalOverlay />
       <RouteLine response={response} />
       <RouteStructureMarkers response={response} />
       <StopMarkers stops={stops} />

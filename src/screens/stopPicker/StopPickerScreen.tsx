@@ -5,7 +5,9 @@ import { Button } from '../../components/Button';
 import { BackButton } from '../../components/map/BackButton';
 import { LocateButton } from '../../components/map/LocateButton';
 import { MapControlRow } from '../../components/map/MapControlRow';
+import { MapCredits } from '../../components/map/MapCredits';
 import { type MapHandle, MapScaffold } from '../../components/map/MapScaffold';
+import { NauticalOverlay } from '../../components/map/NauticalOverlay';
 import { Pin } from '../../components/map/Pin';
 import { PositionMarker } from '../../components/map/PositionMarker';
 import { StopMarkers } from '../../components/map/StopMarkers';
@@ -57,6 +59,7 @@ export function StopPickerScreen({ navigation, route }: StackScreenProps<'StopPi
       bottomControls={
         <MapControlRow
           isBottomAligned
+          start={<MapCredits />}
           end={
             <LocateButton
               deviceLocation={deviceLocation}
@@ -76,6 +79,7 @@ export function StopPickerScreen({ navigation, route }: StackScreenProps<'StopPi
         footer: <Button label={t('planner.usePoint')} isDisabled={isConfirmed} onPress={confirmStop} />,
       }}
     >
+      <NauticalOverlay />
       <StopMarkers stops={stops} invalidStopIndex={refusal?.context.stopIndex} />
       {deviceLocation.fix && <PositionMarker fix={deviceLocation.fix} />}
     </MapScaffold>

@@ -3,6 +3,7 @@ import { getLocales, uses24HourClock } from 'react-native-localize';
 import type { AppServices } from '../AppServices';
 import { type BackendConfig, createBackend } from '../backend';
 import { nativeAuthPersistence } from './authPersistence';
+import { nativeClipboard } from './clipboard';
 import { createNativeConnectivity } from './connectivity';
 import { nativeHaptics } from './haptics';
 import { createNativeLocation } from './location';
@@ -12,6 +13,7 @@ export function createNativeServices(backendConfig: BackendConfig): AppServices 
   const connectivity = createNativeConnectivity();
   return {
     backend: createBackend(backendConfig, nativeAuthPersistence, connectivity),
+    clipboard: nativeClipboard,
     clock: { getTimeMs: Date.now },
     connectivity,
     haptics: nativeHaptics,

@@ -1,0 +1,11 @@
+import type { Place, Poi } from '@keelway/domain/places';
+
+/** What the map's sheet shows. */
+export type MapPanel =
+  | { kind: 'plan' }
+  | { kind: 'layers' }
+  | { kind: 'place'; place: Place; markerPoi: Poi | null }
+  /** POIs that overlap even at close range. */
+  | { kind: 'poiList'; pois: Poi[] };
+
+export const PLAN_PANEL: MapPanel = { kind: 'plan' };
