@@ -15,6 +15,7 @@ const APP_ESM_PACKAGES = [
   '@react-navigation',
   '@gorhom',
   '@notifee',
+  '@sentry/react-native',
   '@shopify/flash-list',
   'firebase',
   '@firebase',
