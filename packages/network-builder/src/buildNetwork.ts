@@ -1,14 +1,21 @@
 import path from 'node:path';
 
 import type { Bounds } from '@keelway/domain/geo';
-import { writeManifest, writePlaces, writeWaterways } from '@keelway/router/format';
+import { writeManifest, writeOpenWater, writePlaces, writeWaterways } from '@keelway/router/format';
 
 import { buildWaterways } from './buildWaterways';
 import { intersectsBounds } from './geometry/positions';
 import { assertReadableSource, readSource } from './input/readSource';
 import type { FeatureHandler } from './input/sourceFeature';
+import { buildOpenWater, loadTideStations, OpenWaterCollector } from './openWater';
 import { assertReplaceable, replaceDirectory } from './output/replaceDirectory';
-import { type BuildReport, countUnparsedValue, summarizeWaterways, type UnparsedValues } from './output/report';
+import {
+  type BuildReport,
+  countUnparsedValue,
+  summarizeOpenWater,
+  summarizeWaterways,
+  type UnparsedValues,
+} from './output/report';
 import { PlaceCollector } from './PlaceCollector';
 import { TagReader } from './tags/TagReader';
 import { WaterwayCollector } from './WaterwayCollector';
@@ -53,23 +60,39 @@ export async function buildNetwork(options: BuildOptions): Promise<BuildReport> 
   const unparsedValues: UnparsedValues = new Map();
   const waterwayCollector = new WaterwayCollector(bounds);
   const placeCollector = new PlaceCollector();
+  const openWaterCollector = new OpenWaterCollector(bounds);
   for (const sourcePath of sourcePaths) {
     await readFile(sourcePath, ({ tags, geometry }) => {
       const reader = new TagReader(tags, (key, value) => countUnparsedValue(unparsedValues, key, value));
       waterwayCollector.addFeature(reader, geometry);
       placeCollector.addFeature(reader, geometry);
+      openWaterCollector.addFeature(reader, geometry);
     });
+  }
+  if (seaPath !== undefined) {
+    await readFile(
+      seaPath,
+      ({ geometry }) => geometry.type === 'Polygon' && openWaterCollector.addSeaPolygon(geometry.coordinates),
+    );
   }
 
   onProgress?.('Joining lines and structures', 0);
   const waterways = buildWaterways(waterwayCollector);
-  const { graph } = waterways;
+  const tideStations = seaPath === undefined ? [] : await loadTideStations();
+  const openWater = buildOpenWater(openWaterCollector, waterways, tideStations, onProgress);
+  const { graph } = openWater;
 
   onProgress?.('Writing the network', 0);
   return replaceDirectory(outputDirectory, directory => {
     const { componentCount } = writeWaterways(directory, graph);
+    writeOpenWater(directory, openWater);
     writePlaces(directory, placeCollector.buildModel(graph));
     writeManifest(directory, { builtAt: new Date().toISOString(), isSample, credits: options.credits });
-    return { ...summarizeWaterways(graph, waterways), componentCount, unparsedValues };
+    return {
+      ...summarizeWaterways(graph, waterways),
+      componentCount,
+      openWater: summarizeOpenWater(openWater),
+      unparsedValues,
+    };
   });
 }

@@ -3,6 +3,7 @@ import type { StructureKind } from '@keelway/domain/route';
 import type { EdgeModel, WaterwayModel } from '@keelway/router/format';
 
 import type { WaterwayResult } from '../buildWaterways';
+import type { OpenWaterResult } from '../openWater';
 
 /** How often each value of each key did not parse. */
 export type UnparsedValues = Map<string, Map<string, number>>;
@@ -18,6 +19,8 @@ export interface BuildReport {
   barrierCount: number;
   /** Points that are more than 25 m from any line and are not over open water. */
   unattachedCounts: { lock: number; bridge: number; cable: number };
+  /** `unclosedObstacles` are locks, bridges, cables and dams in water too wide to close from shore to shore. */
+  openWater: { triangles: number; joins: number; unclosedObstacles: number };
   unparsedValues: UnparsedValues;
 }
 
@@ -47,12 +50,13 @@ export function countUnparsedValue(unparsedValues: UnparsedValues, key: string, 
 export function summarizeWaterways(
   graph: WaterwayModel,
   waterways: WaterwayResult,
-): Omit<BuildReport, 'componentCount' | 'unparsedValues'> {
-  const written = new Set(graph.structures);
+): Omit<BuildReport, 'componentCount' | 'openWater' | 'unparsedValues'> {
+  // Open water copies each structure to change its extents; the copy shares the `limits` object.
+  const written = new Set(graph.structures.map(structure => structure.limits));
   const countUnattached = (kind: StructureKind): number =>
     waterways.overheads.filter(
       ({ geometry, structure }) =>
-        geometry.type === 'Point' && structure.limits.kind === kind && !written.has(structure),
+        geometry.type === 'Point' && structure.limits.kind === kind && !written.has(structure.limits),
     ).length;
   const countKind = (kind: StructureKind): number =>
     graph.structures.filter(({ limits }) => limits.kind === kind).length;
@@ -76,6 +80,10 @@ export function summarizeWaterways(
       cable: countUnattached('cable'),
     },
   };
+}
+
+export function summarizeOpenWater({ mesh, joins, openObstacleCount }: OpenWaterResult): BuildReport['openWater'] {
+  return { triangles: mesh.triangleCount, joins: joins.length, unclosedObstacles: openObstacleCount };
 }
 
 function formatNumber(value: number, fractionDigits = 0): string {
@@ -109,6 +117,8 @@ export function formatReport(report: BuildReport): string {
     `Overhead structures without a height: ${formatNumber(report.unknownClearanceCount)}`,
     `Barriers that cut a line: ${formatNumber(report.barrierCount)}`,
     `Unattached points (no line within 25 m): ${formatCounts(report.unattachedCounts)}`,
+    `Open water: ${formatNumber(report.openWater.triangles)} triangles, ${formatNumber(report.openWater.joins)} joins`,
+    `Obstacles in water too wide to close: ${formatNumber(report.openWater.unclosedObstacles)}`,
     `Unparsed values: ${formatNumber(unparsedCount)}`,
     ...[...report.unparsedValues].map(formatUnparsedKey),
   ].join('\n');

@@ -5,26 +5,26 @@ import { type GridBox, type GridPoint, listTileKeys } from './grid';
 // A triangle is a record of ten 32-bit integers: x and y of its three corners, counterclockwise; the twin of each of
 // its halfedges; and its attributes. Halfedge `4 * triangle + corner` starts at that corner and has water on its left.
 export const RECORD_LENGTH = 10;
-export const TWIN_OFFSET = 6;
-export const ATTRIBUTE_OFFSET = 9;
+const TWIN_OFFSET = 6;
+const ATTRIBUTE_OFFSET = 9;
 
 /** The twin of a halfedge that borders land or an obstacle. */
-export const SHORE = -1;
+const SHORE = -1;
 
 // Attribute bits 0 to 2 mark the corners that lie on the shore.
-export const TIDAL_BIT = 1 << 3;
+const TIDAL_BIT = 1 << 3;
 /** Set in every record, so that a zero attribute means that the tile has not been read. */
-export const PRESENT_BIT = 1 << 4;
+const PRESENT_BIT = 1 << 4;
 /** The remaining bits number the water body: the set of triangles that connect without a line. */
-export const BODY_SHIFT = 5;
+const BODY_SHIFT = 5;
 
 /** A position and the triangle that contains it. */
 export interface MeshPoint extends GridPoint {
   triangle: number;
 }
 
-export function getNextHalfedge(halfedge: number): number {
-  return (halfedge & 3) === 2 ? halfedge - 2 : halfedge + 1;
+function getTwinOffset(halfedge: number): number {
+  return (halfedge >> 2) * RECORD_LENGTH + TWIN_OFFSET + (halfedge & 3);
 }
 
 /** A constrained Delaunay triangulation of open water, stored tile by tile. */
@@ -44,14 +44,22 @@ export class WaterMesh {
     this.triangleCount = records.length / RECORD_LENGTH;
   }
 
-  /** Returns the point at which `halfedge` starts. */
-  getCorner(halfedge: number): GridPoint {
+  /** Returns the next halfedge of the same triangle, counterclockwise. */
+  getNext(halfedge: number): number {
+    return (halfedge & 3) === 2 ? halfedge - 2 : halfedge + 1;
+  }
+
+  getEnd(halfedge: number): GridPoint {
+    return this.getStart(this.getNext(halfedge));
+  }
+
+  getStart(halfedge: number): GridPoint {
     const offset = (halfedge >> 2) * RECORD_LENGTH + 2 * (halfedge & 3);
     return { x: this.records[offset], y: this.records[offset + 1] };
   }
 
   getCorners(triangle: number): [GridPoint, GridPoint, GridPoint] {
-    return [this.getCorner(4 * triangle), this.getCorner(4 * triangle + 1), this.getCorner(4 * triangle + 2)];
+    return [this.getStart(4 * triangle), this.getStart(4 * triangle + 1), this.getStart(4 * triangle + 2)];
   }
 
   getCentroid(triangle: number): MeshPoint {
@@ -59,12 +67,14 @@ export class WaterMesh {
     return { x: (first.x + second.x + third.x) / 3, y: (first.y + second.y + third.y) / 3, triangle };
   }
 
-  /** Returns the opposite halfedge, whose triangle is then loaded, or `SHORE`. */
+  isShore(halfedge: number): boolean {
+    return this.records[getTwinOffset(halfedge)] === SHORE;
+  }
+
+  /** Returns the opposite of a halfedge that is not on the shore, and loads its triangle. */
   getTwin(halfedge: number): number {
-    const twin = this.records[(halfedge >> 2) * RECORD_LENGTH + TWIN_OFFSET + (halfedge & 3)];
-    if (twin !== SHORE) {
-      this.loadTriangle(twin >> 2);
-    }
+    const twin = this.records[getTwinOffset(halfedge)];
+    this.loadTriangle(twin >> 2);
     return twin;
   }
 
@@ -120,5 +130,46 @@ export class WaterMesh {
     index.finish();
     this.indexesByTile.set(tileKey, index);
     return index;
+  }
+}
+
+/** A mesh under construction. Its triangles start with every halfedge on the shore. */
+export class WritableMesh extends WaterMesh {
+  constructor(tileStarts: Uint32Array) {
+    super(new Int32Array(tileStarts[tileStarts.length - 1] * RECORD_LENGTH).fill(SHORE), tileStarts);
+    for (let triangle = 0; triangle < this.triangleCount; triangle += 1) {
+      this.records[triangle * RECORD_LENGTH + ATTRIBUTE_OFFSET] = PRESENT_BIT;
+    }
+  }
+
+  setStart(halfedge: number, x: number, y: number): void {
+    const offset = (halfedge >> 2) * RECORD_LENGTH + 2 * (halfedge & 3);
+    this.records[offset] = x;
+    this.records[offset + 1] = y;
+  }
+
+  setTwin(halfedge: number, twin: number): void {
+    this.records[getTwinOffset(halfedge)] = twin;
+  }
+
+  setShore(halfedge: number): void {
+    this.setTwin(halfedge, SHORE);
+  }
+
+  markStartOnShore(halfedge: number): void {
+    this.addAttributes(halfedge >> 2, 1 << (halfedge & 3));
+  }
+
+  markTidal(triangle: number): void {
+    this.addAttributes(triangle, TIDAL_BIT);
+  }
+
+  /** Call this once for each triangle. */
+  setBody(triangle: number, body: number): void {
+    this.addAttributes(triangle, body << BODY_SHIFT);
+  }
+
+  private addAttributes(triangle: number, bits: number): void {
+    this.records[triangle * RECORD_LENGTH + ATTRIBUTE_OFFSET] |= bits;
   }
 }

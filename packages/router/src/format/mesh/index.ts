@@ -3,4 +3,4 @@ export * from './locate';
 export * from './openWaterFile';
 export * from './shore';
 export * from './trace';
-export * from './WaterMesh';
+export { type MeshPoint, WaterMesh, WritableMesh } from './WaterMesh';

@@ -1,5 +1,5 @@
 import { getClosestPoint, getGridDistance, getOrientation, getUnitsPerMeter, type GridPoint } from './grid';
-import { getNextHalfedge, type MeshPoint, SHORE, type WaterMesh } from './WaterMesh';
+import type { MeshPoint, WaterMesh } from './WaterMesh';
 
 export interface ShoreEdge {
   start: GridPoint;
@@ -31,17 +31,17 @@ export function listShoreEdges(mesh: WaterMesh, from: MeshPoint, to: GridPoint, 
   const triangles = new Set([from.triangle]);
   for (const triangle of triangles) {
     for (let halfedge = 4 * triangle; halfedge < 4 * triangle + 3; halfedge += 1) {
-      const twin = mesh.getTwin(halfedge);
-      if (twin !== SHORE && triangles.has(twin >> 2)) {
+      const neighbor = mesh.isShore(halfedge) ? null : mesh.getTwin(halfedge) >> 2;
+      if (neighbor !== null && triangles.has(neighbor)) {
         continue;
       }
-      const start = mesh.getCorner(halfedge);
-      const end = mesh.getCorner(getNextHalfedge(halfedge));
+      const start = mesh.getStart(halfedge);
+      const end = mesh.getEnd(halfedge);
       if (areSegmentsWithin(from, to, start, end, radius)) {
-        if (twin === SHORE) {
+        if (neighbor === null) {
           edges.push({ start, end });
         } else {
-          triangles.add(twin >> 2);
+          triangles.add(neighbor);
         }
       }
     }

@@ -1,5 +1,5 @@
 import { getOrientation, type GridPoint, interpolatePoint } from './grid';
-import { getNextHalfedge, type MeshPoint, SHORE, type WaterMesh } from './WaterMesh';
+import type { MeshPoint, WaterMesh } from './WaterMesh';
 
 export interface Trace {
   /** The halfedges through which the segment leaves each triangle. */
@@ -11,9 +11,9 @@ export interface Trace {
 
 /** A corner that lies exactly on the line counts as being on its right, so every triangle has at most one exit. */
 function findExit(mesh: WaterMesh, triangle: number, from: GridPoint, to: GridPoint): number | null {
-  const isFirstLeft = getOrientation(from, to, mesh.getCorner(4 * triangle)) > 0;
-  const isSecondLeft = getOrientation(from, to, mesh.getCorner(4 * triangle + 1)) > 0;
-  const isThirdLeft = getOrientation(from, to, mesh.getCorner(4 * triangle + 2)) > 0;
+  const isFirstLeft = getOrientation(from, to, mesh.getStart(4 * triangle)) > 0;
+  const isSecondLeft = getOrientation(from, to, mesh.getStart(4 * triangle + 1)) > 0;
+  const isThirdLeft = getOrientation(from, to, mesh.getStart(4 * triangle + 2)) > 0;
   if (isFirstLeft !== isSecondLeft) {
     return 4 * triangle + (isSecondLeft ? 0 : isThirdLeft ? 1 : 2);
   }
@@ -29,20 +29,19 @@ export function traceSegment(mesh: WaterMesh, from: MeshPoint, to: GridPoint): T
     if (exit === null) {
       return { halfedges, end: from, isBlocked: from.x !== to.x || from.y !== to.y };
     }
-    const right = mesh.getCorner(exit);
-    const left = mesh.getCorner(getNextHalfedge(exit));
+    const right = mesh.getStart(exit);
+    const left = mesh.getEnd(exit);
     const targetSide = getOrientation(right, left, to);
     if (targetSide >= 0) {
       return { halfedges, end: { x: to.x, y: to.y, triangle }, isBlocked: false };
     }
-    const twin = mesh.getTwin(exit);
-    if (twin === SHORE) {
+    if (mesh.isShore(exit)) {
       const originSide = getOrientation(right, left, from);
       const { x, y } = interpolatePoint(from, to, originSide / (originSide - targetSide));
       return { halfedges, end: { x, y, triangle }, isBlocked: true };
     }
     halfedges.push(exit);
-    triangle = twin >> 2;
+    triangle = mesh.getTwin(exit) >> 2;
   }
 }
 

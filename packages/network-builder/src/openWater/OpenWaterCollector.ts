@@ -1,0 +1,112 @@
+import type { Bounds } from '@keelway/domain/geo';
+import { getGridDistanceM, type GridBox, type GridPoint, projectBoundsToGrid } from '@keelway/router/format';
+import { pointInPolygon, PointInPolygonResult } from 'clipper2-ts';
+import type { Position } from 'geojson';
+
+import { intersectsBounds, listPaths } from '../geometry/positions';
+import type { SimpleGeometry } from '../input/sourceFeature';
+import type { TagReader } from '../tags/TagReader';
+import { BoxIndex } from './BoxIndex';
+import type { MeshSource } from './mesh/buildMesh';
+import { TiledRings } from './mesh/TiledRings';
+import { bufferLine, getRingAreaM2, projectLine, projectPolygon } from './shapes';
+import { classifyWaterArea, isBreakwater, isDangerousHazard, isExcludedArea } from './waterTags';
+
+/** The radius around a hazard or islet that is mapped as a point or a line. */
+const HAZARD_RADIUS_M = 25;
+const BREAKWATER_HALF_WIDTH_M = 5;
+/** A water area without a `water` tag is a lake from this mean width up; a narrower one is a river or a pond. */
+const MIN_UNCLASSIFIED_WIDTH_M = 100;
+/** An island from this size up may have lakes of its own. */
+const LARGE_ISLAND_AREA_M2 = 1e6;
+
+function getMeanWidthM(ring: GridPoint[]): number {
+  const perimeterM = ring.reduce((sum, point, index) => sum + getGridDistanceM(point, ring[index + 1] ?? ring[0]), 0);
+  return (2 * getRingAreaM2(ring)) / perimeterM;
+}
+
+/** Gathers the water and the obstacles in it from the source features, cut to the bounds and into tiles. */
+export class OpenWaterCollector {
+  private readonly box: GridBox;
+  private readonly source: MeshSource = {
+    sea: new TiledRings(),
+    lakes: new TiledRings(),
+    exclusions: new TiledRings(),
+  };
+  private readonly largeIslands: GridPoint[][][] = [];
+  private readonly lakeSamples: { point: GridPoint; areaM2: number }[] = [];
+
+  constructor(private readonly bounds: Bounds) {
+    this.box = projectBoundsToGrid(bounds);
+  }
+
+  addSeaPolygon(rings: readonly Position[][]): void {
+    // One polygon may hold every island of the planet.
+    const nearRings = rings.filter(
+      (coordinates, index) => index === 0 || intersectsBounds({ type: 'LineString', coordinates }, this.bounds),
+    );
+    this.addRings(this.source.sea, projectPolygon(nearRings));
+  }
+
+  /** Ignores a feature that is neither open water nor an obstacle. */
+  addFeature(reader: TagReader, geometry: SimpleGeometry): void {
+    if (geometry.type === 'Polygon') {
+      this.addArea(reader, geometry.coordinates);
+      return;
+    }
+    const [positions] = listPaths(geometry);
+    if (isBreakwater(reader)) {
+      this.addObstacle(bufferLine(projectLine(positions), BREAKWATER_HALF_WIDTH_M));
+    } else if (isDangerousHazard(reader) || (geometry.type === 'Point' && reader.hasKeyword('place', 'islet'))) {
+      this.addObstacle(bufferLine(projectLine(positions), HAZARD_RADIUS_M));
+    }
+  }
+
+  addObstacle(rings: readonly GridPoint[][]): void {
+    this.addRings(this.source.exclusions, rings);
+  }
+
+  /** Call this after the last feature. An obstacle that is added later still takes effect in the result. */
+  finish(): MeshSource {
+    // Subtracting an island would remove its lakes too, and the coastline already has an island of that size.
+    const lakes = new BoxIndex(this.lakeSamples, lake => [lake.point]);
+    for (const island of this.largeIslands.splice(0)) {
+      const [shore] = island;
+      const areaM2 = getRingAreaM2(shore);
+      const hasLake = lakes
+        .findNear(shore)
+        .some(lake => lake.areaM2 < areaM2 && pointInPolygon(lake.point, shore) === PointInPolygonResult.IsInside);
+      if (!hasLake) {
+        this.addObstacle(island);
+      }
+    }
+    return this.source;
+  }
+
+  private addArea(reader: TagReader, coordinates: Position[][]): void {
+    const waterClass = classifyWaterArea(reader);
+    if (isBreakwater(reader) || isDangerousHazard(reader) || isExcludedArea(reader)) {
+      this.addObstacle(projectPolygon(coordinates));
+    } else if (reader.hasKeyword('place', 'islet', 'island')) {
+      this.addIsland(projectPolygon(coordinates));
+    } else if (waterClass !== null) {
+      const rings = projectPolygon(coordinates);
+      if (waterClass === 'open' || getMeanWidthM(rings[0]) >= MIN_UNCLASSIFIED_WIDTH_M) {
+        this.addRings(this.source.lakes, rings);
+        this.lakeSamples.push({ point: rings[0][0], areaM2: getRingAreaM2(rings[0]) });
+      }
+    }
+  }
+
+  private addIsland(rings: GridPoint[][]): void {
+    if (getRingAreaM2(rings[0]) < LARGE_ISLAND_AREA_M2) {
+      this.addObstacle(rings);
+    } else {
+      this.largeIslands.push(rings);
+    }
+  }
+
+  private addRings(layer: TiledRings, rings: readonly GridPoint[][]): void {
+    rings.forEach(ring => layer.addRing(ring, this.box));
+  }
+}

@@ -1,0 +1,60 @@
+import { getGridBox, listTileKeys, type OpenWaterModel, projectToGrid, type WaterMesh } from '@keelway/router/format';
+
+import type { WaterwayResult } from '../buildWaterways';
+import { convertToLatLng, listPaths } from '../geometry/positions';
+import { addJoins } from './joins/addJoins';
+import { buildMesh } from './mesh/buildMesh';
+import type { OpenWaterCollector } from './OpenWaterCollector';
+import { bufferLine } from './shapes';
+import { markTidalWater, type TideStation } from './tides';
+import { addCrossings } from './walls/addCrossings';
+import { MAX_BRIDGE_ARM_M, WALL_HALF_WIDTH_M } from './walls/wall';
+import { WallPlanner } from './walls/WallPlanner';
+
+export interface OpenWaterResult extends OpenWaterModel {
+  /** Replaces the given graph: it has nodes at the joins, and edges under the bridges and cables over open water. */
+  graph: WaterwayResult['graph'];
+  /** The number of locks, bridges, cables and dams that stand in water too wide to close. */
+  openObstacleCount: number;
+}
+
+/** Returns the tiles that a wall may reach. */
+function findWallTiles({ graph, barriers, overheads }: WaterwayResult): Set<number> {
+  const positions = [
+    ...graph.structures.map(structure => structure.position),
+    ...[...barriers, ...overheads].flatMap(({ geometry }) => listPaths(geometry).flat()).map(convertToLatLng),
+  ];
+  return new Set(positions.flatMap(position => listTileKeys(getGridBox([projectToGrid(position)], MAX_BRIDGE_ARM_M))));
+}
+
+/** Builds the mesh and joins it to the line network. `tideStations` may be empty if there is no sea. */
+export function buildOpenWater(
+  collector: OpenWaterCollector,
+  waterways: WaterwayResult,
+  tideStations: readonly TideStation[],
+  onProgress?: (stage: string, fraction: number) => void,
+): OpenWaterResult {
+  const source = collector.finish();
+  const tileKeys = [...new Set([...source.sea.listTileKeys(), ...source.lakes.listTileKeys()])];
+
+  function buildTidalMesh(stage: string, keys: readonly number[]): WaterMesh {
+    const mesh = buildMesh(source, keys, fraction => onProgress?.(stage, fraction));
+    markTidalWater(mesh, source.sea, tideStations);
+    return mesh;
+  }
+
+  // A wall runs from shore to shore, so it is planned on a first mesh and cut out of the second.
+  const wallTiles = findWallTiles(waterways);
+  const draftMesh = buildTidalMesh(
+    'Finding structures over open water',
+    tileKeys.filter(tileKey => wallTiles.has(tileKey)),
+  );
+  const plan = new WallPlanner(draftMesh, waterways.graph, waterways.barriers, waterways.overheads);
+  const graphWithCrossings = addCrossings(draftMesh, waterways.graph, plan);
+  plan.walls.forEach(wall => collector.addObstacle(bufferLine(wall.line.points, WALL_HALF_WIDTH_M)));
+
+  const mesh = buildTidalMesh('Triangulating open water', tileKeys);
+  onProgress?.('Joining lines to open water', 0);
+  const { graph, joins } = addJoins(mesh, graphWithCrossings, plan);
+  return { mesh, joins, graph, openObstacleCount: plan.openSites.length + plan.openDams.length };
+}

@@ -1,0 +1,3 @@
+export * from './buildOpenWater';
+export * from './OpenWaterCollector';
+export { loadTideStations, type TideStation } from './tides';

@@ -1,0 +1,62 @@
+import {
+  getGridBox,
+  type GridBox,
+  type GridPoint,
+  projectToGrid,
+  type StructureExtent,
+  type StructureModel,
+  type WaterMesh,
+  type WaterwayModel,
+} from '@keelway/router/format';
+
+import { GridLine, type Stretch } from './GridLine';
+
+/** An edge of the line network that lies on open water in part, or ends close to it. */
+export interface WaterEdge {
+  edgeIndex: number;
+  line: GridLine;
+  stretches: Stretch[];
+}
+
+/** A structure's extent on a `WaterEdge`, and the middle of it. */
+export interface Site {
+  structure: StructureModel;
+  extent: StructureExtent;
+  edge: WaterEdge;
+  offsetM: number;
+  point: GridPoint;
+}
+
+function getCoordinateBox(coordinates: ArrayLike<number>, marginM: number): GridBox {
+  const min = { lat: Infinity, lon: Infinity };
+  const max = { lat: -Infinity, lon: -Infinity };
+  for (let index = 0; index < coordinates.length; index += 2) {
+    min.lon = Math.min(min.lon, coordinates[index]);
+    max.lon = Math.max(max.lon, coordinates[index]);
+    min.lat = Math.min(min.lat, coordinates[index + 1]);
+    max.lat = Math.max(max.lat, coordinates[index + 1]);
+  }
+  return getGridBox([projectToGrid(min), projectToGrid(max)], marginM);
+}
+
+/** Returns the edges that come within `marginM` of the box of a triangle. */
+export function listWaterEdges(mesh: WaterMesh, graph: WaterwayModel, marginM: number): WaterEdge[] {
+  return graph.edges.flatMap(({ coordinates }, edgeIndex) => {
+    if (mesh.findTriangles(getCoordinateBox(coordinates, marginM)).length === 0) {
+      return [];
+    }
+    const line = GridLine.fromCoordinates(coordinates);
+    return { edgeIndex, line, stretches: line.listWaterStretches(mesh) };
+  });
+}
+
+export function listSites(graph: WaterwayModel, edges: readonly WaterEdge[]): Site[] {
+  const edgesByIndex = new Map(edges.map(edge => [edge.edgeIndex, edge]));
+  return graph.structures.flatMap(structure =>
+    structure.extents.flatMap(extent => {
+      const edge = edgesByIndex.get(extent.edgeIndex);
+      const offsetM = (extent.startM + extent.endM) / 2;
+      return edge === undefined ? [] : { structure, extent, edge, offsetM, point: edge.line.getPoint(offsetM) };
+    }),
+  );
+}
