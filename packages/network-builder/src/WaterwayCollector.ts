@@ -2,6 +2,7 @@ import type { Bounds } from '@keelway/domain/geo';
 import type { LineString, Position } from 'geojson';
 import { clipPolyline } from 'lineclip';
 
+import { applyTypicalFlow } from './flow/typicalFlow';
 import { getAreaRings, getCenter, listPaths } from './geometry/positions';
 import { SegmentGraph } from './graph/SegmentGraph';
 import { isClosedLine, type SimpleGeometry } from './input/sourceFeature';
@@ -46,7 +47,9 @@ export class WaterwayCollector {
     if (attributes === null) {
       return false;
     }
-    this.clipLine(coordinates).forEach(part => this.graph.addLine(part, attributes));
+    this.clipLine(coordinates)
+      .flatMap(clipped => applyTypicalFlow(reader, { coordinates: clipped, attributes }))
+      .forEach(part => this.graph.addLine(part.coordinates, part.attributes));
     return true;
   }
 
