@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ToastHost } from './src/components/ToastHost';
 import { createI18n } from './src/i18n';
 import { AppNavigator } from './src/navigation/AppNavigator';
+import { AccountSync } from './src/services/account/AccountSync';
 import type { AppServices } from './src/services/AppServices';
 import { QueryProvider } from './src/services/QueryProvider';
 import { ServicesContext } from './src/services/ServicesContext';
@@ -30,6 +31,7 @@ export function App({ services }: { services: AppServices }): ReactElement | nul
           <I18nextProvider i18n={i18n}>
             <ThemeProvider>
               <QueryProvider>
+                <AccountSync />
                 <AppNavigator />
                 <ToastHost />
               </QueryProvider>

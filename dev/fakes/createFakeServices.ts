@@ -3,6 +3,7 @@ import type { Persistence } from 'firebase/auth';
 import type { AppServices, DeviceLocale } from '../../src/services/AppServices';
 import { createBackend } from '../../src/services/backend';
 import type { MapComponents } from '../../src/services/map';
+import { createFakeBilling, type FakeBilling } from './billing';
 import { createFakeClipboard, type FakeClipboard } from './clipboard';
 import { createFakeClock, type FakeClock } from './clock';
 import { createFakeConnectivity, type FakeConnectivity } from './connectivity';
@@ -11,6 +12,7 @@ import { createFakeHaptics, type FakeHaptics } from './haptics';
 import { createFakeLocation, type FakeLocation } from './location';
 
 export interface FakeServices extends AppServices {
+  billing: FakeBilling;
   clipboard: FakeClipboard;
   clock: FakeClock;
   connectivity: FakeConnectivity;
@@ -33,6 +35,7 @@ export function createFakeServices({ addresses, authPersistence, locale, map }: 
   connectEmulators(backend, addresses);
   return {
     backend,
+    billing: createFakeBilling(clock.getTimeMs),
     clipboard: createFakeClipboard(),
     clock,
     connectivity,

@@ -17,7 +17,10 @@ export function getEmulatorBackendConfig({ projectId, apiKey, functionsUrl }: Em
 }
 
 /** Must be called synchronously after the backend is created, before Auth or Firestore sends a request. */
-export function connectEmulators({ auth, firestore }: Backend, addresses: EmulatorAddresses): void {
+export function connectEmulators(
+  { auth, firestore }: Pick<Backend, 'auth' | 'firestore'>,
+  addresses: EmulatorAddresses,
+): void {
   connectAuthEmulator(auth, addresses.authUrl, { disableWarnings: true });
   connectFirestoreEmulator(firestore, addresses.firestoreHost, addresses.firestorePort);
 }

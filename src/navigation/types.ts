@@ -21,6 +21,9 @@ export type StackParamList = {
   StopPicker: { target: StopTarget };
   BoatPicker: undefined;
   RouteResult: undefined;
+  SignIn: undefined;
+  /** `reason` explains why the screen opened by itself. */
+  Premium: { reason: 'routeLimit' } | undefined;
 };
 
 export type StackScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<StackParamList, Name>;

@@ -1,4 +1,5 @@
 import type { Backend } from './backend';
+import type { BillingService } from './billing';
 import type { ClipboardService } from './clipboard';
 import type { ConnectivityService } from './connectivity';
 import type { HapticsService } from './haptics';
@@ -18,6 +19,7 @@ export interface DeviceLocale {
 /** Everything that the app takes from the platform. Each entry point builds one and hands it to `App`. */
 export interface AppServices {
   backend: Backend;
+  billing: BillingService;
   clipboard: ClipboardService;
   clock: Clock;
   connectivity: ConnectivityService;

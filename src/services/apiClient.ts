@@ -11,8 +11,8 @@ import { z } from 'zod';
 
 import type { ConnectivityService } from './connectivity';
 import type { IdTokenSource } from './idToken';
+import { DEFAULT_TIMEOUT_MS, withTimeout } from './withTimeout';
 
-const DEFAULT_TIMEOUT_MS = 20_000;
 const HTTP_OK = 200;
 const HTTP_UNAUTHORIZED = 401;
 const HTTP_GATEWAY_TIMEOUT = 504;
@@ -60,18 +60,6 @@ function parseResponse<T extends Endpoint>(endpoint: T, response: AxiosResponse)
     throw new ApiError('INVALID_RESPONSE', `The response of ${endpoint.name} does not match its schema`);
   }
   return result.data;
-}
-
-async function withTimeout<Result>(operation: Promise<Result>, timeoutMs: number): Promise<Result> {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const timeout = new Promise<never>((_resolve, reject) => {
-    timer = setTimeout(() => reject(new ApiError('TIMEOUT', `No response within ${timeoutMs} ms`)), timeoutMs);
-  });
-  try {
-    return await Promise.race([operation, timeout]);
-  } finally {
-    clearTimeout(timer);
-  }
 }
 
 export function createApiClient({ functionsUrl, connectivity, getIdToken }: ApiClientDependencies): ApiClient {

@@ -12,6 +12,8 @@ export interface PlanningBoat {
 
 export interface PlannedRoute extends RouteContent {
   boat: PlanningBoat;
+  /** The saved route that holds exactly this content, if any. */
+  savedRouteId?: string;
 }
 
 /** The route that the RouteResult screen shows. */

@@ -7,6 +7,7 @@ import { createRoot } from 'react-dom/client';
 import { App } from '../../../App';
 import { createFakeServices, type FakeServices } from '../../fakes/createFakeServices';
 import type { EmulatorAddresses } from '../../fakes/emulatorBackend';
+import { type AccountDriver, createAccountDriver } from './accountDriver';
 import { previewMap } from './map';
 import { type MapDriver, mapDriver } from './map/mapDriver';
 
@@ -16,7 +17,7 @@ declare const EMULATOR_ADDRESSES: EmulatorAddresses;
 declare global {
   interface Window {
     /** Lets the screenshot scenes and the browser console control the fake device. */
-    preview: { services: FakeServices; map: MapDriver };
+    preview: { services: FakeServices; map: MapDriver; accounts: AccountDriver };
   }
 }
 
@@ -27,6 +28,6 @@ const services = createFakeServices({
   map: previewMap,
 });
 
-window.preview = { services, map: mapDriver };
+window.preview = { services, map: mapDriver, accounts: createAccountDriver(EMULATOR_ADDRESSES, services.backend.auth) };
 
 createRoot(document.querySelector('#root') ?? document.body).render(<App services={services} />);

@@ -3,6 +3,7 @@ import { getLocales, uses24HourClock } from 'react-native-localize';
 import type { AppServices } from '../AppServices';
 import { type BackendConfig, createBackend } from '../backend';
 import { nativeAuthPersistence } from './authPersistence';
+import { unavailableBilling } from './billing';
 import { nativeClipboard } from './clipboard';
 import { createNativeConnectivity } from './connectivity';
 import { nativeHaptics } from './haptics';
@@ -13,6 +14,7 @@ export function createNativeServices(backendConfig: BackendConfig): AppServices 
   const connectivity = createNativeConnectivity();
   return {
     backend: createBackend(backendConfig, nativeAuthPersistence, connectivity),
+    billing: unavailableBilling,
     clipboard: nativeClipboard,
     clock: { getTimeMs: Date.now },
     connectivity,

@@ -1,0 +1,27 @@
+import type { Auth } from 'firebase/auth';
+
+import {
+  createDevAccount,
+  type DevAccount,
+  type DevAccountOptions,
+  hasAccountData,
+  signInDevAccount,
+} from '../../accounts/createDevAccount';
+import type { EmulatorAddresses } from '../../fakes/emulatorBackend';
+
+export interface AccountDriver {
+  /** Signs in to a new account. */
+  signIn(options: DevAccountOptions): Promise<DevAccount>;
+  hasData(): boolean;
+}
+
+export function createAccountDriver(addresses: EmulatorAddresses, auth: Auth): AccountDriver {
+  return {
+    async signIn(options) {
+      const account = await createDevAccount(addresses, options);
+      await signInDevAccount(auth, account);
+      return account;
+    },
+    hasData: hasAccountData,
+  };
+}

@@ -1,0 +1,56 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { onIdTokenChanged, type User } from 'firebase/auth';
+import { useEffect } from 'react';
+
+import { useAccountClient } from '../../hooks/account/useAccountData';
+import { usePreferenceSync } from '../../hooks/account/usePreferenceSync';
+import { useReceiptVerification } from '../../hooks/account/useReceiptVerification';
+import { type Account, type AccountDataName, useSessionStore } from '../../stores/accountStore';
+import { useServices } from '../ServicesContext';
+import { clearUserData } from './clearUserData';
+
+function toAccount(user: User | null): Account | null {
+  return user && !user.isAnonymous
+    ? { uid: user.uid, email: user.email ?? '', isEmailVerified: user.emailVerified }
+    : null;
+}
+
+function useSessionSync(): void {
+  const services = useServices();
+  const queryClient = useQueryClient();
+  useEffect(
+    () =>
+      onIdTokenChanged(services.backend.auth, user => {
+        const account = toAccount(user);
+        const previousAccount = useSessionStore.getState().account;
+        if (previousAccount && previousAccount.uid !== account?.uid) {
+          clearUserData(queryClient);
+        }
+        useSessionStore.setState({ account });
+      }),
+    [services, queryClient],
+  );
+}
+
+/** Reads the data at every launch, however recent the device's copy is. */
+function useLaunchRefresh(name: AccountDataName): void {
+  useQuery({ ...useAccountClient().getQueryOptions(name), refetchOnMount: 'always' });
+}
+
+function useStoreReceipts(): void {
+  const { billing } = useServices();
+  const { mutate: verifyReceipt } = useReceiptVerification();
+  useEffect(() => billing.onEntitlementChange(receipt => verifyReceipt(receipt)), [billing, verifyReceipt]);
+}
+
+/** Keeps the device in step with Firebase Authentication, the account's documents and the store. Renders nothing. */
+export function AccountSync(): null {
+  useSessionSync();
+  useLaunchRefresh('profile');
+  useLaunchRefresh('entitlement');
+  useLaunchRefresh('boats');
+  useLaunchRefresh('routes');
+  usePreferenceSync();
+  useStoreReceipts();
+  return null;
+}
