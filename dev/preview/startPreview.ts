@@ -16,7 +16,7 @@ export async function startPreview({ port, addresses, networkDirectory }: Previe
   const { createServer } = await import('vite');
   const server = await createServer({
     ...(await createViteConfig(addresses, networkDirectory)),
-    cacheDir: path.resolve('.cache/vite'),
+    cacheDir: path.resolve('node_modules/.vite'),
     server: { host: '127.0.0.1', port, strictPort: true, warmup: { clientFiles: ['./main.tsx'] } },
   });
   await server.listen();

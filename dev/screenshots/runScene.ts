@@ -7,7 +7,7 @@ import { AppDriver } from './AppDriver';
 import { createDeviceEmulator, PHONE } from './devices';
 import type { Scene } from './scene';
 
-const ACTION_TIMEOUT_MS = 60_000;
+const ACTION_TIMEOUT_MS = 90_000;
 /** The browser logs every failed request, and scenes make requests fail on purpose. */
 const FAILED_REQUEST_PATTERN = /^Failed to load resource/;
 
