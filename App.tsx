@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ToastHost } from './src/components/ToastHost';
 import { createI18n } from './src/i18n';
 import { AppNavigator } from './src/navigation/AppNavigator';
+import { CrashBoundary } from './src/screens/recovery/CrashBoundary';
 import { AccountSync } from './src/services/account/AccountSync';
 import type { AppServices } from './src/services/AppServices';
 import { QueryProvider } from './src/services/QueryProvider';
@@ -30,11 +31,13 @@ export function App({ services }: { services: AppServices }): ReactElement | nul
         <ServicesContext value={services}>
           <I18nextProvider i18n={i18n}>
             <ThemeProvider>
-              <QueryProvider>
-                <AccountSync />
-                <AppNavigator />
-                <ToastHost />
-              </QueryProvider>
+              <CrashBoundary>
+                <QueryProvider>
+                  <AccountSync />
+                  <AppNavigator />
+                  <ToastHost />
+                </QueryProvider>
+              </CrashBoundary>
             </ThemeProvider>
           </I18nextProvider>
         </ServicesContext>

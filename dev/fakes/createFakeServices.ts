@@ -7,6 +7,7 @@ import { createFakeBilling, type FakeBilling } from './billing';
 import { createFakeClipboard, type FakeClipboard } from './clipboard';
 import { createFakeClock, type FakeClock } from './clock';
 import { createFakeConnectivity, type FakeConnectivity } from './connectivity';
+import { createFakeCrashReporter, type FakeCrashReporter } from './crashReporter';
 import { connectEmulators, type EmulatorAddresses, getEmulatorBackendConfig } from './emulatorBackend';
 import { createFakeHaptics, type FakeHaptics } from './haptics';
 import { createFakeLocation, type FakeLocation } from './location';
@@ -16,6 +17,7 @@ export interface FakeServices extends AppServices {
   clipboard: FakeClipboard;
   clock: FakeClock;
   connectivity: FakeConnectivity;
+  crashReporter: FakeCrashReporter;
   haptics: FakeHaptics;
   location: FakeLocation;
 }
@@ -39,6 +41,7 @@ export function createFakeServices({ addresses, authPersistence, locale, map }: 
     clipboard: createFakeClipboard(),
     clock,
     connectivity,
+    crashReporter: createFakeCrashReporter(),
     haptics: createFakeHaptics(),
     locale,
     location: createFakeLocation({ permission: 'undetermined', getNowMs: clock.getTimeMs }),

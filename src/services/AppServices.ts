@@ -2,6 +2,7 @@ import type { Backend } from './backend';
 import type { BillingService } from './billing';
 import type { ClipboardService } from './clipboard';
 import type { ConnectivityService } from './connectivity';
+import type { CrashReporter } from './crashReporter';
 import type { HapticsService } from './haptics';
 import type { LocationService } from './location';
 import type { MapComponents } from './map';
@@ -23,6 +24,7 @@ export interface AppServices {
   clipboard: ClipboardService;
   clock: Clock;
   connectivity: ConnectivityService;
+  crashReporter: CrashReporter;
   haptics: HapticsService;
   locale: DeviceLocale;
   location: LocationService;

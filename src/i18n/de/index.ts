@@ -2,6 +2,7 @@ import { common } from './common';
 import { map } from './map';
 import { places } from './places';
 import { planner } from './planner';
+import { recovery } from './recovery';
 import { result } from './result';
 import { safety } from './safety';
 
@@ -10,6 +11,7 @@ export const de = {
   ...map,
   ...places,
   ...planner,
+  ...recovery,
   ...result,
   ...safety,
 };

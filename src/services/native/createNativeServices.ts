@@ -2,6 +2,7 @@ import { getLocales, uses24HourClock } from 'react-native-localize';
 
 import type { AppServices } from '../AppServices';
 import { type BackendConfig, createBackend } from '../backend';
+import type { CrashReporter } from '../crashReporter';
 import { nativeAuthPersistence } from './authPersistence';
 import { unavailableBilling } from './billing';
 import { nativeClipboard } from './clipboard';
@@ -10,7 +11,7 @@ import { nativeHaptics } from './haptics';
 import { createNativeLocation } from './location';
 import { googleMap } from './map';
 
-export function createNativeServices(backendConfig: BackendConfig): AppServices {
+export function createNativeServices(backendConfig: BackendConfig, crashReporter: CrashReporter): AppServices {
   const connectivity = createNativeConnectivity();
   return {
     backend: createBackend(backendConfig, nativeAuthPersistence, connectivity),
@@ -18,6 +19,7 @@ export function createNativeServices(backendConfig: BackendConfig): AppServices 
     clipboard: nativeClipboard,
     clock: { getTimeMs: Date.now },
     connectivity,
+    crashReporter,
     haptics: nativeHaptics,
     locale: { languageCodes: getLocales().map(locale => locale.languageCode), uses24HourClock: uses24HourClock() },
     location: createNativeLocation(),

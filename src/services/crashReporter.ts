@@ -1,0 +1,4 @@
+export interface CrashReporter {
+  /** Reports an error that the app has caught. */
+  captureError(error: unknown): void;
+}
