@@ -38,7 +38,7 @@ export class RoutePlanner {
   /** Snaps the stops and finds the cheapest path, whatever the time. Throws POINT_OFF_WATERWAY or NO_ROUTE. */
   findPath(stops: readonly LatLng[]): Path {
     const costs = new CostModel(this.network.waterways, this.boatCosts);
-    const candidatesByStop = stops.map(stop => listSnapCandidates(this.network.waterways, stop));
+    const candidatesByStop = stops.map(stop => listSnapCandidates(this.network, stop));
     return connectStops(candidatesByStop, (from, to) => this.findLeg(from, to, costs));
   }
 
@@ -79,7 +79,9 @@ export class RoutePlanner {
   }
 
   private findLeg(from: Snap, to: Snap, costs: CostModel): Leg | null {
-    return this.network.lineSearch.findLeg(from, to, costs);
+    const { lineSearch, openWater } = this.network;
+    const lineLeg = 'edge' in from && 'edge' in to ? lineSearch.findLeg(from, to, costs) : null;
+    return openWater === null ? lineLeg : openWater.findLeg(from, to, this.boat, costs, lineLeg);
   }
 
   private replaceLeg({ snaps, legs }: Path, legIndex: number, costs: CostModel): Leg {

@@ -10,7 +10,7 @@ export interface LineStep {
   toM: number;
 }
 
-/** One steered course over open water; inner points only follow the great circle. */
+/** One steered course over open water; inner points only follow the rhumb line. */
 export interface OpenWaterStep {
   kind: 'openWater';
   points: LatLng[];

@@ -1,7 +1,10 @@
 import type { LatLng } from '@keelway/domain/geo';
 import { MAX_SNAP_DISTANCE_M } from '@keelway/domain/route';
 
-import type { Waterways } from '../format/Waterways';
+import { projectToGrid, unprojectFromGrid } from '../format/mesh/grid';
+import { findNearestWaters } from '../format/mesh/locate';
+import type { MeshPoint } from '../format/mesh/WaterMesh';
+import type { Network } from '../network';
 import { type LinePosition, locateProjection, type Projection, projectPoint } from './projectPoint';
 
 /** A point this near to a line stays on that line, whether or not a route exists from it. */
@@ -13,30 +16,64 @@ const TIE_DISTANCE_M = 1;
 /** The farther edges of a component are tried only when one-way rules cut off the nearer ones. */
 const MAX_CANDIDATES_PER_COMPONENT = 6;
 
+/** A position on open water. */
+interface WaterPosition {
+  position: LatLng;
+  meshPoint: MeshPoint;
+}
+
 /** A position on the water at which a stop may lie. */
-export interface Snap extends LinePosition {
+export type Snap = (LinePosition | WaterPosition) & {
   gapM: number;
   /** No route joins snaps of different components. */
   component: number;
-}
+};
 
-function findProjections(waterways: Waterways, point: LatLng): Projection[] {
-  const nearProjections = projectPoint(waterways, point, ON_WATER_DISTANCE_M);
-  return nearProjections.length > 0
-    ? nearProjections.filter(({ gapM }) => gapM < nearProjections[0].gapM + TIE_DISTANCE_M)
-    : projectPoint(waterways, point, MAX_SNAP_DISTANCE_M);
-}
-
-/** Lists the positions that `point` may snap to, nearest first; none if it is off the water. */
-export function listSnapCandidates(waterways: Waterways, point: LatLng): Snap[] {
+function listLineSnaps({ waterways, openWater }: Network, projections: readonly Projection[]): Snap[] {
   const { nodeComponents, arcHeads } = waterways.sections;
   const countsByComponent = new Map<number, number>();
-  return findProjections(waterways, point).flatMap(projection => {
-    const component = nodeComponents[arcHeads[2 * projection.edge]];
-    const count = countsByComponent.get(component) ?? 0;
-    countsByComponent.set(component, count + 1);
+  return projections.flatMap(projection => {
+    const lineComponent = nodeComponents[arcHeads[2 * projection.edge]];
+    const count = countsByComponent.get(lineComponent) ?? 0;
+    countsByComponent.set(lineComponent, count + 1);
+    const component = openWater?.joins.getLineComponent(lineComponent) ?? lineComponent;
     return count < MAX_CANDIDATES_PER_COMPONENT
       ? [{ ...locateProjection(waterways, projection), gapM: projection.gapM, component }]
       : [];
   });
+}
+
+function listWaterSnaps({ openWater }: Network, point: LatLng, radiusM: number): Snap[] {
+  if (openWater === null) {
+    return [];
+  }
+  const { mesh, joins } = openWater;
+  return findNearestWaters(mesh, projectToGrid(point), radiusM).map(({ point: meshPoint, gapM }) => ({
+    position: unprojectFromGrid(meshPoint),
+    meshPoint,
+    gapM,
+    component: joins.getBodyComponent(mesh.getBody(meshPoint.triangle)),
+  }));
+}
+
+/** Lists the positions that `point` may snap to, in the order of preference; none if it is off the water. */
+export function listSnapCandidates(network: Network, point: LatLng): Snap[] {
+  const nearProjections = projectPoint(network.waterways, point, ON_WATER_DISTANCE_M);
+  const lineSnaps = listLineSnaps(
+    network,
+    nearProjections.filter(({ gapM }) => gapM < nearProjections[0].gapM + TIE_DISTANCE_M),
+  );
+  const waterSnaps = listWaterSnaps(network, point, 0);
+  if (lineSnaps.length > 0) {
+    // A line that runs through the water has its own joins, and these respect the locks and dams along it.
+    const isLineOnWater = waterSnaps.length > 0 && listWaterSnaps(network, lineSnaps[0].position, 0).length > 0;
+    return isLineOnWater ? lineSnaps : [...lineSnaps, ...waterSnaps];
+  }
+  if (waterSnaps.length > 0) {
+    return waterSnaps;
+  }
+  return [
+    ...listLineSnaps(network, projectPoint(network.waterways, point, MAX_SNAP_DISTANCE_M)),
+    ...listWaterSnaps(network, point, MAX_SNAP_DISTANCE_M),
+  ].sort((first, second) => first.gapM - second.gapM);
 }

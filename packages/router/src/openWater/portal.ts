@@ -1,0 +1,57 @@
+import { getGridDistanceM, type GridPoint } from '../format/mesh/grid';
+import type { WaterMesh } from '../format/mesh/WaterMesh';
+
+/** The distance that a route keeps from the shore where there is room. */
+export const STAND_OFF_M = 200;
+/** Waypoints lie this far out, so that the straight legs between them still keep `STAND_OFF_M` around a corner. */
+export const WAYPOINT_STAND_OFF_M = 230;
+/** A rowing boat stays within this distance of the shore where it can. */
+export const SHELTER_DISTANCE_M = 1000;
+
+/** The usable part of a narrow portal starts at this fraction of its length from each shore. */
+const MAX_INSET_FRACTION = 0.48;
+/** The inset at a corner that is only a vertex of the mesh. */
+const OPEN_CORNER_INSET_M = 1;
+
+/** An edge between two triangles, as a boat sees it that leaves through the halfedge. */
+export interface Portal {
+  right: GridPoint;
+  left: GridPoint;
+  lengthM: number;
+  isRightOnShore: boolean;
+  isLeftOnShore: boolean;
+  /** The part that keeps the stand-off, as fractions from `right` to `left`. */
+  minFraction: number;
+  maxFraction: number;
+  /** Whether the portal is a gap between two shores that has no room for the stand-off. */
+  isNarrow: boolean;
+}
+
+function getInsetFraction(isOnShore: boolean, lengthM: number): number {
+  return Math.min(MAX_INSET_FRACTION, (isOnShore ? WAYPOINT_STAND_OFF_M : OPEN_CORNER_INSET_M) / lengthM);
+}
+
+export function getPortal(mesh: WaterMesh, halfedge: number): Portal {
+  const right = mesh.getStart(halfedge);
+  const left = mesh.getEnd(halfedge);
+  const lengthM = getGridDistanceM(right, left);
+  const isRightOnShore = mesh.startsOnShore(halfedge);
+  const isLeftOnShore = mesh.startsOnShore(mesh.getNext(halfedge));
+  return {
+    right,
+    left,
+    lengthM,
+    isRightOnShore,
+    isLeftOnShore,
+    minFraction: getInsetFraction(isRightOnShore, lengthM),
+    maxFraction: 1 - getInsetFraction(isLeftOnShore, lengthM),
+    isNarrow: isRightOnShore && isLeftOnShore && lengthM < 2 * STAND_OFF_M,
+  };
+}
+
+/** A way over open water before smoothing: the halfedges through which it leaves each triangle. */
+export interface Corridor {
+  halfedges: number[];
+  /** Where the search crossed each halfedge, from its start (0) to its end (1). */
+  fractions: number[];
+}

@@ -1,0 +1,189 @@
+import { getExposureFactor } from './exposure';
+import type { Hop, MixedQuery, SearchLimits, SearchResult, Terminal } from './query';
+import type { Labels, SearchSpace } from './SearchSpace';
+import { MAX_VERTEX_COUNT, VertexKind, type Vertices } from './Vertices';
+
+/** The parent of a vertex at which a search starts, and the passage between a node and its join. */
+const NONE = -1;
+
+/** Changing between a line and open water costs as much as this distance, so routes do not cut every bend. */
+export const TRANSFER_DISTANCE_M = 150;
+/** A narrow gap's surcharge applies to this much of the way on each side of it. */
+const MAX_NARROW_LENGTH_M = 400;
+/** Exceeds the number of vertices that one expansion can add. */
+const VERTEX_RESERVE = 100_000;
+
+const { node: NODE, sample: SAMPLE } = VertexKind;
+
+/**
+ * One bidirectional A* over the line network and the mesh, with averaged potentials. Searching from both ends keeps
+ * it from flooding the sea when one end lies behind a blocking obstacle.
+ */
+export class MixedSearch {
+  private readonly vertices: Vertices;
+  /** The vertices of `from` and `to`, with the triangle of each that is on open water. */
+  private readonly terminals: { vertex: number; triangle: number }[];
+  private labeledCount = 0;
+  private bestCost: number;
+  private meetingVertex = NONE;
+
+  constructor(
+    private readonly space: SearchSpace,
+    private readonly query: MixedQuery,
+    private readonly limits: SearchLimits,
+  ) {
+    this.vertices = space.vertices;
+    this.vertices.clear();
+    this.bestCost = query.maxCost;
+    this.terminals = [query.from, query.to].map(({ position, water }) => {
+      const point = water?.point ?? { x: position.x, y: position.y, triangle: NONE };
+      return { vertex: this.vertices.addPoint(point), triangle: point.triangle };
+    });
+  }
+
+  run(): SearchResult {
+    const { forward, backward } = this.space;
+    const maxVertexCount = Math.min(this.limits.maxVertexCount, MAX_VERTEX_COUNT - VERTEX_RESERVE);
+    this.seed(forward, this.query.from);
+    this.seed(backward, this.query.to);
+    let isComplete = true;
+    while (
+      isComplete &&
+      (forward.queue.peekValue() ?? Infinity) + (backward.queue.peekValue() ?? Infinity) < this.bestCost
+    ) {
+      this.settleNextVertex(forward.queue.length <= backward.queue.length ? forward : backward);
+      isComplete = this.vertices.count < maxVertexCount;
+    }
+    return { isComplete, cost: this.bestCost, hops: this.meetingVertex === NONE ? [] : this.listHops() };
+  }
+
+  private seed(labels: Labels, { links, water }: Terminal): void {
+    labels.queue.clear();
+    for (const { node, cost } of links) {
+      this.relax(labels, this.vertices.getNodeVertex(node), cost, NONE, NONE);
+    }
+    if (water !== null) {
+      this.relax(labels, this.terminals[labels.reversal].vertex, water.cost, NONE, NONE);
+    }
+  }
+
+  private labelNewVertices(): void {
+    const { forward, backward, potentials } = this.space;
+    const [start, end] = this.terminals;
+    for (; this.labeledCount < this.vertices.count; this.labeledCount += 1) {
+      const vertex = this.labeledCount;
+      const differenceM =
+        this.vertices.getDistanceM(vertex, end.vertex) - this.vertices.getDistanceM(vertex, start.vertex);
+      potentials[vertex] = (differenceM * this.limits.estimatePerM) / 2;
+      forward.costs[vertex] = backward.costs[vertex] = Infinity;
+      forward.isSettled[vertex] = backward.isSettled[vertex] = 0;
+    }
+  }
+
+  private relax(labels: Labels, vertex: number, cost: number, parent: number, passage: number): void {
+    if (vertex >= this.labeledCount) {
+      this.labelNewVertices();
+    }
+    if (cost >= labels.costs[vertex] || labels.isSettled[vertex] === 1) {
+      return;
+    }
+    const { forward, backward, potentials } = this.space;
+    labels.costs[vertex] = cost;
+    labels.parents[vertex] = parent;
+    labels.passages[vertex] = passage;
+    labels.queue.push(vertex, labels === forward ? cost + potentials[vertex] : cost - potentials[vertex]);
+    const totalCost = forward.costs[vertex] + backward.costs[vertex];
+    if (totalCost < this.bestCost) {
+      this.bestCost = totalCost;
+      this.meetingVertex = vertex;
+    }
+  }
+
+  private settleNextVertex(labels: Labels): void {
+    const vertex = labels.queue.pop();
+    if (vertex === undefined || labels.isSettled[vertex] === 1) {
+      return;
+    }
+    labels.isSettled[vertex] = 1;
+    const kind = this.vertices.kinds[vertex];
+    const subject = this.vertices.subjects[vertex];
+    if (kind === SAMPLE) {
+      const triangle = subject >> 2;
+      const isBeyond = labels.passages[vertex] === triangle;
+      this.crossTriangle(labels, vertex, isBeyond ? this.space.mesh.getTwin(subject) >> 2 : triangle);
+    } else if (kind === NODE) {
+      this.leaveNode(labels, vertex, subject);
+    } else {
+      const { point, join } = this.vertices.points[subject];
+      this.space.mesh.loadTriangle(point.triangle);
+      this.crossTriangle(labels, vertex, point.triangle);
+      if (join !== null) {
+        this.transfer(labels, vertex, this.vertices.getNodeVertex(join.node));
+      }
+    }
+  }
+
+  private leaveNode(labels: Labels, vertex: number, node: number): void {
+    const { nodeArcStarts, nodeArcs, arcHeads } = this.space.waterways.sections;
+    for (let slot = nodeArcStarts[node]; slot < nodeArcStarts[node + 1]; slot += 1) {
+      const arc = nodeArcs[slot] ^ labels.reversal;
+      const head = this.vertices.getNodeVertex(arcHeads[nodeArcs[slot]]);
+      this.relax(labels, head, labels.costs[vertex] + this.query.lineCosts.getArcCost(arc), vertex, arc);
+    }
+    const join = this.space.joins.joinsByNode.get(node);
+    if (join !== undefined) {
+      this.transfer(labels, vertex, this.vertices.getJoinVertex(join));
+    }
+  }
+
+  private transfer(labels: Labels, from: number, to: number): void {
+    this.relax(labels, to, labels.costs[from] + TRANSFER_DISTANCE_M * this.query.waterCostPerM, from, NONE);
+  }
+
+  private crossTriangle(labels: Labels, from: number, triangle: number): void {
+    const { vertices } = this;
+    const { mesh, joins } = this.space;
+    const ownHalfedge = vertices.kinds[from] === SAMPLE ? vertices.subjects[from] : NONE;
+    for (let halfedge = 4 * triangle; halfedge < 4 * triangle + 3; halfedge += 1) {
+      const twin = mesh.isShore(halfedge) ? NONE : mesh.getTwin(halfedge);
+      if (twin !== NONE && halfedge !== ownHalfedge && twin !== ownHalfedge) {
+        const first = vertices.getFirstSample(halfedge, twin);
+        for (let sample = first; sample < first + vertices.sampleCounts[first]; sample += 1) {
+          this.relaxOverWater(labels, from, sample, triangle);
+        }
+      }
+    }
+    const triangleJoins = joins.joinsByTriangle.get(triangle);
+    if (triangleJoins !== undefined) {
+      triangleJoins.forEach(join => this.relaxOverWater(labels, from, vertices.getJoinVertex(join), triangle));
+    }
+    const goal = this.terminals[1 - labels.reversal];
+    if (goal.triangle === triangle) {
+      this.relaxOverWater(labels, from, goal.vertex, triangle);
+    }
+  }
+
+  private relaxOverWater(labels: Labels, from: number, to: number, triangle: number): void {
+    const { vertices, query } = this;
+    const lengthM = vertices.getDistanceM(from, to);
+    const surcharge = (vertices.surcharges[from] + vertices.surcharges[to]) / 2;
+    const factor = query.prefersShelter
+      ? getExposureFactor(this.space.mesh, triangle, vertices.getGridPoint(from), vertices.getGridPoint(to))
+      : 1;
+    const weightedM = lengthM * factor + Math.min(lengthM, MAX_NARROW_LENGTH_M) * surcharge;
+    this.relax(labels, to, labels.costs[from] + weightedM * query.waterCostPerM, from, triangle);
+  }
+
+  private listHops(): Hop[] {
+    const { forward, backward } = this.space;
+    const hops = [];
+    for (let vertex = this.meetingVertex; vertex !== NONE; vertex = forward.parents[vertex]) {
+      hops.push({ vertex, passage: forward.passages[vertex] });
+    }
+    hops.reverse();
+    for (let vertex = this.meetingVertex; backward.parents[vertex] !== NONE; vertex = backward.parents[vertex]) {
+      hops.push({ vertex: backward.parents[vertex], passage: backward.passages[vertex] });
+    }
+    return hops;
+  }
+}

@@ -1,0 +1,49 @@
+import { getGridDistanceM, interpolatePoint, unprojectFromGrid } from '../../format/mesh/grid';
+import { traceSegment } from '../../format/mesh/trace';
+import type { MeshPoint, WaterMesh } from '../../format/mesh/WaterMesh';
+import type { OpenWaterStep } from '../../search/steps';
+import type { Corridor } from '../portal';
+import { listShelteredGates, pullTaut } from './funnel';
+import { listGreatCirclePoints } from './greatCircle';
+import { keepOffShore } from './keepOffShore';
+import { dropWaypoints, mergeTurns } from './reduceWaypoints';
+import { StandOff } from './StandOff';
+import { tightenPath } from './tighten';
+
+/** Over this distance, a rhumb line, a great circle and a straight line in degrees agree to within a metre. */
+const MAX_POINT_SPACING_M = 3000;
+/** How far a stage may move a rowing boat's path, which has to stay near the shore. */
+const MAX_SHELTERED_DEVIATION_M = 100;
+
+function createStep(mesh: WaterMesh, from: MeshPoint, to: MeshPoint): OpenWaterStep {
+  const gapCount = Math.max(1, Math.ceil(getGridDistanceM(from, to) / MAX_POINT_SPACING_M));
+  const { halfedges } = traceSegment(mesh, from, to);
+  return {
+    kind: 'openWater',
+    points: Array.from({ length: gapCount + 1 }, (_, index) =>
+      unprojectFromGrid(interpolatePoint(from, to, index / gapCount)),
+    ),
+    isTidal: mesh.isTidal(to.triangle) || halfedges.some(halfedge => mesh.isTidal(halfedge >> 2)),
+  };
+}
+
+/** Turns a corridor into the courses that a skipper would steer; returns at least one. */
+export function buildCourses(
+  mesh: WaterMesh,
+  start: MeshPoint,
+  corridor: Corridor,
+  end: MeshPoint,
+  prefersShelter: boolean,
+): OpenWaterStep[] {
+  const standOff = new StandOff(mesh, start, end);
+  const maxDeviationM = prefersShelter ? MAX_SHELTERED_DEVIATION_M : Infinity;
+  const tautPath = prefersShelter
+    ? pullTaut(mesh, start, listShelteredGates(mesh, corridor), end)
+    : tightenPath(mesh, start, corridor.halfedges, end);
+  const safePath = keepOffShore(standOff, dropWaypoints(standOff, tautPath, maxDeviationM));
+  const shortPath = mergeTurns(standOff, dropWaypoints(standOff, safePath, maxDeviationM), maxDeviationM);
+  const path = shortPath.flatMap((point, index) =>
+    index === 0 ? point : [...listGreatCirclePoints(standOff, shortPath[index - 1], point), point],
+  );
+  return path.slice(1).map((point, index) => createStep(mesh, path[index], point));
+}
