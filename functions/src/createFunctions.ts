@@ -7,6 +7,7 @@ import { createEntitlementFunctions } from './entitlement';
 import { createFeedbackFunctions } from './feedback';
 import { createFuelPriceFunctions } from './fuelPrices';
 import { createNoticeFunctions } from './notices';
+import { createOfflinePackFunctions } from './offlinePack';
 import { createPlaceFunctions } from './places';
 import { createRouteFunctions } from './route';
 import { createSavedRouteFunctions } from './savedRoutes';
@@ -25,6 +26,7 @@ export function createFunctions(dependencies: Dependencies): Record<string, Http
     ...createAccountFunctions(dependencies),
     ...createEntitlementFunctions(dependencies),
     ...createFeedbackFunctions(dependencies),
+    ...createOfflinePackFunctions(dependencies),
     ...createPlaceFunctions(dependencies),
     ...createRouteFunctions(dependencies),
     ...createSavedRouteFunctions(dependencies),

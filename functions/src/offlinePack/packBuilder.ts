@@ -1,0 +1,84 @@
+import { ApiError } from '@keelway/domain/api';
+import {
+  decodePolyline,
+  getCumulativeDistancesM,
+  getPointAtDistance,
+  type LatLng,
+  METERS_PER_KM,
+} from '@keelway/domain/geo';
+import { OFFLINE_PACK_FORMAT_VERSION, type OfflinePack } from '@keelway/domain/offlinePack';
+import { POI_TYPES } from '@keelway/domain/places';
+import type { RouteContent } from '@keelway/domain/savedRoute';
+import type { TidePrediction } from '@keelway/domain/tide';
+import { formatInstant } from '@keelway/domain/time';
+import { MAX_FORECAST_HOURS, MAX_WEATHER_POSITION_COUNT } from '@keelway/domain/weather';
+import { readOpenWater } from '@keelway/router/format/mesh';
+import { findCorridorPois, Places } from '@keelway/router/places';
+
+import type { Dependencies } from '../dependencies';
+import { catchFeedFailure } from '../feeds/feedClient';
+import { predictTides } from '../tides/predictTides';
+import { createForecastGetter } from '../weather/forecastGetter';
+import { createChartTiles } from './chartTiles';
+
+const MAX_ROUTE_LENGTH_KM = 5000;
+const POI_RADIUS_M = 2000;
+const CHART_SAMPLE_SPACING_M = 2000;
+const FORECAST_SPACING_M = 40_000;
+
+type BuildPack = (routeId: string, content: RouteContent) => Promise<OfflinePack>;
+
+interface RouteSample {
+  position: LatLng;
+  distanceKm: number;
+}
+
+/** Returns evenly spaced points that include both ends, at most `spacingM` apart unless `maxCount` prevents it. */
+function sampleRoute(points: LatLng[], distancesM: Float64Array, spacingM: number, maxCount = Infinity): RouteSample[] {
+  const lengthM = distancesM[distancesM.length - 1];
+  const stepCount = Math.max(1, Math.min(maxCount - 1, Math.ceil(lengthM / spacingM)));
+  return Array.from({ length: stepCount + 1 }, (_, step) => {
+    const distanceM = (step * lengthM) / stepCount;
+    return { position: getPointAtDistance(points, distancesM, distanceM), distanceKm: distanceM / METERS_PER_KM };
+  });
+}
+
+function predictStationTides(positions: LatLng[], nowMs: number): TidePrediction[] {
+  const predictions = positions.flatMap(position => predictTides(position, nowMs) ?? []);
+  return [...new Map(predictions.map(prediction => [prediction.station.name, prediction])).values()];
+}
+
+/** Loads the network files, so create it once per instance. */
+export function createPackBuilder(
+  dependencies: Pick<Dependencies, 'getNowMs' | 'getSetting' | 'networkDirectory'>,
+): BuildPack {
+  const places = new Places(dependencies.networkDirectory);
+  const mesh = readOpenWater(dependencies.networkDirectory)?.mesh ?? null;
+  const getForecasts = createForecastGetter(dependencies);
+
+  return async (routeId, content) => {
+    const points = decodePolyline(content.response.encodedGeometry);
+    const distancesM = getCumulativeDistancesM(points);
+    const lengthKm = Math.round(distancesM[distancesM.length - 1] / METERS_PER_KM);
+    if (lengthKm > MAX_ROUTE_LENGTH_KM) {
+      throw new ApiError('INVALID_REQUEST', `The route is ${lengthKm} km long; the limit is ${MAX_ROUTE_LENGTH_KM} km`);
+    }
+
+    const nowMs = dependencies.getNowMs();
+    const chartPositions = sampleRoute(points, distancesM, CHART_SAMPLE_SPACING_M).map(sample => sample.position);
+    const forecastSamples = sampleRoute(points, distancesM, FORECAST_SPACING_M, MAX_WEATHER_POSITION_COUNT);
+    const forecastPositions = forecastSamples.map(sample => sample.position);
+    // A pack without weather is still worth having.
+    const forecasts = (await catchFeedFailure(getForecasts(forecastPositions, MAX_FORECAST_HOURS))) ?? [];
+    return {
+      formatVersion: OFFLINE_PACK_FORMAT_VERSION,
+      routeId,
+      createdAt: formatInstant(nowMs),
+      content,
+      pois: findCorridorPois(places, points, { radiusM: POI_RADIUS_M, types: POI_TYPES }).pois,
+      chartTiles: createChartTiles(places.getWaterways(), mesh, chartPositions),
+      forecasts: forecasts.map((forecast, index) => ({ ...forecast, distanceKm: forecastSamples[index].distanceKm })),
+      tides: predictStationTides(forecastPositions, nowMs),
+    };
+  };
+}
