@@ -15,7 +15,7 @@ const APP_ESM_PACKAGES = [
   '@react-navigation',
   '@gorhom',
   '@notifee',
-  '@sentry/react-native',
+  '@sentry',
   '@shopify/flash-list',
   'firebase',
   '@firebase',
