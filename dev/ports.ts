@@ -1,6 +1,9 @@
+// The debug build imports this file too, and is type-checked without Node's types.
+declare const process: { env: Record<string, string | undefined> };
+
 /** Each profile has its own backend ports, so that all of them can run at once. */
-const FIRST_PORT_BY_PROFILE = { dev: 9400, test: 9420, screenshots: 9440, bench: 9460 };
-const METRO_PORT = 8081;
+const FIRST_PORT_BY_PROFILE = { dev: 9400, test: 9420, screenshots: 9440 };
+export const DEFAULT_METRO_PORT = 8081;
 const MAX_PORT_OFFSET = 20_000;
 
 const BACKEND_PORT_NAMES = [
@@ -29,8 +32,8 @@ function getPortOffset(): number {
   return offset;
 }
 
-export function getBackendPorts(profile: Profile): BackendPorts {
-  const firstPort = FIRST_PORT_BY_PROFILE[profile] + getPortOffset();
+export function getBackendPorts(profile: Profile, portOffset = getPortOffset()): BackendPorts {
+  const firstPort = FIRST_PORT_BY_PROFILE[profile] + portOffset;
   return Object.fromEntries(BACKEND_PORT_NAMES.map((name, index) => [name, firstPort + index])) as BackendPorts;
 }
 
@@ -40,5 +43,5 @@ export function getPreviewPort(profile: Profile): number {
 }
 
 export function getMetroPort(): number {
-  return METRO_PORT + getPortOffset();
+  return DEFAULT_METRO_PORT + getPortOffset();
 }

@@ -16,8 +16,8 @@ export interface BackendAddresses {
   functionsUrl: string;
 }
 
-export function getBackendAddresses(profile: Profile, host = LOOPBACK_HOST): BackendAddresses {
-  const ports = getBackendPorts(profile);
+export function getBackendAddresses(profile: Profile, host = LOOPBACK_HOST, portOffset?: number): BackendAddresses {
+  const ports = getBackendPorts(profile, portOffset);
   return {
     projectId: PROJECT_ID,
     apiKey: 'demo-api-key',
