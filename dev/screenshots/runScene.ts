@@ -32,7 +32,10 @@ export async function runScene(scene: Scene, { browser, previewUrl, ...options }
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   page.on('pageerror', error => failures.push(error.stack ?? error.message));
   page.on('console', message => {
-    if (message.type() === 'error' && !FAILED_REQUEST_PATTERN.test(message.text())) {
+    const isExpected = [FAILED_REQUEST_PATTERN, scene.expectedConsoleError].some(pattern =>
+      pattern?.test(message.text()),
+    );
+    if (message.type() === 'error' && !isExpected) {
       failures.push(message.text());
     }
   });

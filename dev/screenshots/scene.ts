@@ -7,5 +7,7 @@ export interface Scene {
   isMain?: boolean;
   /** Starts on the safety notice instead of accepting it first. */
   showsSafetyNotice?: boolean;
+  /** Matches a console error that the scene causes on purpose. */
+  expectedConsoleError?: RegExp;
   run(app: AppDriver): Promise<void>;
 }
