@@ -4,6 +4,7 @@ import { PROJECT_ROOT } from '../scripts/projectRoot';
 import { TEST_LOGINS } from './accounts/testLogins';
 import { LOOPBACK_HOST } from './backend/addresses';
 import { startBackend } from './backend/startBackend';
+import { startAisReceiver } from './feeds/aisReceiver';
 import { buildDevNetwork } from './network/buildDevNetwork';
 import { getBackendPorts, getMetroPort, getPreviewPort } from './ports';
 import { startPreview } from './preview/startPreview';
@@ -52,6 +53,7 @@ void runSession(async session => {
     host,
     isWatching: true,
   });
+  session.defer(startAisReceiver(backend.addresses.functionsUrl));
   session.defer(await startPreview({ port: previewPort, ...backend }));
   await startMetro(session);
   printAddresses(backend.addresses.functionsUrl);

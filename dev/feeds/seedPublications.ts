@@ -16,6 +16,7 @@ function createSampleFuelPrices(nowMs: number): FuelPrices[] {
       lat,
       lon,
       currency: 'EUR',
+      unit: 'litre',
       date: formatInstant(nowMs - (index + 1) * MS_PER_DAY).slice(0, 'YYYY-MM-DD'.length),
       diesel: getPrice(189),
       e5: tags['fuel:octane_95'] ? getPrice(209) : null,

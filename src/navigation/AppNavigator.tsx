@@ -6,6 +6,7 @@ import { StatusBar } from 'react-native';
 
 import { SAFETY_ACK_VERSION } from '../config/versions';
 import { BoatPickerScreen } from '../screens/boatPicker/BoatPickerScreen';
+import { NewsDetailScreen } from '../screens/news/NewsDetailScreen';
 import { PlannerScreen } from '../screens/planner/PlannerScreen';
 import { RouteResultScreen } from '../screens/routeResult/RouteResultScreen';
 import { SafetyNoticeScreen } from '../screens/safetyNotice/SafetyNoticeScreen';
@@ -51,6 +52,7 @@ export function AppNavigator(): ReactElement {
             <Stack.Screen name="StopPicker" component={StopPickerScreen} options={{ headerShown: false }} />
             <Stack.Screen name="BoatPicker" component={BoatPickerScreen} options={{ title: t('boatPicker.title') }} />
             <Stack.Screen name="RouteResult" component={RouteResultScreen} options={{ headerShown: false }} />
+            <Stack.Screen name="NewsDetail" component={NewsDetailScreen} options={{ title: t('news.detailTitle') }} />
           </>
         ) : (
           <Stack.Screen

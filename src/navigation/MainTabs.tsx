@@ -4,6 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MapScreen } from '../screens/map/MapScreen';
+import { NewsScreen } from '../screens/news/NewsScreen';
+import { WeatherScreen } from '../screens/weather/WeatherScreen';
+import { WeatherSearchButton } from '../screens/weather/WeatherSearchButton';
 import { useTheme } from '../theme';
 import { TabIcon } from './TabIcon';
 import type { TabParamList } from './types';
@@ -30,6 +33,16 @@ export function MainTabs(): ReactElement {
       })}
     >
       <Tab.Screen name="Map" component={MapScreen} options={{ title: t('tabs.map'), headerShown: false }} />
+      <Tab.Screen
+        name="Weather"
+        component={WeatherScreen}
+        options={{
+          title: t('tabs.weather'),
+          headerTitle: t('weather.title'),
+          headerRight: () => <WeatherSearchButton />,
+        }}
+      />
+      <Tab.Screen name="News" component={NewsScreen} options={{ title: t('tabs.news') }} />
     </Tab.Navigator>
   );
 }

@@ -10,6 +10,7 @@ export type TabParamList = {
   /** `place` moves the camera there and opens its sheet. */
   Map: { place: Place } | undefined;
   Weather: { position: LatLng; name: string | null } | undefined;
+  News: undefined;
 };
 
 export type StackParamList = {
@@ -21,6 +22,7 @@ export type StackParamList = {
   StopPicker: { target: StopTarget };
   BoatPicker: undefined;
   RouteResult: undefined;
+  NewsDetail: { noticeId: string };
   SignIn: undefined;
   /** `reason` explains why the screen opened by itself. */
   Premium: { reason: 'routeLimit' } | undefined;

@@ -1,4 +1,4 @@
-import type { LatLng } from '@keelway/domain/geo';
+import { type LatLng, roundPosition } from '@keelway/domain/geo';
 import { formatInstant, MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '@keelway/domain/time';
 import { type Conditions, type Forecast, MAX_FORECAST_HOURS } from '@keelway/domain/weather';
 import { findTimeZone, getUtcOffsetPeriods } from '@keelway/router/time-zone';
@@ -9,7 +9,7 @@ import { catchFeedFailure } from '../feeds/feedClient';
 import { createForecastFeed, createMarineFeed, type ForecastSeries, type MarineSeries } from '../feeds/openMeteo';
 
 /** Positions in one cell, about 2 km high, share a forecast. */
-const CELLS_PER_DEGREE = 50;
+const CELL_SIZE_DEG = 0.02;
 const MAX_CACHED_CELL_COUNT = 500;
 const FRESH_AGE_MS = 15 * MS_PER_MINUTE;
 /** A forecast without waves because the marine feed failed is fetched again sooner. */
@@ -33,15 +33,8 @@ const UNKNOWN_CONDITIONS: Omit<Conditions, 'timeMs'> = {
 /** Returns one forecast for each position, or throws FEED_UNAVAILABLE. */
 export type GetForecasts = (positions: LatLng[], forecastHours: number) => Promise<Forecast[]>;
 
-function getCellCenter({ lat, lon }: LatLng): LatLng {
-  return {
-    lat: Math.round(lat * CELLS_PER_DEGREE) / CELLS_PER_DEGREE,
-    lon: Math.round(lon * CELLS_PER_DEGREE) / CELLS_PER_DEGREE,
-  };
-}
-
 function getCellKey(position: LatLng): string {
-  const { lat, lon } = getCellCenter(position);
+  const { lat, lon } = roundPosition(position, CELL_SIZE_DEG);
   return `${lat},${lon}`;
 }
 
@@ -90,7 +83,7 @@ export function createForecastGetter({
 
   /** Reads all `positions` with one request to each feed. */
   async function fetchForecasts(positions: LatLng[]): Promise<Forecast[]> {
-    const centers = positions.map(getCellCenter);
+    const centers = positions.map(position => roundPosition(position, CELL_SIZE_DEG));
     const stepCount = MAX_FORECAST_HOURS + EXTRA_STEP_COUNT;
     const [weather, marine] = await Promise.all([
       fetchWeather(centers, stepCount),

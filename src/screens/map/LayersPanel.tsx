@@ -15,6 +15,7 @@ import { useServices } from '../../services/ServicesContext';
 import { setChartVisibility, setTypeVisibility, useMapLayerStore } from '../../stores/mapLayerStore';
 import { updateSettings, useSettingsStore } from '../../stores/settingsStore';
 import { createStyles, useTheme } from '../../theme';
+import { AisToggleRow } from './ais/AisToggleRow';
 import { SheetRows } from './SheetRows';
 
 const APPEARANCES = [
@@ -86,6 +87,7 @@ export function LayersPanel(): ReactElement {
             <Toggle accessibilityLabel={t('layers.chart')} isOn={isChartVisible} onChange={setChartVisibility} />
           }
         />
+        <AisToggleRow />
       </SheetRows>
     </>
   );

@@ -28,6 +28,8 @@ import { saveMapCamera, selectMapCamera, useMapCameraStore } from '../../stores/
 import { useMapLayerStore } from '../../stores/mapLayerStore';
 import { setStop, usePlannerStore } from '../../stores/plannerStore';
 import type { PoiGroup } from '../../utils/poiClustering';
+import { AisMarkers } from './ais/AisMarkers';
+import { AisStatus } from './ais/AisStatus';
 import { BoatChip } from './BoatChip';
 import { type MapPanel, PLAN_PANEL } from './mapPanel';
 import { PlacePin } from './PlacePin';
@@ -134,6 +136,7 @@ export function MapScreen({ route }: TabScreenProps<'Map'>): ReactElement {
           start={
             <>
               <PoiStatus query={areaPois} />
+              <AisStatus />
               <MapCredits />
             </>
           }
@@ -159,6 +162,13 @@ export function MapScreen({ route }: TabScreenProps<'Map'>): ReactElement {
           onPress={openGroup}
         />
       )}
+      <AisMarkers
+        selectedMmsi={panel.kind === 'vessel' ? panel.mmsi : null}
+        onPress={({ mmsi, name, lat, lon }) => {
+          setPanel({ kind: 'vessel', mmsi, name });
+          mapRef.current?.moveCamera({ center: { lat, lon } });
+        }}
+      />
       <StopMarkers
         stops={stops}
         invalidStopIndex={refusal?.context.stopIndex}

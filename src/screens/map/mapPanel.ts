@@ -5,6 +5,7 @@ export type MapPanel =
   | { kind: 'plan' }
   | { kind: 'layers' }
   | { kind: 'place'; place: Place; markerPoi: Poi | null }
+  | { kind: 'vessel'; mmsi: string; name: string | null }
   /** POIs that overlap even at close range. */
   | { kind: 'poiList'; pois: Poi[] };
 

@@ -7,6 +7,7 @@ import { SheetHeader } from '../../components/SheetHeader';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { getCompleteStops, setStop, type StopTarget, usePlannerStore } from '../../stores/plannerStore';
 
+import { AisTargetDetail } from './ais/AisTargetDetail';
 import { LayersPanel } from './LayersPanel';
 import { type MapPanel, PLAN_PANEL } from './mapPanel';
 import { PlanSummary } from './PlanSummary';
@@ -36,6 +37,17 @@ export function useMapSheet(panel: MapPanel, setPanel: (panel: MapPanel) => void
       return { header: <PlanSummary /> };
     case 'layers':
       return { header: <SheetHeader title={t('layers.title')} onClose={closePanel} />, summary: <LayersPanel /> };
+    case 'vessel':
+      return {
+        header: (
+          <SheetHeader
+            title={panel.name ?? t('ais.unnamedVessel')}
+            subtitle={t('ais.mmsi', { mmsi: panel.mmsi })}
+            onClose={closePanel}
+          />
+        ),
+        summary: <AisTargetDetail mmsi={panel.mmsi} />,
+      };
     case 'poiList':
       return {
         header: <SheetHeader title={t('poi.cluster', { count: panel.pois.length })} onClose={closePanel} />,

@@ -1,10 +1,11 @@
 import type { LatLng } from '@keelway/domain/geo';
 import type { DataGap, RouteResponse } from '@keelway/domain/route';
-import { type ReactElement, useState } from 'react';
+import { Fragment, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { RowGroup, Section } from '../../components/Card';
+import { NoticeLink } from '../../components/feeds/NoticeLink';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { useFormat } from '../../hooks/useFormat';
@@ -38,13 +39,15 @@ function DataGapGroup({ gaps, response, onShowPosition }: DataGapListProps & { g
         visibleItems.map((gap, index) => {
           const structureKind = getStructureKind(response, gap);
           return (
-            <ListRow
-              key={index}
-              icon={structureKind ? STRUCTURE_ICONS[structureKind] : 'waves'}
-              title={getFindingName(t, gap.name, structureKind)}
-              value={format.formatRoutePosition(gap.startKm)}
-              onPress={() => onShowPosition(gap.position)}
-            />
+            <Fragment key={index}>
+              <ListRow
+                icon={structureKind ? STRUCTURE_ICONS[structureKind] : 'waves'}
+                title={getFindingName(t, gap.name, structureKind)}
+                value={format.formatRoutePosition(gap.startKm)}
+                onPress={() => onShowPosition(gap.position)}
+              />
+              <NoticeLink noticeId={gap.noticeId} />
+            </Fragment>
           );
         })}
       {isExpanded && hiddenCount > 0 && (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { NoticeLink } from '../../components/feeds/NoticeLink';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -60,6 +61,7 @@ export function ObstacleCard({ route, warning, onPress }: ObstacleCardProps): Re
         <Text variant="footnote" color="textSecondary" style={styles.notes}>
           {notes.join(' ')}
         </Text>
+        <NoticeLink noticeId={warning.noticeId} />
         <Button variant="text" label={t('result.changeBoat')} onPress={() => navigation.navigate('BoatPicker')} />
       </Row>
     </Card>

@@ -1,10 +1,11 @@
 import type { LatLng } from '@keelway/domain/geo';
 import type { RouteResponse } from '@keelway/domain/route';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { RowGroup, Section } from '../../components/Card';
+import { NoticeLink } from '../../components/feeds/NoticeLink';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
 import { usePagedItems } from '../../hooks/usePagedItems';
@@ -32,18 +33,20 @@ export function WarningList({ response, onShowPosition }: WarningListProps): Rea
     <Section title={t('result.warnings')}>
       <RowGroup>
         {visibleItems.map((warning, index) => (
-          <FindingRow
-            key={index}
-            tone={warning.isBlocking ? 'danger' : 'warning'}
-            {...describeWarning(t, format, warning, getStructureKind(response, warning))}
-            trailing={
-              <Text variant="footnote" color="textSecondary">
-                {format.formatRoutePosition(warning.startKm)}
-              </Text>
-            }
-            accessibilityHint={t('result.showOnMap')}
-            onPress={() => onShowPosition(warning.position)}
-          />
+          <Fragment key={index}>
+            <FindingRow
+              tone={warning.isBlocking ? 'danger' : 'warning'}
+              {...describeWarning(t, format, warning, getStructureKind(response, warning))}
+              trailing={
+                <Text variant="footnote" color="textSecondary">
+                  {format.formatRoutePosition(warning.startKm)}
+                </Text>
+              }
+              accessibilityHint={t('result.showOnMap')}
+              onPress={() => onShowPosition(warning.position)}
+            />
+            <NoticeLink noticeId={warning.noticeId} />
+          </Fragment>
         ))}
         {hiddenCount > 0 && (
           <Button variant="text" label={t('result.showMore', { count: hiddenCount })} onPress={showMore} />

@@ -4,7 +4,7 @@ import { getDestinationPoint } from '@keelway/domain/geo';
 import { callFunction, createAccount, createEditor, createGuest } from '../../../../tests/support';
 
 const POSITION = { lat: -50, lon: 1 };
-const PRICES = { ...POSITION, currency: 'EUR', date: '2027-06-01', diesel: 1.899, e5: 2.05, e10: null };
+const PRICES = { ...POSITION, currency: 'EUR', unit: 'litre', date: '2027-06-01', diesel: 1.899, e5: 2.05, e10: null };
 
 async function readPrices(position: object) {
   return (await callFunction(fuelPricesEndpoint, { position }, await createGuest())).prices;

@@ -8,9 +8,9 @@ export const FUEL_TYPES = ['diesel', 'e5', 'e10'] as const;
 export const FUEL_PRICE_MATCH_DISTANCE_M = 100;
 const MAX_FUEL_PRICE_BATCH_SIZE = 500;
 
-const pricePerLitreSchema = z.number().positive().max(10_000).nullable().default(null);
+const priceSchema = z.number().positive().max(10_000).nullable().default(null);
 
-/** One station's prices per litre on `date`. */
+/** One station's prices per `unit` on `date`. */
 export const fuelPricesSchema = z
   .strictObject({
     lat: latitudeSchema,
@@ -21,9 +21,15 @@ export const fuelPricesSchema = z
       .toUpperCase()
       .regex(/^[A-Z]{3}$/, { error: 'expected an ISO 4217 code such as EUR' }),
     date: z.iso.date({ error: 'expected a date such as 2027-05-31' }),
-    diesel: pricePerLitreSchema,
-    e5: pricePerLitreSchema,
-    e10: pricePerLitreSchema,
+    unit: z
+      .string()
+      .trim()
+      .toLowerCase()
+      .pipe(z.enum(['litre', 'gallon']))
+      .default('litre'),
+    diesel: priceSchema,
+    e5: priceSchema,
+    e10: priceSchema,
   })
   .refine(prices => FUEL_TYPES.some(type => prices[type] !== null), {
     path: ['diesel'],

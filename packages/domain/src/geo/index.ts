@@ -2,5 +2,6 @@ export * from './coordinates';
 export * from './mercator';
 export * from './padBounds';
 export * from './polyline';
+export * from './roundPosition';
 export * from './segment';
 export * from './spherical';

@@ -53,3 +53,9 @@ export function findHourlyConditions(forecast: Forecast, timeMs: number): Condit
   const stepAtOrAfter = forecast.hourly.find(step => step.timeMs >= timeMs - MS_PER_HOUR / 2);
   return stepAtOrAfter && stepAtOrAfter.timeMs - timeMs <= MS_PER_HOUR / 2 ? stepAtOrAfter : null;
 }
+
+/** Returns the conditions at `nowMs`. A cached forecast answers from its hourly steps, and with null after its end. */
+export function findCurrentConditions(forecast: Forecast, nowMs: number): Conditions | null {
+  const isCurrent = Math.abs(nowMs - forecast.current.timeMs) <= MS_PER_HOUR / 2;
+  return isCurrent ? forecast.current : findHourlyConditions(forecast, nowMs);
+}

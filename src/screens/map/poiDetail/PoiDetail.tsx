@@ -6,6 +6,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../../components/Banner';
 import { CachedCopyBadge } from '../../../components/CachedCopyBadge';
+import { FuelPriceList } from '../../../components/feeds/FuelPriceList';
+import { WaterLevelSummary } from '../../../components/feeds/WaterLevelSummary';
 import { IconButton } from '../../../components/IconButton';
 import { SheetHeader } from '../../../components/SheetHeader';
 import { SkeletonCard } from '../../../components/Skeleton';
@@ -69,6 +71,8 @@ export function PoiSummary({ place, markerPoi }: PoiDetailProps): ReactElement {
     <>
       <CachedCopyBadge query={query} />
       {poi.limits && <StructureCard limits={poi.limits} />}
+      {poi.type === 'gauge' && <WaterLevelSummary position={place.position} />}
+      {poi.type === 'fuel' && <FuelPriceList position={place.position} />}
       {hasHoursSection(poi) && <HoursSection poi={poi} schedule={query.data?.schedule ?? null} />}
       <PoiRows poi={poi} />
     </>

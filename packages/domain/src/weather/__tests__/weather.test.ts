@@ -1,5 +1,5 @@
 import { MS_PER_HOUR } from '../../time';
-import { findHourlyConditions, type Forecast, getBeaufortForce, getCompassPoint } from '..';
+import { findCurrentConditions, findHourlyConditions, type Forecast, getBeaufortForce, getCompassPoint } from '..';
 
 test.each([
   [0, 'N'],
@@ -31,5 +31,20 @@ describe('findHourlyConditions', () => {
 
   test.each([9, 13])('returns null at hour %d, outside the forecast', hour => {
     expect(findHourlyConditions(forecast, hour * MS_PER_HOUR)).toBeNull();
+  });
+});
+
+describe('findCurrentConditions', () => {
+  const forecast = {
+    current: { timeMs: 10 * MS_PER_HOUR },
+    hourly: [10, 11, 12].map(hour => ({ timeMs: hour * MS_PER_HOUR })),
+  } as Forecast;
+
+  test('a fresh forecast gives its current conditions', () => {
+    expect(findCurrentConditions(forecast, 10.2 * MS_PER_HOUR)).toBe(forecast.current);
+  });
+
+  test('an older forecast gives the step of the present hour', () => {
+    expect(findCurrentConditions(forecast, 12 * MS_PER_HOUR)).toBe(forecast.hourly[2]);
   });
 });

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useTheme } from '../../theme';
+import { Icon, type IconName } from '../Icon';
+import { Row } from '../Stack';
+import { Text, type TextProps } from '../Text';
+
+interface IconLabelProps extends Pick<TextProps, 'variant' | 'color'> {
+  icon: IconName;
+  label: string;
+  accessibilityLabel?: string;
+}
+
+export function IconLabel({
+  icon,
+  label,
+  accessibilityLabel = label,
+  variant = 'subheadStrong',
+  color,
+}: IconLabelProps): ReactElement {
+  const { sizes } = useTheme();
+  return (
+    <Row gap="xs" accessible aria-label={accessibilityLabel} style={styles.shrinkable}>
+      <Icon name={icon} size={sizes.iconSmall} color="textSecondary" />
+      <Text variant={variant} color={color} style={styles.shrinkable}>
+        {label}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ shrinkable: { flexShrink: 1 } });

@@ -1,0 +1,23 @@
+export const ais = {
+  ais: {
+    title: 'AIS vessels',
+    premium: 'Premium',
+    vessel: 'Vessel {{mmsi}}',
+    unnamedVessel: 'Name not received yet',
+    mmsi: 'MMSI {{mmsi}}',
+    staleVessel: '{{name}}, old position',
+    speed: 'Speed',
+    course: 'Course',
+    heading: 'Heading',
+    received: 'Position received {{age}}',
+    stale: 'The vessel may be far from here by now.',
+    gone: 'No current position for this vessel here',
+    caveat: 'AIS is delayed and incomplete, and many boats send none. Keep a lookout.',
+    label: 'AIS: delayed and incomplete',
+    zoomIn: 'Zoom in for AIS',
+    loading: 'Loading AIS',
+    truncated: 'AIS: {{shownCount}} of many vessels, zoom in',
+    unavailable: 'AIS is not available',
+    outdated: 'AIS last updated {{age}}',
+  },
+} as const;
