@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { cleanupAsync, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { deleteApp, getApps } from 'firebase/app';
 
 import { App } from '../../../App';
@@ -20,14 +20,9 @@ interface LaunchOptions {
   languageCode?: string;
 }
 
-let isRunning = false;
-
 /** Ends the app as the system would: memory is lost, and device storage stays. */
 export async function killApp() {
-  if (isRunning) {
-    await screen.unmountAsync();
-  }
-  isRunning = false;
+  await cleanupAsync();
   resetMemoryStores();
   await Promise.all(getApps().map(deleteApp));
 }
@@ -43,7 +38,6 @@ export async function launchApp({ setUp, languageCode = 'en' }: LaunchOptions = 
   });
   await setUp?.(services);
   render(<App services={services} />);
-  isRunning = true;
   return services;
 }
 
@@ -55,5 +49,7 @@ export async function launchToMap(options?: LaunchOptions) {
   return services;
 }
 
+// Real responses and timers update the app at any moment, so these tests wait with findBy instead of wrapping in act.
+beforeAll(() => void Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false }));
 beforeEach(() => AsyncStorage.clear());
 afterEach(killApp);
