@@ -43,6 +43,10 @@ test('every value parses', () => {
   expect(report.unparsedValues).toEqual(new Map());
 });
 
+test('every POI type occurs', () => {
+  expect(Object.values(report.poiCounts)).not.toContain(0);
+});
+
 test.each([
   ['kielToRendsburg', 'passable', SAILBOAT],
   ['luebeckToBerkenthin', 'passable', MOTORBOAT],

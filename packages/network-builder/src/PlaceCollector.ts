@@ -19,6 +19,7 @@ import {
   listPaths,
 } from './geometry/positions';
 import type { SimpleGeometry } from './input/sourceFeature';
+import { classifyWaterArea } from './openWater/waterTags';
 import { readChartShapeKind, readSeamark } from './tags/chartTags';
 import { readPoiDetails, readPoiTypes } from './tags/poiTags';
 import type { TagReader } from './tags/TagReader';
@@ -89,9 +90,7 @@ export class PlaceCollector {
 
   private addLake(reader: TagReader, geometry: SimpleGeometry): void {
     const name = reader.getText('name');
-    const isLake =
-      reader.hasKeyword('natural', 'water') && !reader.hasKeyword('water', 'river', 'canal', 'lock', 'pond');
-    if (geometry.type === 'Polygon' && isLake && name !== null) {
+    if (geometry.type === 'Polygon' && name !== null && classifyWaterArea(reader) !== null) {
       const center = getCenter(geometry);
       const position = isInsideRings(center, geometry.coordinates)
         ? center

@@ -14,7 +14,10 @@ import { isSeamarkBridge, readBridgeTags, readCableTags } from './tags/overheadT
 import type { TagReader } from './tags/TagReader';
 
 function readLockFeature(reader: TagReader, geometry: SimpleGeometry): LockFeature {
-  return { geometry, tags: readLockTags(reader), limits: readVerticalLimits(reader) };
+  const isGate = reader.hasKeyword('waterway', 'lock_gate');
+  // The `name` of a plain gate, such as "Upper gate", is not that of the lock.
+  const tags = { ...readLockTags(reader), ...(isGate && !isLock(reader) && { featureName: null }) };
+  return { geometry, tags, limits: readVerticalLimits(reader), isGate };
 }
 
 function isLockArea(reader: TagReader): boolean {
@@ -63,7 +66,7 @@ export class WaterwayCollector {
 
   private addLock(reader: TagReader, geometry: SimpleGeometry): void {
     if (reader.hasKeyword('waterway', 'lock_gate') && !isLockNegated(reader)) {
-      this.locks.gates.push(geometry);
+      this.locks.gates.push(readLockFeature(reader, geometry));
     }
     if (geometry.type === 'Point' && (isLock(reader) || isLockArea(reader))) {
       this.locks.points.push(readLockFeature(reader, geometry));

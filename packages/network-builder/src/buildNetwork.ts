@@ -3,6 +3,7 @@ import path from 'node:path';
 import type { Bounds } from '@keelway/domain/geo';
 import { writeManifest, writeOpenWater, writePlaces, writeWaterways } from '@keelway/router/format';
 
+import { BuildError } from './BuildError';
 import { buildWaterways } from './buildWaterways';
 import { intersectsBounds } from './geometry/positions';
 import { assertReadableSource, readSource } from './input/readSource';
@@ -21,14 +22,14 @@ import { TagReader } from './tags/TagReader';
 import { WaterwayCollector } from './WaterwayCollector';
 
 /** Europe and North America. */
-export const DEFAULT_BOUNDS: Bounds = { west: -180, south: 7, east: 60, north: 81 };
+const DEFAULT_BOUNDS: Bounds = { west: -180, south: 7, east: 60, north: 81 };
 
 /** Gets the name of the current stage, and the fraction of it that is done. */
 export type ProgressHandler = (stage: string, fraction: number) => void;
 
 export interface BuildOptions {
   outputDirectory: string;
-  /** `.osm.pbf`, `.geojson` and `.geojsonl` files; the last two may be gzipped. */
+  /** `.osm.pbf`, `.geojson` and `.geojsonl` files, optionally gzipped. */
   sourcePaths: readonly string[];
   /** A GeoJSON file of untagged sea polygons. */
   seaPath?: string;
@@ -47,12 +48,18 @@ export async function buildNetwork(options: BuildOptions): Promise<BuildReport> 
   inputPaths.forEach(assertReadableSource);
   assertReplaceable(outputDirectory, inputPaths);
 
+  let featureCount = 0;
   async function readFile(filePath: string, onFeature: FeatureHandler): Promise<void> {
     const stage = `Reading ${path.basename(filePath)}`;
     onProgress?.(stage, 0);
     await readSource(
       filePath,
-      feature => intersectsBounds(feature.geometry, bounds) && onFeature(feature),
+      feature => {
+        if (intersectsBounds(feature.geometry, bounds)) {
+          featureCount += 1;
+          onFeature(feature);
+        }
+      },
       fraction => onProgress?.(stage, fraction),
     );
   }
@@ -76,20 +83,29 @@ export async function buildNetwork(options: BuildOptions): Promise<BuildReport> 
     );
   }
 
+  if (featureCount === 0) {
+    const { west, south, east, north } = bounds;
+    throw new BuildError(
+      `no feature lies within the bounding box ${west},${south},${east},${north}; check --bbox, and that positions are [longitude, latitude]`,
+    );
+  }
+
   onProgress?.('Joining lines and structures', 0);
   const waterways = buildWaterways(waterwayCollector);
   const tideStations = seaPath === undefined ? [] : await loadTideStations();
   const openWater = buildOpenWater(openWaterCollector, waterways, tideStations, onProgress);
   const { graph } = openWater;
+  const places = placeCollector.buildModel(graph);
 
   onProgress?.('Writing the network', 0);
   return replaceDirectory(outputDirectory, directory => {
     const { componentCount } = writeWaterways(directory, graph);
     writeOpenWater(directory, openWater);
-    writePlaces(directory, placeCollector.buildModel(graph));
+    writePlaces(directory, places);
     writeManifest(directory, { builtAt: new Date().toISOString(), isSample, credits: options.credits });
     return {
       ...summarizeWaterways(graph, waterways),
+      ...summarizePlaces(places),
       componentCount,
       openWater: summarizeOpenWater(openWater),
       unparsedValues,

@@ -38,7 +38,7 @@ export function buildWaterways({ graph, locks, overheads, barriers }: WaterwayCo
     ...placedOverheads.placements,
     ...placeCovers(chains),
   ];
-  const lockGeometries = [...locks.gates, ...locks.areas.map(area => area.geometry)];
+  const lockGeometries = [...locks.gates, ...locks.areas].map(feature => feature.geometry);
   return {
     graph: buildWaterwayModel(chains, { placements, restrictions, cuts: cutsByBarrier.flat() }),
     barriers: [

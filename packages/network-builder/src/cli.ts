@@ -72,7 +72,8 @@ async function runBuild(sourcePaths: string[], options: CommandOptions, command:
     console.log(formatReport(report));
   } catch (error) {
     stop(false);
-    if (error instanceof BuildError) {
+    const isSystemError = error instanceof Error && 'syscall' in error;
+    if (error instanceof BuildError || isSystemError) {
       command.error(`error: ${error.message}`);
     }
     throw error;
@@ -81,7 +82,7 @@ async function runBuild(sourcePaths: string[], options: CommandOptions, command:
 
 void new Command('network:build')
   .description('Builds a routing network from OpenStreetMap features.')
-  .argument('[source...]', '.osm.pbf, .geojson[.gz] or .geojsonl[.gz] files')
+  .argument('[source...]', '.osm.pbf, .geojson or .geojsonl files, optionally gzipped')
   .requiredOption('--output <directory>', 'the network directory to create or replace')
   .option('--sea <file>', 'untagged sea polygons, as GeoJSON')
   .option('--bbox <west,south,east,north>', 'the area to keep (default: Europe and North America)', parseBounds)

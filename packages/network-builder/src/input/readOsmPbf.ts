@@ -1,12 +1,14 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createReadStream } from 'node:fs';
+import { createReadStream, createWriteStream } from 'node:fs';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import type { Readable } from 'node:stream';
 import { text } from 'node:stream/consumers';
+import { pipeline } from 'node:stream/promises';
+import { createGunzip } from 'node:zlib';
 
 import { BuildError, getErrorMessage } from '../BuildError';
 import { readGeoJsonLines } from './geoJsonReaders';
@@ -91,6 +93,18 @@ async function readClippedWays(sourcePath: string, filteredPath: string, onFeatu
   }
 }
 
+/** Returns the absolute path of the plain PBF file. osmium reads it several times, so it cannot be piped. */
+async function decompressSource(sourcePath: string, workDirectory: string): Promise<string> {
+  if (!/\.gz$/i.test(sourcePath)) {
+    return path.resolve(sourcePath);
+  }
+  const plainPath = path.join(workDirectory, 'source.osm.pbf');
+  await pipeline(createReadStream(sourcePath), createGunzip(), createWriteStream(plainPath)).catch(error => {
+    throw new BuildError(`${sourcePath}: ${getErrorMessage(error)}`, { cause: error });
+  });
+  return plainPath;
+}
+
 export async function readOsmPbf(
   sourcePath: string,
   onFeature: FeatureHandler,
@@ -99,7 +113,7 @@ export async function readOsmPbf(
   const workDirectory = await mkdtemp(path.join(tmpdir(), 'keelway-osm-'));
   const filteredPath = path.join(workDirectory, 'filtered.osm.pbf');
   try {
-    const input = ['--input-format', 'pbf', path.resolve(sourcePath)];
+    const input = ['--input-format', 'pbf', await decompressSource(sourcePath, workDirectory)];
     await runOsmium(sourcePath, ['tags-filter', '--remove-tags', '-o', filteredPath, ...input, ...TAG_FILTERS]);
     onProgress(0.4);
     await runOsmium(sourcePath, ['export', '--output-format', 'geojsonseq', filteredPath], {

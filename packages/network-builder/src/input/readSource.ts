@@ -8,7 +8,7 @@ import { readOsmPbf } from './readOsmPbf';
 import type { FeatureHandler } from './sourceFeature';
 
 const FORMAT_PATTERNS = {
-  pbf: /\.pbf$/i,
+  pbf: /\.pbf(\.gz)?$/i,
   lines: /\.(geojsonl|geojsonseq|jsonl|ndjson)(\.gz)?$/i,
   document: /\.(geojson|json)(\.gz)?$/i,
 };
@@ -19,7 +19,9 @@ export function assertReadableSource(filePath: string): void {
     throw new BuildError(`${filePath}: no such file`);
   }
   if (!Object.values(FORMAT_PATTERNS).some(pattern => pattern.test(filePath))) {
-    throw new BuildError(`${filePath}: unsupported extension; expected .osm.pbf, .geojson[.gz] or .geojsonl[.gz]`);
+    throw new BuildError(
+      `${filePath}: unsupported extension; expected .osm.pbf, .geojson or .geojsonl, optionally with .gz`,
+    );
   }
 }
 

@@ -1,6 +1,7 @@
-import { getHaversineM } from '@keelway/domain/geo';
+import { METERS_PER_KM } from '@keelway/domain/geo';
+import { POI_TYPES } from '@keelway/domain/places';
 import type { StructureKind } from '@keelway/domain/route';
-import type { EdgeModel, WaterwayModel } from '@keelway/router/format';
+import { type EdgeModel, measureEdgeM, type PlacesModel, type WaterwayModel } from '@keelway/router/format';
 
 import type { WaterwayResult } from '../buildWaterways';
 import type { OpenWaterResult } from '../openWater';
@@ -21,24 +22,19 @@ export interface BuildReport {
   unattachedCounts: { lock: number; bridge: number; cable: number };
   /** `unclosedObstacles` are locks, bridges, cables and dams in water too wide to close from shore to shore. */
   openWater: { triangles: number; joins: number; unclosedObstacles: number };
+  /** By POI type. */
+  poiCounts: Record<string, number>;
+  settlementCount: number;
+  seamarkCount: number;
   unparsedValues: UnparsedValues;
 }
+
+type PlaceSummary = Pick<BuildReport, 'poiCounts' | 'settlementCount' | 'seamarkCount'>;
 
 const MAX_LISTED_VALUES = 5;
 
 function measureEdgesKm(edges: readonly EdgeModel[]): number {
-  let lengthM = 0;
-  for (const { coordinates } of edges) {
-    for (let index = 2; index < coordinates.length; index += 2) {
-      lengthM += getHaversineM(
-        coordinates[index - 1],
-        coordinates[index - 2],
-        coordinates[index + 1],
-        coordinates[index],
-      );
-    }
-  }
-  return lengthM / 1000;
+  return edges.reduce((sum, edge) => sum + measureEdgeM(edge), 0) / METERS_PER_KM;
 }
 
 export function countUnparsedValue(unparsedValues: UnparsedValues, key: string, value: string): void {
@@ -50,7 +46,7 @@ export function countUnparsedValue(unparsedValues: UnparsedValues, key: string, 
 export function summarizeWaterways(
   graph: WaterwayModel,
   waterways: WaterwayResult,
-): Omit<BuildReport, 'componentCount' | 'openWater' | 'unparsedValues'> {
+): Omit<BuildReport, 'componentCount' | 'openWater' | 'unparsedValues' | keyof PlaceSummary> {
   // Open water copies each structure to change its extents; the copy shares the `limits` object.
   const written = new Set(graph.structures.map(structure => structure.limits));
   const countUnattached = (kind: StructureKind): number =>
@@ -86,6 +82,14 @@ export function summarizeOpenWater({ mesh, joins, openObstacleCount }: OpenWater
   return { triangles: mesh.triangleCount, joins: joins.length, unclosedObstacles: openObstacleCount };
 }
 
+export function summarizePlaces({ pois, settlements, seamarks }: PlacesModel): PlaceSummary {
+  return {
+    poiCounts: Object.fromEntries(POI_TYPES.map(type => [type, pois.filter(poi => poi.type === type).length])),
+    settlementCount: settlements.length,
+    seamarkCount: seamarks.length,
+  };
+}
+
 function formatNumber(value: number, fractionDigits = 0): string {
   return value.toLocaleString('en-US', { maximumFractionDigits: fractionDigits });
 }
@@ -119,6 +123,9 @@ export function formatReport(report: BuildReport): string {
     `Unattached points (no line within 25 m): ${formatCounts(report.unattachedCounts)}`,
     `Open water: ${formatNumber(report.openWater.triangles)} triangles, ${formatNumber(report.openWater.joins)} joins`,
     `Obstacles in water too wide to close: ${formatNumber(report.openWater.unclosedObstacles)}`,
+    `POIs: ${formatCounts(report.poiCounts)}`,
+    `Place names: ${formatNumber(report.settlementCount)}`,
+    `Seamarks: ${formatNumber(report.seamarkCount)}`,
     `Unparsed values: ${formatNumber(unparsedCount)}`,
     ...[...report.unparsedValues].map(formatUnparsedKey),
   ].join('\n');

@@ -15,19 +15,20 @@ import type { Restriction } from '../graph/edges';
 import { convertToLatLng, getAreaRings, listPaths } from '../geometry/positions';
 import type { SimpleGeometry } from '../input/sourceFeature';
 import type { VerticalLimits } from '../tags/lineTags';
-import { isDistinctLock, type LockTags, mergeLockTags, UNKNOWN_LOCK_TAGS } from '../tags/lockTags';
+import { isDistinctLock, type LockTags, mergeLockTags } from '../tags/lockTags';
 
-/** A lock point or a lock area. */
+/** A lock point, lock area or gate. */
 export interface LockFeature {
   geometry: SimpleGeometry;
   tags: LockTags;
   limits: VerticalLimits;
+  isGate: boolean;
 }
 
 export interface LockFeatures {
   points: LockFeature[];
   areas: LockFeature[];
-  gates: SimpleGeometry[];
+  gates: LockFeature[];
 }
 
 /** The part of a lock that is on one chain. A lock point has `startM === endM`. */
@@ -39,6 +40,8 @@ export interface Chamber extends ChainRange {
 const GATE_TOLERANCE_M = 10;
 /** Slightly more than the largest chambers, which are 500 m long. */
 const MAX_GATE_SPACING_M = 550;
+/** Two gates that both have `lock=yes` may be two locks of a flight, so they pair only over a short distance. */
+const MAX_TAGGED_GATE_SPACING_M = 100;
 
 function isPoint({ startM, endM }: ChainRange): boolean {
   return startM === endM;
@@ -55,6 +58,8 @@ export class ChamberFinder {
   readonly lockRanges: ChainRange[] = [];
   readonly restrictions: Restriction[] = [];
   unattachedPointCount = 0;
+  /** The lock points that are a gate and have no second gate yet. */
+  private readonly unpairedGates = new Set<Chamber>();
 
   constructor(
     private readonly index: ChainIndex,
@@ -83,22 +88,37 @@ export class ChamberFinder {
     }
   }
 
-  private addLockPoint({ geometry, tags, limits }: LockFeature): void {
+  private addLockPoint({ geometry, tags, limits, isGate }: LockFeature): void {
     const location = this.index.findNearest(convertToLatLng(listPaths(geometry)[0][0]), ATTACHMENT_RADIUS_M);
     if (location === null) {
       this.unattachedPointCount += 1;
       return;
     }
-    const existing = this.findChamberAt(location);
+    const existing = this.findChamberAt(location) ?? (isGate ? this.takeUnpairedGate(location, tags) : undefined);
     if (existing) {
       existing.tags = mergeLockTags(existing.tags, tags);
       this.addRestriction(isPoint(existing) ? createRangeAround(location, GATE_TOLERANCE_M) : existing, limits);
       return;
     }
-    this.chambers.addItem({ ...createRangeAround(location, 0), tags });
+    const chamber = { ...createRangeAround(location, 0), tags };
+    this.chambers.addItem(chamber);
+    if (isGate) {
+      this.unpairedGates.add(chamber);
+    }
     this.addRestriction(createRangeAround(location, GATE_TOLERANCE_M), limits);
     // On a junction, the surroundings of the point include the first metres of the weir stream.
     this.lockRanges.push(createRangeAround(location, isOnBranch(location) ? 0 : ATTACHMENT_RADIUS_M));
+  }
+
+  private takeUnpairedGate({ chain, offsetM }: ChainLocation, tags: LockTags): Chamber | undefined {
+    const gate = this.chambers
+      .getItems(chain)
+      .filter(chamber => this.unpairedGates.has(chamber) && !isDistinctLock(chamber.tags, tags))
+      .find(chamber => getRangeDistanceM(chamber, offsetM) <= MAX_TAGGED_GATE_SPACING_M);
+    if (gate) {
+      this.unpairedGates.delete(gate);
+    }
+    return gate;
   }
 
   private addLockArea({ geometry, tags, limits }: LockFeature): void {
@@ -111,23 +131,28 @@ export class ChamberFinder {
     }
   }
 
-  private addGatePairs(gates: SimpleGeometry[]): void {
-    const freeGates = gates
-      .flatMap(gate => this.locateGate(gate))
-      .filter(location => {
+  private addGatePairs(gates: LockFeature[]): void {
+    const freeGates = new ChainItems<ChainLocation & { tags: LockTags }>();
+    for (const { geometry, tags } of gates) {
+      for (const location of this.locateGate(geometry)) {
         const chamber = this.findChamberAt(location);
-        return chamber === undefined || isPoint(chamber);
-      })
-      .flatMap(listCoincidentLocations);
+        if (chamber && !isPoint(chamber)) {
+          chamber.tags = mergeLockTags(chamber.tags, tags);
+        } else {
+          listCoincidentLocations(location).forEach(coincident => freeGates.addItem({ ...coincident, tags }));
+        }
+      }
+    }
 
-    for (const chainGates of new ChainItems(freeGates).listGroups()) {
+    for (const chainGates of freeGates.listGroups()) {
       const distinctGates = chainGates
         .toSorted((first, second) => first.offsetM - second.offsetM)
         .filter((gate, index, sorted) => index === 0 || gate.offsetM - sorted[index - 1].offsetM > GATE_TOLERANCE_M);
       for (let index = 1; index < distinctGates.length; index += 1) {
         const pair = distinctGates.slice(index - 1, index + 1);
         const range = { chain: pair[0].chain, startM: pair[0].offsetM, endM: pair[1].offsetM };
-        if (range.endM - range.startM <= MAX_GATE_SPACING_M && this.addOutline(range, UNKNOWN_LOCK_TAGS)) {
+        const isPair = range.endM - range.startM <= MAX_GATE_SPACING_M && !isDistinctLock(pair[0].tags, pair[1].tags);
+        if (isPair && this.addOutline(range, mergeLockTags(pair[0].tags, pair[1].tags))) {
           // A gate on a junction is also on the weir stream that leaves there, whose weir must still cut.
           this.lockRanges.push(...(pair.some(isOnBranch) ? [] : [range]));
           index += 1;

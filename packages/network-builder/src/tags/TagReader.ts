@@ -1,7 +1,7 @@
 import type { Tags } from '../input/sourceFeature';
 import { getLeast, parseLengthM } from './quantities';
 
-export type UnparsedValueHandler = (key: string, value: string) => void;
+type UnparsedValueHandler = (key: string, value: string) => void;
 
 /** Typed access to the tags of one feature. It reports each value that does not parse. */
 export class TagReader {

@@ -12,16 +12,6 @@ export interface LockTags {
   vhf: string | null;
 }
 
-export const UNKNOWN_LOCK_TAGS: LockTags = {
-  lockName: null,
-  lockRef: null,
-  featureName: null,
-  chamberLengthM: null,
-  chamberWidthM: null,
-  hours: null,
-  vhf: null,
-};
-
 export function isLock(reader: TagReader): boolean {
   return reader.hasKeyword('lock', 'yes');
 }

@@ -11,7 +11,7 @@ type PointSections = Pick<
 >;
 type ChunkSections = Pick<WaterwaySections, 'chunkEdges' | 'chunkFirstPoints' | 'chunkIndex'>;
 
-function measureEdgeM({ coordinates }: EdgeModel): number {
+export function measureEdgeM({ coordinates }: EdgeModel): number {
   let lengthM = 0;
   for (let index = 2; index < coordinates.length; index += 2) {
     lengthM += getHaversineM(

@@ -1,4 +1,5 @@
 export * from './DisjointSets';
+export { measureEdgeM } from './geometry';
 export * from './manifest';
 export * from './mesh';
 export * from './model';
