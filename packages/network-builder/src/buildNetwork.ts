@@ -14,6 +14,7 @@ import {
   type BuildReport,
   countUnparsedValue,
   summarizeOpenWater,
+  summarizePlaces,
   summarizeWaterways,
   type UnparsedValues,
 } from './output/report';
