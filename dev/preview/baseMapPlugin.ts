@@ -1,9 +1,10 @@
-import type { Bounds, LatLng } from '@keelway/domain/geo';
-import { isWithinBounds } from '@keelway/domain/geo';
+import { type Bounds, isWithinBounds, type LatLng } from '@keelway/domain/geo';
+import { readOpenWater, type WaterMesh } from '@keelway/router/format/mesh';
 import { Places } from '@keelway/router/places';
 import type { Feature } from 'geojson';
 import type { Plugin } from 'vite';
 
+import { listWaterPolygons } from '../../functions/src/offlinePack/waterPolygons';
 import { padBounds } from '../../src/utils/mapCamera';
 
 /** The MapLibre zoom from which each kind of settlement is labelled. */
@@ -12,6 +13,14 @@ const MAX_WATERWAY_COUNT = 30_000;
 
 function toLonLat({ lat, lon }: LatLng): number[] {
   return [lon, lat];
+}
+
+function listWaters(mesh: WaterMesh, bounds: Bounds): Feature[] {
+  return listWaterPolygons(mesh, bounds).map(rings => ({
+    type: 'Feature',
+    properties: { layer: 'water' },
+    geometry: { type: 'Polygon', coordinates: rings.map(ring => [...ring, ring[0]].map(toLonLat)) },
+  }));
 }
 
 function listWaterways(places: Places, bounds: Bounds): Feature[] {
@@ -40,6 +49,7 @@ function listTowns(places: Places, bounds: Bounds, zoom: number): Feature[] {
 /** Serves `/base-map?bounds=WEST,SOUTH,EAST,NORTH&zoom=Z` as GeoJSON, in place of Google's base map. */
 export function createBaseMapPlugin(networkDirectory: string): Plugin {
   const places = new Places(networkDirectory);
+  const mesh = readOpenWater(networkDirectory)?.mesh;
   return {
     name: 'base-map',
     configureServer(server) {
@@ -47,7 +57,7 @@ export function createBaseMapPlugin(networkDirectory: string): Plugin {
         const query = new URLSearchParams(request.url?.split('?')[1]);
         const [west, south, east, north] = (query.get('bounds') ?? '').split(',').map(Number);
         const bounds = padBounds({ west, south, east, north }, 0.5);
-        const features = [...listWaterways(places, bounds), ...listTowns(places, bounds, Number(query.get('zoom')))];
+        const features = [...(mesh ? listWaters(mesh, bounds) : []), ...listWaterways(places, bounds), ...listTowns(places, bounds, Number(query.get('zoom')))];
         response.setHeader('Content-Type', 'application/json');
         response.end(JSON.stringify({ type: 'FeatureCollection', features }));
       });
