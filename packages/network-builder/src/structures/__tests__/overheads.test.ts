@@ -1,0 +1,189 @@
+import {
+  buildFeatures,
+  CANAL,
+  createArea,
+  createCrossingLine,
+  createLine,
+  createPoint,
+  routeThrough,
+} from '../../__tests__/fixtures';
+
+const THROUGH_LINE = createLine(CANAL, 0, 500, 1000);
+const SIDE_LINE = createLine(CANAL, 500, [500, 500]);
+const ROAD = { highway: 'primary', bridge: 'yes' };
+const FIXED = { 'seamark:type': 'bridge', 'seamark:bridge:category': 'fixed', 'seamark:bridge:clearance_height': '4' };
+const OPENING = {
+  'seamark:type': 'bridge',
+  'seamark:bridge:category': 'opening',
+  'seamark:bridge:clearance_height_closed': '1',
+};
+const CABLE = { 'seamark:type': 'cable_overhead', 'seamark:cable_overhead:vertical_clearance_safe': '12' };
+
+async function listStructures(...features) {
+  return (await routeThrough([THROUGH_LINE, ...features])).structures;
+}
+
+describe('attachment', () => {
+  test.each([
+    ['a point on a vertex', createPoint(FIXED, 500)],
+    ['a point 24 m from the line', createPoint(FIXED, [300, 24])],
+    ['a line', createCrossingLine(FIXED, 300)],
+    ['an area', createArea(FIXED, 300, 340)],
+    ['the tags of the waterway line', createLine({ ...CANAL, ...FIXED }, 500, 1000)],
+  ])('a seamark bridge mapped as %s is one bridge', async (_, bridge) => {
+    expect(await listStructures(bridge)).toMatchObject([{ kind: 'bridge', clearanceM: 4 }]);
+  });
+
+  test.each([
+    ['point', createPoint(CABLE, [300, 10])],
+    ['line', createCrossingLine(CABLE, 300)],
+  ])('a cable %s is an overhead structure', async (_, cable) => {
+    expect(await listStructures(cable)).toMatchObject([{ kind: 'cable', clearanceM: 12 }]);
+  });
+
+  test('points more than 25 m from a line are counted as unattached', async () => {
+    const { report } = await buildFeatures([
+      THROUGH_LINE,
+      createPoint(FIXED, [300, 26]),
+      createPoint(CABLE, [600, 26]),
+    ]);
+    expect(report.unattachedCounts).toEqual({ lock: 0, bridge: 1, cable: 1 });
+  });
+
+  test('a point attaches only to the nearest line', async () => {
+    expect(await listStructures(SIDE_LINE, createPoint(FIXED, [502, 15]))).toEqual([]);
+  });
+
+  test('a bridge on a junction is passed once', async () => {
+    expect(await listStructures(SIDE_LINE, createPoint(FIXED, 500))).toHaveLength(1);
+  });
+
+  test('a bridge on a junction with a culvert is kept', async () => {
+    const culvert = createLine({ waterway: 'canal', tunnel: 'culvert' }, 500, [500, 50]);
+    expect(await listStructures(culvert, createPoint(FIXED, 500))).toHaveLength(1);
+  });
+
+  test('two seamark bridges 10 m apart must both be passed', async () => {
+    const structures = await listStructures(createPoint(FIXED, 300), createPoint({ 'seamark:type': 'bridge' }, 310));
+    expect(structures.map(structure => structure.clearanceM)).toEqual([4, null]);
+  });
+
+  test('of two versions of a bridge, the lower height applies', async () => {
+    const lower = { ...FIXED, 'seamark:bridge:clearance_height': '3' };
+    expect(await listStructures(createPoint(FIXED, 300), createPoint(lower, 300))).toMatchObject([{ clearanceM: 3 }]);
+  });
+});
+
+describe('road and rail bridges', () => {
+  test('a road bridge has no clearance, whatever its maxheight', async () => {
+    const structures = await listStructures(createCrossingLine({ ...ROAD, maxheight: '4.5' }, 300));
+    expect(structures).toMatchObject([{ clearanceM: null, fit: 'unverified' }]);
+  });
+
+  test('a railway bridge through a shared vertex is one bridge', async () => {
+    const railway = createLine({ railway: 'rail', bridge: 'viaduct' }, [500, -20], 500, [500, 20]);
+    expect(await listStructures(railway)).toHaveLength(1);
+  });
+
+  test('a road bridge that ends before the water is no bridge over it', async () => {
+    expect(await listStructures(createLine(ROAD, [300, 5], [300, 30]))).toEqual([]);
+  });
+
+  test('bridge=movable opens', async () => {
+    const structures = await listStructures(createCrossingLine({ ...ROAD, bridge: 'movable' }, 300));
+    expect(structures).toMatchObject([{ passage: 'open', fit: 'passable' }]);
+  });
+
+  test('two carriageways are one bridge', async () => {
+    expect(await listStructures(createCrossingLine(ROAD, 300), createCrossingLine(ROAD, 315))).toHaveLength(1);
+  });
+
+  test('a viaduct is a bridge over each waterway that it crosses', async () => {
+    const features = [THROUGH_LINE, createLine(CANAL, [0, 100], [1000, 100]), createLine(ROAD, [300, -20], [300, 120])];
+    expect((await buildFeatures(features)).report.structureCounts.bridge).toBe(2);
+  });
+
+  test('roads merge with the seamark at the same crossing', async () => {
+    const roads = [285, 315].map(eastM => createCrossingLine({ ...ROAD, name: 'High Street' }, eastM));
+    expect(await listStructures(...roads, createPoint(FIXED, 300))).toMatchObject([
+      { name: 'High Street', clearanceM: 4 },
+    ]);
+  });
+
+  test('a road 40 m from a seamark is another bridge', async () => {
+    expect(await listStructures(createCrossingLine(ROAD, 340), createPoint(FIXED, 300))).toHaveLength(2);
+  });
+
+  test('a road does not merge with a seamark on a side channel', async () => {
+    const structures = await listStructures(SIDE_LINE, createPoint(FIXED, [500, 8]), createCrossingLine(ROAD, 492));
+    expect(structures).toMatchObject([{ clearanceM: null }]);
+  });
+
+  test('a road with bridge=yes leaves an opening bridge movable', async () => {
+    const structures = await listStructures(createCrossingLine(ROAD, 315), createPoint(OPENING, 300));
+    expect(structures).toMatchObject([{ passage: 'open' }]);
+  });
+
+  test('a second road beside an opening bridge is a fixed bridge of unknown height', async () => {
+    const roads = [320, 300].map(eastM => createCrossingLine(ROAD, eastM));
+    const structures = await listStructures(...roads, createPoint(OPENING, 300));
+    expect(structures).toMatchObject([{ passage: 'open' }, { fit: 'unverified' }]);
+  });
+
+  test('a movable road leaves a fixed seamark fixed', async () => {
+    const structures = await listStructures(
+      createCrossingLine({ ...ROAD, bridge: 'movable' }, 300),
+      createPoint(FIXED, 300),
+    );
+    expect(structures).toMatchObject([{ isMovable: false }]);
+  });
+});
+
+describe('aqueducts', () => {
+  const features = [
+    createLine(CANAL, [300, -500], [300, -50]),
+    createLine({ ...CANAL, bridge: 'aqueduct' }, [300, -50], [300, 50]),
+    createLine(CANAL, [300, 50], [300, 500]),
+  ];
+
+  test('an aqueduct is a bridge over the line beneath it', async () => {
+    expect(await listStructures(...features)).toMatchObject([{ kind: 'bridge', clearanceM: null }]);
+  });
+
+  test('an aqueduct is no bridge over its own canal', async () => {
+    const { structures } = await routeThrough([THROUGH_LINE, ...features], { from: [300, -500], to: [300, 500] });
+    expect(structures).toEqual([]);
+  });
+});
+
+describe('covered lines', () => {
+  function createCoveredCanal(tags) {
+    const covered = { ...CANAL, ...tags };
+    return [
+      createLine(CANAL, 0, 400),
+      createLine(covered, 400, 500),
+      createLine(covered, 500, 600),
+      createLine(CANAL, 600, 1000),
+    ];
+  }
+
+  test('a tunnel without a height is a data gap', async () => {
+    const { dataGaps } = await routeThrough(createCoveredCanal({ tunnel: 'yes' }));
+    expect(dataGaps).toMatchObject([{ kind: 'clearance' }]);
+  });
+
+  test("a tunnel's maxheight is its clearance", async () => {
+    const { warnings } = await routeThrough(createCoveredCanal({ tunnel: 'yes', maxheight: '2' }));
+    expect(warnings).toMatchObject([{ code: 'CLEARANCE', available: 2 }]);
+  });
+
+  test('a culvert with boat=yes is a tunnel', async () => {
+    expect((await routeThrough(createCoveredCanal({ tunnel: 'culvert' }))).structures).toMatchObject([
+      { kind: 'tunnel' },
+    ]);
+  });
+
+  test('a height limit that does not parse is a data gap', async () => {
+    expect((await routeThrough(createCoveredCanal({ maxheight: 'default' }))).navigability).toBe('unverified');
+  });
+});
