@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import { useCurrentTimeMs } from '../hooks/useCurrentTimeMs';
 import { useFormat } from '../hooks/useFormat';
@@ -10,10 +11,11 @@ import { Row } from './Stack';
 
 interface CachedCopyBadgeProps {
   query: Pick<UseQueryResult, 'data' | 'dataUpdatedAt' | 'isError'>;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** States the age of a query's data while it cannot be refreshed; otherwise renders nothing. */
-export function CachedCopyBadge({ query }: CachedCopyBadgeProps): ReactElement | null {
+export function CachedCopyBadge({ query, style }: CachedCopyBadgeProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatAge } = useFormat();
   const nowMs = useCurrentTimeMs();
@@ -22,7 +24,7 @@ export function CachedCopyBadge({ query }: CachedCopyBadgeProps): ReactElement |
     return null;
   }
   return (
-    <Row>
+    <Row style={style}>
       <Badge
         tone="warning"
         icon="history"

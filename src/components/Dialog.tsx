@@ -52,6 +52,8 @@ interface ConfirmDialogProps {
   message: string;
   confirmButton: ButtonProps;
   cancelLabel?: string;
+  /** Shown between the message and the buttons. */
+  children?: ReactNode;
   onClose: () => void;
 }
 
@@ -60,12 +62,14 @@ export function ConfirmDialog({
   message,
   confirmButton,
   cancelLabel,
+  children,
   onClose,
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Dialog title={title} onClose={onClose}>
       <Text color="textSecondary">{message}</Text>
+      {children}
       <Column gap="sm">
         <Button {...confirmButton} />
         <Button label={cancelLabel ?? t('common.cancel')} variant="outline" onPress={onClose} />

@@ -4,14 +4,23 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar } from 'react-native';
 
+import { IconButton } from '../components/IconButton';
 import { SAFETY_ACK_VERSION } from '../config/versions';
+import { AccountScreen } from '../screens/account/AccountScreen';
+import { BoatEditorScreen } from '../screens/boatEditor/BoatEditorScreen';
 import { BoatPickerScreen } from '../screens/boatPicker/BoatPickerScreen';
+import { BoatsScreen } from '../screens/boats/BoatsScreen';
 import { NewsDetailScreen } from '../screens/news/NewsDetailScreen';
 import { PlannerScreen } from '../screens/planner/PlannerScreen';
+import { PremiumScreen } from '../screens/premium/PremiumScreen';
 import { RouteResultScreen } from '../screens/routeResult/RouteResultScreen';
 import { SafetyNoticeScreen } from '../screens/safetyNotice/SafetyNoticeScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
+import { SignInScreen } from '../screens/signIn/SignInScreen';
 import { StopPickerScreen } from '../screens/stopPicker/StopPickerScreen';
+import { SupportScreen } from '../screens/support/SupportScreen';
+import { TermsScreen } from '../screens/terms/TermsScreen';
+import { UnitsScreen } from '../screens/units/UnitsScreen';
 import { UsageInstructionsScreen } from '../screens/usageInstructions/UsageInstructionsScreen';
 import { useSettingsStore } from '../stores/settingsStore';
 import { type Theme, useTheme } from '../theme';
@@ -53,6 +62,37 @@ export function AppNavigator(): ReactElement {
             <Stack.Screen name="BoatPicker" component={BoatPickerScreen} options={{ title: t('boatPicker.title') }} />
             <Stack.Screen name="RouteResult" component={RouteResultScreen} options={{ headerShown: false }} />
             <Stack.Screen name="NewsDetail" component={NewsDetailScreen} options={{ title: t('news.detailTitle') }} />
+            <Stack.Screen
+              name="SignIn"
+              component={SignInScreen}
+              options={({ navigation }) => ({
+                title: t('signIn.title'),
+                animation: 'slide_from_bottom',
+                headerLeft: () => (
+                  <IconButton
+                    variant="header"
+                    icon="close"
+                    accessibilityLabel={t('common.close')}
+                    onPress={navigation.goBack}
+                  />
+                ),
+              })}
+            />
+            <Stack.Screen
+              name="Premium"
+              component={PremiumScreen}
+              options={{ title: t('premium.name'), headerShown: false, animation: 'slide_from_bottom' }}
+            />
+            <Stack.Screen name="Account" component={AccountScreen} options={{ title: t('account.title') }} />
+            <Stack.Screen name="Boats" component={BoatsScreen} options={{ title: t('boats.title') }} />
+            <Stack.Screen
+              name="BoatEditor"
+              component={BoatEditorScreen}
+              options={({ route }) => ({ title: t(route.params ? 'boatEditor.editTitle' : 'boatEditor.newTitle') })}
+            />
+            <Stack.Screen name="Units" component={UnitsScreen} options={{ title: t('unitSettings.title') }} />
+            <Stack.Screen name="Terms" component={TermsScreen} options={{ title: t('terms.title') }} />
+            <Stack.Screen name="Support" component={SupportScreen} options={{ title: t('support.title') }} />
           </>
         ) : (
           <Stack.Screen

@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MapScreen } from '../screens/map/MapScreen';
+import { MenuScreen } from '../screens/menu/MenuScreen';
 import { NewsScreen } from '../screens/news/NewsScreen';
+import { RoutesScreen } from '../screens/routes/RoutesScreen';
 import { WeatherScreen } from '../screens/weather/WeatherScreen';
 import { WeatherSearchButton } from '../screens/weather/WeatherSearchButton';
 import { useTheme } from '../theme';
@@ -33,6 +35,7 @@ export function MainTabs(): ReactElement {
       })}
     >
       <Tab.Screen name="Map" component={MapScreen} options={{ title: t('tabs.map'), headerShown: false }} />
+      <Tab.Screen name="Routes" component={RoutesScreen} options={{ title: t('tabs.routes') }} />
       <Tab.Screen
         name="Weather"
         component={WeatherScreen}
@@ -43,6 +46,7 @@ export function MainTabs(): ReactElement {
         }}
       />
       <Tab.Screen name="News" component={NewsScreen} options={{ title: t('tabs.news') }} />
+      <Tab.Screen name="Menu" component={MenuScreen} options={{ title: t('tabs.menu') }} />
     </Tab.Navigator>
   );
 }

@@ -1,3 +1,4 @@
+import type { Boat } from '@keelway/domain/boat';
 import type { LatLng } from '@keelway/domain/geo';
 import type { Place } from '@keelway/domain/places';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
@@ -9,8 +10,10 @@ import type { StopTarget } from '../stores/plannerStore';
 export type TabParamList = {
   /** `place` moves the camera there and opens its sheet. */
   Map: { place: Place } | undefined;
+  Routes: undefined;
   Weather: { position: LatLng; name: string | null } | undefined;
   News: undefined;
+  Menu: undefined;
 };
 
 export type StackParamList = {
@@ -26,6 +29,13 @@ export type StackParamList = {
   SignIn: undefined;
   /** `reason` explains why the screen opened by itself. */
   Premium: { reason: 'routeLimit' } | undefined;
+  Account: undefined;
+  Boats: undefined;
+  /** Without `boat`, the editor adds one. */
+  BoatEditor: { boat: Boat } | undefined;
+  Units: undefined;
+  Terms: undefined;
+  Support: undefined;
 };
 
 export type StackScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<StackParamList, Name>;

@@ -5,6 +5,9 @@ import { collection, doc, getDocs, orderBy, query, updateDoc, writeBatch } from 
 
 import type { AccountDatabase } from './firestoreRequest';
 
+/** Mutations in this scope run in order, so a deletion frees its slot before a later save counts the routes. */
+export const SAVED_ROUTES_SCOPE = { id: 'savedRoutes' };
+
 /** Returns the routes, newest first. */
 export async function readSavedRoutes({ firestore, uid }: AccountDatabase): Promise<SavedRoute[]> {
   const routes = collection(firestore, FIRESTORE_PATHS.routes(uid));

@@ -1,0 +1,85 @@
+import { FlashList } from '@shopify/flash-list';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { createStyles } from '../theme';
+import { CachedCopyBadge } from './CachedCopyBadge';
+import { ErrorState } from './EmptyState';
+import { SkeletonCard } from './Skeleton';
+
+interface AccountListProps<Item> {
+  /** Disabled for a guest, who sees `emptyState`. */
+  query: UseQueryResult<unknown>;
+  /** Undefined until the query has data. */
+  items: readonly Item[] | undefined;
+  renderItem: (item: Item) => ReactElement;
+  emptyState: ReactNode;
+  errorTitle: string;
+  footer?: ReactElement | null;
+}
+
+function ItemSeparator(): ReactElement {
+  return <View style={useStyles().separator} />;
+}
+
+/** A list of an account's records as cards, with its loading, error, empty and offline states. */
+export function AccountList<Item extends { id: string }>({
+  query,
+  items,
+  renderItem,
+  emptyState,
+  errorTitle,
+  footer,
+}: AccountListProps<Item>): ReactElement {
+  const styles = useStyles();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  function refresh(): void {
+    setIsRefreshing(true);
+    void query.refetch().finally(() => setIsRefreshing(false));
+  }
+
+  function renderPlaceholder(): ReactNode {
+    if (items || !query.isEnabled) {
+      return emptyState;
+    }
+    return query.isError ? (
+      <ErrorState title={errorTitle} error={query.error} onRetry={refresh} isRetrying={isRefreshing} />
+    ) : (
+      [0, 1, 2].map(index => <SkeletonCard key={index} />)
+    );
+  }
+
+  if (!items?.length) {
+    return (
+      <ScrollView contentContainerStyle={[styles.content, styles.placeholder]}>
+        <CachedCopyBadge query={query} />
+        {renderPlaceholder()}
+      </ScrollView>
+    );
+  }
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={item => item.id}
+      renderItem={({ item }) => renderItem(item)}
+      ItemSeparatorComponent={ItemSeparator}
+      ListHeaderComponent={<CachedCopyBadge query={query} style={styles.header} />}
+      ListFooterComponent={footer}
+      ListFooterComponentStyle={styles.footer}
+      contentContainerStyle={styles.content}
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshing={isRefreshing}
+      onRefresh={refresh}
+    />
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  content: { padding: spacing.lg },
+  placeholder: { flexGrow: 1, gap: spacing.md },
+  separator: { height: spacing.md },
+  header: { marginBottom: spacing.md },
+  footer: { marginTop: spacing.md },
+}));
