@@ -44,7 +44,8 @@ export function findAreaPois(places: Places, { bounds, zoom, types }: AreaQuery)
   const firstColumn = Math.floor(minX / cellSize);
   const firstRow = Math.floor(minY / cellSize);
   const columnCount = Math.floor(endX / cellSize) - firstColumn + 1;
-  const cellsByIndex = new Map<number, Cell>();
+  const rowCount = Math.floor(endY / cellSize) - firstRow + 1;
+  const cellGrid = new Array<Cell | undefined>(columnCount * rowCount);
   places.poiIndex?.search(minX, minY, endX - 1, endY - 1, (entry, x, y) => {
     if (!hasType(entry)) {
       return;
@@ -52,17 +53,19 @@ export function findAreaPois(places: Places, { bounds, zoom, types }: AreaQuery)
     const column = Math.floor(x / cellSize);
     const row = Math.floor(y / cellSize);
     const cellIndex = (row - firstRow) * columnCount + column - firstColumn;
-    let cell = cellsByIndex.get(cellIndex);
-    if (!cell) {
-      cell = { id: `${zoom}/${column}/${row}`, firstEntry: entry, poiCount: 0, sumX: 0, sumY: 0 };
-      cellsByIndex.set(cellIndex, cell);
-    }
+    const cell = (cellGrid[cellIndex] ??= {
+      id: `${zoom}/${column}/${row}`,
+      firstEntry: entry,
+      poiCount: 0,
+      sumX: 0,
+      sumY: 0,
+    });
     cell.poiCount += 1;
     cell.sumX += x;
     cell.sumY += y;
   });
 
-  const cells = [...cellsByIndex.values()];
+  const cells = cellGrid.filter(cell => cell !== undefined);
   return {
     pois: cells.filter(cell => cell.poiCount === 1).map(cell => places.getPoi(cell.firstEntry)),
     clusters: cells

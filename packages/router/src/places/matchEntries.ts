@@ -11,19 +11,25 @@ export const TYPO_MATCH = 2;
 
 export interface Matches {
   entries: number[];
+  wordCount: number;
   /** PREFIX_MATCH and TYPO_MATCH, indexed by entry. */
   flags: Uint8Array;
 }
 
-/** Returns the ranges of terms that `word` matches, best match first. */
-function listTermRanges(dictionary: TermDictionary, word: string): (TermRange & { flags: number })[] {
+/** Returns the flags of each term that `word` matches, best match first. */
+function matchTerms(dictionary: TermDictionary, word: string): Map<number, number> {
+  const flagsByTerm = new Map<number, number>();
+  function addTerms({ start, end }: TermRange, flags: number): void {
+    for (let term = start; term < end; term += 1) {
+      flagsByTerm.set(term, flagsByTerm.get(term) ?? flags);
+    }
+  }
   const corrections = CORRECTABLE_WORD_PATTERN.test(word) ? dictionary.listCorrections(word) : [];
-  return [
-    { ...dictionary.findTerm(word), flags: 0 },
-    { ...dictionary.findTermsWithPrefix(word), flags: PREFIX_MATCH },
-    ...corrections.map(text => ({ ...dictionary.findTerm(text), flags: TYPO_MATCH })),
-    ...corrections.map(text => ({ ...dictionary.findTermsWithPrefix(text), flags: TYPO_MATCH | PREFIX_MATCH })),
-  ];
+  addTerms(dictionary.findTerm(word), 0);
+  addTerms(dictionary.findTermsWithPrefix(word), PREFIX_MATCH);
+  corrections.forEach(text => addTerms(dictionary.findTerm(text), TYPO_MATCH));
+  corrections.forEach(text => addTerms(dictionary.findTermsWithPrefix(text), TYPO_MATCH | PREFIX_MATCH));
+  return flagsByTerm;
 }
 
 /** Finds the entries that match every one of `words`. */
@@ -35,12 +41,12 @@ export function matchEntries(places: Places, words: readonly string[]): Matches 
 
   for (const [wordIndex, word] of words.entries()) {
     entries = [];
-    for (const range of listTermRanges(places.getDictionary(), word)) {
-      for (let posting = termPostingStarts[range.start]; posting < termPostingStarts[range.end]; posting += 1) {
+    for (const [term, termFlags] of matchTerms(places.getDictionary(), word)) {
+      for (let posting = termPostingStarts[term]; posting < termPostingStarts[term + 1]; posting += 1) {
         const entry = postings[posting];
         if (matchedWordCounts[entry] === wordIndex) {
           matchedWordCounts[entry] += 1;
-          flags[entry] |= range.flags;
+          flags[entry] |= termFlags;
           entries.push(entry);
         }
       }
@@ -49,5 +55,5 @@ export function matchEntries(places: Places, words: readonly string[]): Matches 
       break;
     }
   }
-  return { entries, flags };
+  return { entries, wordCount: words.length, flags };
 }
