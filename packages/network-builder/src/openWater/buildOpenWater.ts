@@ -1,4 +1,4 @@
-import { getGridBox, listTileKeys, type OpenWaterModel, projectToGrid, type WaterMesh } from '@keelway/router/format';
+import { getGridBox, listTileKeys, type OpenWaterModel, projectToGrid } from '@keelway/router/format';
 
 import type { WaterwayResult } from '../buildWaterways';
 import { convertToLatLng, listPaths } from '../geometry/positions';
@@ -6,7 +6,7 @@ import { addJoins } from './joins/addJoins';
 import { buildMesh } from './mesh/buildMesh';
 import type { OpenWaterCollector } from './OpenWaterCollector';
 import { bufferLine } from './shapes';
-import { markTidalWater, type TideStation } from './tides';
+import { markTidalEdges, markTidalWater, type TideStation } from './tides';
 import { addCrossings } from './walls/addCrossings';
 import { MAX_BRIDGE_ARM_M, WALL_HALF_WIDTH_M } from './walls/wall';
 import { WallPlanner } from './walls/WallPlanner';
@@ -37,24 +37,24 @@ export function buildOpenWater(
   const source = collector.finish();
   const tileKeys = [...new Set([...source.sea.listTileKeys(), ...source.lakes.listTileKeys()])];
 
-  function buildTidalMesh(stage: string, keys: readonly number[]): WaterMesh {
-    const mesh = buildMesh(source, keys, fraction => onProgress?.(stage, fraction));
-    markTidalWater(mesh, source.sea, tideStations);
-    return mesh;
-  }
-
   // A wall runs from shore to shore, so it is planned on a first mesh and cut out of the second.
   const wallTiles = findWallTiles(waterways);
-  const draftMesh = buildTidalMesh(
-    'Finding structures over open water',
-    tileKeys.filter(tileKey => wallTiles.has(tileKey)),
+  const draftTileKeys = tileKeys.filter(tileKey => wallTiles.has(tileKey));
+  const draftMesh = buildMesh(source, draftTileKeys, fraction =>
+    onProgress?.('Finding structures over water', fraction),
   );
   const plan = new WallPlanner(draftMesh, waterways.graph, waterways.barriers, waterways.overheads);
   const graphWithCrossings = addCrossings(draftMesh, waterways.graph, plan);
   plan.walls.forEach(wall => collector.addObstacle(bufferLine(wall.line.points, WALL_HALF_WIDTH_M)));
 
-  const mesh = buildTidalMesh('Triangulating open water', tileKeys);
+  const mesh = buildMesh(source, tileKeys, fraction => onProgress?.('Triangulating open water', fraction));
+  markTidalWater(mesh, source.sea, tideStations);
   onProgress?.('Joining lines to open water', 0);
   const { graph, joins } = addJoins(mesh, graphWithCrossings, plan);
-  return { mesh, joins, graph, openObstacleCount: plan.openSites.length + plan.openDams.length };
+  return {
+    mesh,
+    joins,
+    graph: markTidalEdges(mesh, graph, joins),
+    openObstacleCount: plan.openSites.length + plan.openDams.length,
+  };
 }

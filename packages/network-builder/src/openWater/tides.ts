@@ -1,8 +1,16 @@
 import type { LatLng } from '@keelway/domain/geo';
-import { projectToGrid, type WritableMesh } from '@keelway/router/format';
+import {
+  type Join,
+  locatePoint,
+  projectToGrid,
+  type WaterMesh,
+  type WaterwayModel,
+  type WritableMesh,
+} from '@keelway/router/format';
 import { isPositive, type Path64, pointInPolygon, PointInPolygonResult } from 'clipper2-ts';
 import Flatbush from 'flatbush';
 
+import { GridLine } from './GridLine';
 import type { TiledRings } from './mesh/TiledRings';
 import { roundPoint } from './shapes';
 
@@ -58,4 +66,18 @@ export function markTidalWater(mesh: WritableMesh, sea: TiledRings, stations: re
       }
     }
   }
+}
+
+/** Returns `graph` with the edges marked as tidal that lead from a join over tidal water. */
+export function markTidalEdges(mesh: WaterMesh, graph: WaterwayModel, joins: readonly Join[]): WaterwayModel {
+  const tidalNodes = new Set(joins.filter(join => mesh.isTidal(join.point.triangle)).map(join => join.node));
+  const edges = graph.edges.map(edge => {
+    if (!tidalNodes.has(edge.fromNode) && !tidalNodes.has(edge.toNode)) {
+      return edge;
+    }
+    const line = GridLine.fromCoordinates(edge.coordinates);
+    const isOnWater = locatePoint(mesh, line.getPoint(line.lengthM / 2)) !== null;
+    return isOnWater || edge.facts.isOpenWater ? { ...edge, facts: { ...edge.facts, isTidal: true } } : edge;
+  });
+  return { ...graph, edges };
 }

@@ -1,4 +1,5 @@
 import { getGridDistanceM, type GridPoint } from '../format/mesh/grid';
+import { MIN_SHORE_DISTANCE_M } from '../format/mesh/locate';
 import type { WaterMesh } from '../format/mesh/WaterMesh';
 
 /** The distance that a route keeps from the shore where there is room. */
@@ -27,11 +28,26 @@ export interface Portal {
   isNarrow: boolean;
 }
 
-function getInsetFraction(isOnShore: boolean, lengthM: number): number {
-  return Math.min(MAX_INSET_FRACTION, (isOnShore ? WAYPOINT_STAND_OFF_M : OPEN_CORNER_INSET_M) / lengthM);
+/** The start and the end may lie on the shore, so the stand-off grows by this much for each metre from them. */
+const WAYPOINT_DEPARTURE_SLOPE = 0.5;
+const MIN_WAYPOINT_STAND_OFF_M = 2 * MIN_SHORE_DISTANCE_M;
+
+export function getDepartureDistanceM(point: GridPoint, ends: readonly GridPoint[]): number {
+  return ends.reduce((distanceM, end) => Math.min(distanceM, getGridDistanceM(end, point)), Infinity);
 }
 
-export function getPortal(mesh: WaterMesh, halfedge: number): Portal {
+/** Returns how far from the shore a waypoint belongs that is `departureM` from the nearer end of its way. */
+export function getWaypointStandOffM(departureM: number): number {
+  return Math.min(WAYPOINT_STAND_OFF_M, Math.max(MIN_WAYPOINT_STAND_OFF_M, WAYPOINT_DEPARTURE_SLOPE * departureM));
+}
+
+function getInsetFraction(corner: GridPoint, isOnShore: boolean, lengthM: number, ends: readonly GridPoint[]): number {
+  const insetM = isOnShore ? getWaypointStandOffM(getDepartureDistanceM(corner, ends)) : OPEN_CORNER_INSET_M;
+  return Math.min(MAX_INSET_FRACTION, insetM / lengthM);
+}
+
+/** `ends` are the start and the end of the way, near which the usable part reaches closer to the shore. */
+export function getPortal(mesh: WaterMesh, halfedge: number, ends: readonly GridPoint[] = []): Portal {
   const right = mesh.getStart(halfedge);
   const left = mesh.getEnd(halfedge);
   const lengthM = getGridDistanceM(right, left);
@@ -43,8 +59,8 @@ export function getPortal(mesh: WaterMesh, halfedge: number): Portal {
     lengthM,
     isRightOnShore,
     isLeftOnShore,
-    minFraction: getInsetFraction(isRightOnShore, lengthM),
-    maxFraction: 1 - getInsetFraction(isLeftOnShore, lengthM),
+    minFraction: getInsetFraction(right, isRightOnShore, lengthM, ends),
+    maxFraction: 1 - getInsetFraction(left, isLeftOnShore, lengthM, ends),
     isNarrow: isRightOnShore && isLeftOnShore && lengthM < 2 * STAND_OFF_M,
   };
 }

@@ -12,10 +12,9 @@ import {
 } from '@keelway/router/format';
 
 import { BoxIndex } from '../BoxIndex';
-import type { Stretch } from '../GridLine';
 import type { WallPlanner } from '../walls/WallPlanner';
 import { listSites, listWaterEdges, type WaterEdge } from '../waterEdges';
-import { selectStretches } from './selectStretches';
+import { selectStretches, type WaterStretch } from './selectStretches';
 import { type Split, splitEdges } from './splitEdges';
 
 /** A line that ends this close to the water joins it; a shoreline and a river mouth rarely agree exactly. */
@@ -25,11 +24,11 @@ const BARRIER_RADIUS_M = 60;
 /** Only the end of a line may be a join this close to a structure. */
 const STRUCTURE_RADIUS_M = 30;
 
-/** The outer joins of a stretch lie this far from its ends, and the others evenly between them. */
+/** The outer joins of a stretch lie this far from its ends. */
 const END_INSET_M = 60;
-const PREFERRED_GAP_COUNT = 16;
+/** A search connects all joins of a triangle with each other, so they are sparser where the triangles are large. */
+const SPACING_PER_TRIANGLE_SIDE = 0.2;
 const MIN_SPACING_M = 250;
-const MAX_SPACING_M = 2000;
 const MIN_STRETCH_LENGTH_M = 4;
 
 /** An area without joins. */
@@ -38,14 +37,24 @@ interface Circle {
   radiusM: number;
 }
 
-function listInnerOffsetsM({ startM, endM }: Stretch): number[] {
-  const lengthM = endM - startM - 2 * END_INSET_M;
-  if (lengthM < END_INSET_M) {
+function getSpacingM(mesh: WaterMesh, point: GridPoint): number {
+  const triangle = locatePoint(mesh, point)?.triangle;
+  const corners = triangle === undefined ? [point] : mesh.getCorners(triangle);
+  const sidesM = corners.map((corner, index) => getGridDistanceM(corner, corners[(index + 1) % corners.length]));
+  return Math.max(MIN_SPACING_M, SPACING_PER_TRIANGLE_SIDE * Math.max(...sidesM));
+}
+
+function listInnerOffsetsM(mesh: WaterMesh, { edge, startM, endM }: WaterStretch): number[] {
+  if (endM - startM < 3 * END_INSET_M) {
     return endM - startM < MIN_STRETCH_LENGTH_M ? [] : [(startM + endM) / 2];
   }
-  const spacingM = Math.min(MAX_SPACING_M, Math.max(MIN_SPACING_M, lengthM / PREFERRED_GAP_COUNT));
-  const gapCount = Math.ceil(lengthM / spacingM);
-  return Array.from({ length: gapCount + 1 }, (_, index) => startM + END_INSET_M + (lengthM * index) / gapCount);
+  const lastM = endM - END_INSET_M;
+  const offsetsM = [startM + END_INSET_M];
+  for (let offsetM = offsetsM[0]; offsetM < lastM; offsetsM.push(offsetM)) {
+    const gapCount = Math.round((lastM - offsetM) / getSpacingM(mesh, edge.line.getPoint(offsetM)));
+    offsetM = gapCount <= 1 ? lastM : offsetM + (lastM - offsetM) / gapCount;
+  }
+  return offsetsM;
 }
 
 function countDegrees({ nodeCount, edges }: WaterwayModel): Uint32Array {
@@ -136,7 +145,7 @@ export function addJoins(
     }
     const isBesideJoin = (offsetM: number): boolean =>
       stretch.nodes.some(end => pointsByNode.get(end.node) && Math.abs(end.offsetM - offsetM) < 2 * END_INSET_M);
-    for (const offsetM of listInnerOffsetsM(stretch)) {
+    for (const offsetM of listInnerOffsetsM(mesh, stretch)) {
       const point = isBesideJoin(offsetM) ? null : locateJoin(edge.line.getPoint(offsetM), false);
       if (point !== null) {
         pointsByNode.set(graph.nodeCount + splits.length, point);

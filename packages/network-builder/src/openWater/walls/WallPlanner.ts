@@ -1,5 +1,4 @@
 import {
-  getGridDistanceM,
   type GridPoint,
   locatePoint,
   type MeshPoint,
@@ -15,16 +14,13 @@ import { BoxIndex } from '../BoxIndex';
 import { GridLine } from '../GridLine';
 import { projectLine } from '../shapes';
 import { listSites, listWaterEdges, type Site, type WaterEdge } from '../waterEdges';
+import { Chord } from './Chord';
 import { findChord, findShortestChord, listWallLines, MAX_BRIDGE_ARM_M, type Wall } from './wall';
 
 const MAX_LOCK_CHORD_M = 500;
 const MAX_DAM_ARM_M = 1000;
 /** A point this close to a mapped bridge line is a span of that bridge. */
 export const SPAN_RADIUS_M = 50;
-/** A point is on a chord within this distance, plus `CHORD_SPREAD` times its distance from the chord's origin. */
-const CHORD_TOLERANCE_M = 25;
-const CHORD_SPREAD = 0.25;
-const MAX_CHORD_GAP_M = 500;
 
 /** A bridge or cable point, and the wall that it is a span of. */
 export interface WallSpan {
@@ -49,7 +45,7 @@ export class WallPlanner {
   readonly edges: BoxIndex<WaterEdge>;
   private readonly overheadWalls: BoxIndex<Wall>;
   private readonly barrierLines: BoxIndex<GridLine>;
-  private readonly chords: { wall: Wall; origin: GridPoint }[] = [];
+  private readonly chords: Chord[] = [];
 
   constructor(
     private readonly mesh: WaterMesh,
@@ -104,7 +100,7 @@ export class WallPlanner {
   }
 
   /** Returns whether the site has a wall afterwards. */
-  private closeSite({ structure, edge, offsetM, point }: Site, origin: MeshPoint): boolean {
+  private closeSite({ structure, edge, offsetM }: Site, origin: MeshPoint): boolean {
     const heading = edge.line.getAbeamPoint(offsetM);
     if (structure.limits.kind === 'lock' || structure.limits.kind === 'tunnel') {
       const line = findChord(this.mesh, origin, heading, MAX_LOCK_CHORD_M);
@@ -114,51 +110,49 @@ export class WallPlanner {
       }
       return isClosed;
     }
-    const wall =
-      this.findWall(point, structure) ??
-      this.addChord(findChord(this.mesh, origin, heading, MAX_BRIDGE_ARM_M), point, structure);
-    if (wall !== null) {
-      this.spans.push({ wall, structure, point, isOnLine: true });
-    }
-    return wall !== null;
+    return this.addSpan(structure, origin, true, () => findChord(this.mesh, origin, heading, MAX_BRIDGE_ARM_M));
   }
 
   /** A bridge or cable point with no line beneath it spans the narrowest water there. */
   private addLonePoint(point: GridPoint, structure: StructureModel): void {
     const origin = locatePoint(this.mesh, point);
+    if (origin !== null) {
+      this.addSpan(structure, origin, false, () => findShortestChord(this.mesh, origin, MAX_BRIDGE_ARM_M));
+    }
+  }
+
+  /** Adds the span to the mapped line or the chord of its bridge, or else to a new chord; false if there is none. */
+  private addSpan(
+    structure: StructureModel,
+    point: MeshPoint,
+    isOnLine: boolean,
+    findLine: () => GridLine | null,
+  ): boolean {
     const wall =
-      origin &&
-      (this.findWall(point, structure) ??
-        this.addChord(findShortestChord(this.mesh, origin, MAX_BRIDGE_ARM_M), point, structure));
+      this.findMappedWall(structure, point) ??
+      this.chords.find(chord => chord.addSpan(structure, point)) ??
+      this.addChord(findLine(), structure, point);
     if (wall !== null) {
-      this.spans.push({ wall, structure, point, isOnLine: false });
+      this.spans.push({ wall, structure, point, isOnLine });
     }
+    return wall !== null;
   }
 
-  private addChord(line: GridLine | null, origin: GridPoint, structure: StructureModel): Wall | null {
-    const wall = line && { line, structure };
-    if (wall !== null) {
-      this.walls.push(wall);
-      this.chords.push({ wall, origin });
+  private addChord(line: GridLine | null, structure: StructureModel, origin: MeshPoint): Chord | null {
+    const chord = line && new Chord(this.mesh, line, structure, origin);
+    if (chord !== null) {
+      this.walls.push(chord);
+      this.chords.push(chord);
     }
-    return wall;
+    return chord;
   }
 
-  /** Returns the nearest mapped line or earlier chord that a structure at `point` is a span of. */
-  private findWall(point: GridPoint, { limits }: StructureModel): Wall | null {
-    const candidates = [
-      ...this.overheadWalls.findNear([point], SPAN_RADIUS_M).map(wall => ({ wall, toleranceM: SPAN_RADIUS_M })),
-      ...this.chords.flatMap(({ wall, origin }) => {
-        const distanceM = getGridDistanceM(origin, point);
-        const toleranceM = Math.min(MAX_CHORD_GAP_M, CHORD_TOLERANCE_M + CHORD_SPREAD * distanceM);
-        return distanceM > wall.line.lengthM ? [] : { wall, toleranceM };
-      }),
-    ];
-    const [nearest] = candidates
-      .filter(({ wall }) => wall.structure?.limits.kind === limits.kind)
-      .map(candidate => ({ ...candidate, ...candidate.wall.line.findNearest(point) }))
-      .filter(({ gapM, toleranceM }) => gapM <= toleranceM)
-      .sort((first, second) => first.gapM - second.gapM);
-    return nearest?.wall ?? null;
+  private findMappedWall({ limits }: StructureModel, point: GridPoint): Wall | undefined {
+    return this.overheadWalls
+      .findNear([point], SPAN_RADIUS_M)
+      .map(wall => ({ wall, gapM: wall.line.findNearest(point).gapM }))
+      .filter(({ wall, gapM }) => wall.structure?.limits.kind === limits.kind && gapM <= SPAN_RADIUS_M)
+      .sort((first, second) => first.gapM - second.gapM)
+      .at(0)?.wall;
   }
 }

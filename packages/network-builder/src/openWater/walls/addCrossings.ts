@@ -85,7 +85,11 @@ class CrossingBuilder {
     }
     const crossedWalls = this.walls
       .findNear(line.points)
-      .flatMap(other => line.listCrossingOffsetsM(other.line).map(crossingM => ({ ...other, crossingM })));
+      .flatMap(other =>
+        line
+          .listCrossingOffsetsM(other.line)
+          .map(crossingM => ({ structure: other.structure, line: other.line, crossingM })),
+      );
     if (crossedWalls.some(({ structure }) => structure === null)) {
       return;
     }
@@ -123,13 +127,12 @@ class CrossingBuilder {
   }
 
   private addEdge(line: GridLine): number {
-    const isTidal = this.mesh.isTidal(locatePoint(this.mesh, line.points[0])?.triangle ?? 0);
     this.edges.push({
       fromNode: this.nodeCount,
       toNode: this.nodeCount + 1,
       coordinates: line.points.map(unprojectFromGrid).flatMap(({ lat, lon }) => [lon, lat]),
       name: null,
-      facts: { ...UNKNOWN_EDGE_FACTS, motorboatAccess: 'allowed', canoeAccess: 'allowed', isOpenWater: true, isTidal },
+      facts: { ...UNKNOWN_EDGE_FACTS, motorboatAccess: 'allowed', canoeAccess: 'allowed', isOpenWater: true },
     });
     this.nodeCount += 2;
     return this.edges.length - 1;

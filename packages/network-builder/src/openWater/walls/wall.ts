@@ -30,7 +30,7 @@ export interface Wall {
 }
 
 /** Returns where the ray from `origin` meets the shore within `distanceM`; a negative distance reverses the ray. */
-function castRay(mesh: WaterMesh, origin: MeshPoint, heading: GridPoint, distanceM: number): GridPoint | null {
+export function castRay(mesh: WaterMesh, origin: MeshPoint, heading: GridPoint, distanceM: number): GridPoint | null {
   const { end, isBlocked } = traceSegment(mesh, origin, moveTowards(origin, heading, distanceM));
   return isBlocked ? end : null;
 }

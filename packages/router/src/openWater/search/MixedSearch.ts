@@ -1,7 +1,7 @@
 import { getExposureFactor } from './exposure';
 import type { Hop, MixedQuery, SearchLimits, SearchResult, Terminal } from './query';
 import type { Labels, SearchSpace } from './SearchSpace';
-import { MAX_VERTEX_COUNT, VertexKind, type Vertices } from './Vertices';
+import { MAX_VERTEX_COUNT, VertexKind, type Vertices, type WaterPoint } from './Vertices';
 
 /** The parent of a vertex at which a search starts, and the passage between a node and its join. */
 const NONE = -1;
@@ -114,12 +114,17 @@ export class MixedSearch {
     } else if (kind === NODE) {
       this.leaveNode(labels, vertex, subject);
     } else {
-      const { point, join } = this.vertices.points[subject];
+      this.leavePoint(labels, vertex, this.vertices.points[subject]);
+    }
+  }
+
+  /** A path that reaches a join over water takes the line there, and one that reaches it by line takes the water. */
+  private leavePoint(labels: Labels, vertex: number, { point, join }: WaterPoint): void {
+    if (labels.passages[vertex] === NONE) {
       this.space.mesh.loadTriangle(point.triangle);
       this.crossTriangle(labels, vertex, point.triangle);
-      if (join !== null) {
-        this.transfer(labels, vertex, this.vertices.getNodeVertex(join.node));
-      }
+    } else if (join !== null) {
+      this.transfer(labels, vertex, this.vertices.getNodeVertex(join.node));
     }
   }
 

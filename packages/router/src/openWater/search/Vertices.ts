@@ -23,6 +23,11 @@ const RADIANS_PER_COORDINATE = Math.PI / 180 / COORDINATE_SCALE;
 /** A node of the line network, a point on open water (a join or an end of the leg), or a sample of a portal. */
 export const VertexKind = { node: 0, point: 1, sample: 2 } as const;
 
+export interface WaterPoint {
+  point: MeshPoint;
+  join: Join | null;
+}
+
 function listSampleFractions({ lengthM, minFraction, maxFraction, isRightOnShore, isLeftOnShore }: Portal): number[] {
   const usableM = (maxFraction - minFraction) * lengthM;
   if (usableM < STAND_OFF_M) {
@@ -49,7 +54,7 @@ export class Vertices {
   readonly fractions = new Float32Array(MAX_VERTEX_COUNT);
   readonly sampleCounts = new Uint8Array(MAX_VERTEX_COUNT);
   readonly surcharges = new Float32Array(MAX_VERTEX_COUNT);
-  readonly points: { point: MeshPoint; join: Join | null }[] = [];
+  readonly points: WaterPoint[] = [];
   /** x, y and z of each vertex on the unit sphere. */
   private readonly vectors = new Float64Array(3 * MAX_VERTEX_COUNT);
   // An element of these arrays is valid only if the vertex that it names has that subject, so they need no clearing.

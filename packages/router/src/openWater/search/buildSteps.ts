@@ -14,7 +14,7 @@ function getNodePosition({ waterways }: SearchSpace, node: number): LatLng {
   return { lat: nodeCoordinates[2 * node + 1] / COORDINATE_SCALE, lon: nodeCoordinates[2 * node] / COORDINATE_SCALE };
 }
 
-/** `hops` lead from one point over open water to another, and may pass further points without leaving the water. */
+/** `hops` lead from one point over open water to another. */
 function buildCorridor({ mesh, vertices }: SearchSpace, hops: readonly Hop[]): Corridor {
   const corridor: Corridor = { halfedges: [], fractions: [] };
   hops.forEach(({ vertex, passage }, index) => {

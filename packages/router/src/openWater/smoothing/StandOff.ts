@@ -10,13 +10,12 @@ import { MIN_SHORE_DISTANCE_M } from '../../format/mesh/locate';
 import { findNearestShore, listShoreEdges, type ShoreEdge } from '../../format/mesh/shore';
 import { reachPoint } from '../../format/mesh/trace';
 import type { MeshPoint, WaterMesh } from '../../format/mesh/WaterMesh';
-import { STAND_OFF_M, WAYPOINT_STAND_OFF_M } from '../portal';
+import { getDepartureDistanceM, getWaypointStandOffM, STAND_OFF_M, WAYPOINT_STAND_OFF_M } from '../portal';
 
 /** In a narrow passage, a route is in the middle while it keeps this fraction of the half width. */
 const MIDDLE_FRACTION = 0.8;
-/** The stand-off grows by this much for each metre from the start or the end, which may be on the shore. */
+/** The required stand-off for each metre from the start or the end; a little less than a waypoint gets. */
 const DEPARTURE_SLOPE = 0.4;
-const WAYPOINT_DEPARTURE_SLOPE = 0.5;
 const DEPARTURE_LENGTH_M = STAND_OFF_M / DEPARTURE_SLOPE;
 const SEARCH_RADIUS_M = 2 * WAYPOINT_STAND_OFF_M;
 const MAX_SHRINK_COUNT = 8;
@@ -102,15 +101,14 @@ export class StandOff {
     }
     const unitsPerMeter = getUnitsPerMeter(point.y);
     const distanceM = getGridDistance(shore, point) / unitsPerMeter;
-    const departureM = Math.min(getGridDistanceM(this.start, point), getGridDistanceM(this.end, point));
+    const departureM = getDepartureDistanceM(point, [this.start, this.end]);
     const maxRequiredM = Math.max(MIN_SHORE_DISTANCE_M, Math.min(STAND_OFF_M, DEPARTURE_SLOPE * departureM));
     if (distanceM >= maxRequiredM || distanceM === 0) {
       return distanceM === 0 ? { ratio: 0, correction: null } : CLEAR;
     }
     const roomM = measureRoom(edges, shore, point, (STAND_OFF_M / MIDDLE_FRACTION) * unitsPerMeter) / unitsPerMeter;
     const ratio = distanceM / Math.min(maxRequiredM, MIDDLE_FRACTION * roomM);
-    const departureTargetM = Math.max(2 * MIN_SHORE_DISTANCE_M, WAYPOINT_DEPARTURE_SLOPE * departureM);
-    const target = interpolatePoint(shore, point, Math.min(WAYPOINT_STAND_OFF_M, departureTargetM, roomM) / distanceM);
+    const target = interpolatePoint(shore, point, Math.min(getWaypointStandOffM(departureM), roomM) / distanceM);
     return ratio >= 1 ? CLEAR : { ratio, correction: { point, target } };
   }
 }

@@ -38,7 +38,7 @@ export function buildCourses(
   const standOff = new StandOff(mesh, start, end);
   const maxDeviationM = prefersShelter ? MAX_SHELTERED_DEVIATION_M : Infinity;
   const tautPath = prefersShelter
-    ? pullTaut(mesh, start, listShelteredGates(mesh, corridor), end)
+    ? pullTaut(mesh, start, listShelteredGates(mesh, corridor, [start, end]), end)
     : tightenPath(mesh, start, corridor.halfedges, end);
   const safePath = keepOffShore(standOff, dropWaypoints(standOff, tautPath, maxDeviationM));
   const shortPath = mergeTurns(standOff, dropWaypoints(standOff, safePath, maxDeviationM), maxDeviationM);

@@ -14,8 +14,8 @@ export interface Gate {
 }
 
 /** Returns the part of the portal that keeps the stand-off. */
-export function getGate(mesh: WaterMesh, halfedge: number): Gate {
-  const { right, left, minFraction, maxFraction } = getPortal(mesh, halfedge);
+export function getGate(mesh: WaterMesh, halfedge: number, ends: readonly GridPoint[]): Gate {
+  const { right, left, minFraction, maxFraction } = getPortal(mesh, halfedge, ends);
   return {
     right: interpolatePoint(right, left, minFraction),
     left: interpolatePoint(right, left, maxFraction),
@@ -24,10 +24,14 @@ export function getGate(mesh: WaterMesh, halfedge: number): Gate {
 }
 
 /** Narrows each gate that the search crossed near a shore to the sheltered water along that shore. */
-export function listShelteredGates(mesh: WaterMesh, { halfedges, fractions }: Corridor): Gate[] {
+export function listShelteredGates(
+  mesh: WaterMesh,
+  { halfedges, fractions }: Corridor,
+  ends: readonly GridPoint[],
+): Gate[] {
   return halfedges.map((halfedge, index) => {
     const { right, left, lengthM, isRightOnShore, isLeftOnShore } = getPortal(mesh, halfedge);
-    const gate = getGate(mesh, halfedge);
+    const gate = getGate(mesh, halfedge, ends);
     const shelteredFraction = MAX_SHELTERED_OFFSET_M / lengthM;
     if (shelteredFraction < 0.5 && isRightOnShore && fractions[index] <= shelteredFraction) {
       gate.left = interpolatePoint(right, left, shelteredFraction);

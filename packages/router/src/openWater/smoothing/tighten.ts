@@ -97,7 +97,7 @@ export function tightenPath(
     pullTaut(
       mesh,
       start,
-      corridor.map(halfedge => getGate(mesh, halfedge)),
+      corridor.map(halfedge => getGate(mesh, halfedge, [start, end])),
       end,
     );
   const shortcuts = new Shortcuts(mesh, halfedges);
