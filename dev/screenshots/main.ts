@@ -7,6 +7,7 @@ import { chromium } from 'playwright-core';
 
 import { LOOPBACK_HOST } from '../backend/addresses';
 import { startBackend } from '../backend/startBackend';
+import { startAisReceiver } from '../feeds/aisReceiver';
 import { buildDevNetwork } from '../network/buildDevNetwork';
 import { getPreviewPort } from '../ports';
 import { startPreview } from '../preview/startPreview';
@@ -47,6 +48,7 @@ async function loadScenes(pattern: RegExp): Promise<Scene[]> {
 /** Returns the preview's port. */
 async function startServers(session: Session): Promise<number> {
   const backend = await startBackend(session, { profile: 'screenshots', buildNetwork: async () => buildDevNetwork() });
+  session.defer(startAisReceiver(backend.addresses.functionsUrl));
   const port = getPreviewPort('screenshots');
   session.defer(await startPreview({ port, ...backend }));
   return port;

@@ -37,3 +37,11 @@ export async function planRoute(start: LatLng, end: LatLng, boatName?: string) {
   await pressButton('Calculate');
   await screen.findByLabelText(/^Distance:/);
 }
+
+export function openTab(name: string) {
+  fireEvent.press(screen.getByLabelText(new RegExp(`^${name}, tab`)));
+}
+
+export async function pressMarker(label: string | RegExp) {
+  fireEvent.press(await screen.findByLabelText(label));
+}
