@@ -3,7 +3,9 @@ import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { PackHost } from './src/components/offlinePack/PackHost';
 import { ToastHost } from './src/components/ToastHost';
+import { TripHost } from './src/components/TripHost';
 import { createI18n } from './src/i18n';
 import { AppNavigator } from './src/navigation/AppNavigator';
 import { CrashBoundary } from './src/screens/recovery/CrashBoundary';
@@ -34,6 +36,8 @@ export function App({ services }: { services: AppServices }): ReactElement | nul
               <CrashBoundary>
                 <QueryProvider>
                   <AccountSync />
+                  <PackHost />
+                  <TripHost />
                   <AppNavigator />
                   <ToastHost />
                 </QueryProvider>

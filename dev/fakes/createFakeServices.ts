@@ -9,8 +9,11 @@ import { createFakeClock, type FakeClock } from './clock';
 import { createFakeConnectivity, type FakeConnectivity } from './connectivity';
 import { createFakeCrashReporter, type FakeCrashReporter } from './crashReporter';
 import { connectEmulators, type EmulatorAddresses, getEmulatorBackendConfig } from './emulatorBackend';
+import { createFakeFiles, type FakeFiles } from './files';
 import { createFakeHaptics, type FakeHaptics } from './haptics';
+import { createFakeKeepAwake, type FakeKeepAwake } from './keepAwake';
 import { createFakeLocation, type FakeLocation } from './location';
+import { createFakeNotifications, type FakeNotifications } from './notifications';
 
 export interface FakeServices extends AppServices {
   billing: FakeBilling;
@@ -18,8 +21,11 @@ export interface FakeServices extends AppServices {
   clock: FakeClock;
   connectivity: FakeConnectivity;
   crashReporter: FakeCrashReporter;
+  files: FakeFiles;
   haptics: FakeHaptics;
+  keepAwake: FakeKeepAwake;
   location: FakeLocation;
+  notifications: FakeNotifications;
 }
 
 interface FakeServicesOptions {
@@ -42,9 +48,12 @@ export function createFakeServices({ addresses, authPersistence, locale, map }: 
     clock,
     connectivity,
     crashReporter: createFakeCrashReporter(),
+    files: createFakeFiles(),
     haptics: createFakeHaptics(),
+    keepAwake: createFakeKeepAwake(),
     locale,
     location: createFakeLocation({ permission: 'undetermined', getNowMs: clock.getTimeMs }),
     map,
+    notifications: createFakeNotifications(),
   };
 }

@@ -42,7 +42,7 @@ export async function runScene(scene: Scene, { browser, previewUrl, ...options }
   try {
     const emulateDevice = await createDeviceEmulator(page);
     await emulateDevice(PHONE);
-    await page.goto(previewUrl);
+    await page.goto(`${previewUrl}?noControls`);
     const { t } = createI18n([options.language]);
     const app = new AppDriver({ ...options, page, t, emulateDevice });
     if (!scene.showsSafetyNotice) {

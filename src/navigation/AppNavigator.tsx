@@ -10,6 +10,7 @@ import { AccountScreen } from '../screens/account/AccountScreen';
 import { BoatEditorScreen } from '../screens/boatEditor/BoatEditorScreen';
 import { BoatPickerScreen } from '../screens/boatPicker/BoatPickerScreen';
 import { BoatsScreen } from '../screens/boats/BoatsScreen';
+import { LiveRoutingScreen } from '../screens/liveRouting/LiveRoutingScreen';
 import { NewsDetailScreen } from '../screens/news/NewsDetailScreen';
 import { PlannerScreen } from '../screens/planner/PlannerScreen';
 import { PremiumScreen } from '../screens/premium/PremiumScreen';
@@ -23,6 +24,7 @@ import { TermsScreen } from '../screens/terms/TermsScreen';
 import { UnitsScreen } from '../screens/units/UnitsScreen';
 import { UsageInstructionsScreen } from '../screens/usageInstructions/UsageInstructionsScreen';
 import { useSettingsStore } from '../stores/settingsStore';
+import { useTripStore } from '../stores/tripStore';
 import { type Theme, useTheme } from '../theme';
 import { MainTabs } from './MainTabs';
 import type { StackParamList } from './types';
@@ -41,11 +43,19 @@ export function AppNavigator(): ReactElement {
   const theme = useTheme();
   const headerOptions = useHeaderOptions();
   const hasAcceptedNotice = useSettingsStore(settings => settings.safetyAckVersion === SAFETY_ACK_VERSION);
+  const hasTrip = useTripStore(({ trip }) => trip !== null);
   return (
     <NavigationContainer theme={createNavigationTheme(theme)}>
       <StatusBar barStyle="light-content" />
       <Stack.Navigator screenOptions={{ ...headerOptions, headerBackButtonDisplayMode: 'minimal' }}>
-        {hasAcceptedNotice ? (
+        {hasAcceptedNotice && hasTrip && (
+          <Stack.Screen
+            name="LiveRouting"
+            component={LiveRoutingScreen}
+            options={{ title: t('live.title'), headerShown: false, animation: 'fade' }}
+          />
+        )}
+        {hasAcceptedNotice && !hasTrip && (
           <>
             <Stack.Screen
               name="Tabs"
@@ -94,7 +104,8 @@ export function AppNavigator(): ReactElement {
             <Stack.Screen name="Terms" component={TermsScreen} options={{ title: t('terms.title') }} />
             <Stack.Screen name="Support" component={SupportScreen} options={{ title: t('support.title') }} />
           </>
-        ) : (
+        )}
+        {!hasAcceptedNotice && (
           <Stack.Screen
             name="SafetyNotice"
             component={SafetyNoticeScreen}

@@ -25,6 +25,7 @@ export type StackParamList = {
   StopPicker: { target: StopTarget };
   BoatPicker: undefined;
   RouteResult: undefined;
+  LiveRouting: undefined;
   NewsDetail: { noticeId: string };
   SignIn: undefined;
   /** `reason` explains why the screen opened by itself. */

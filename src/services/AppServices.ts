@@ -3,9 +3,12 @@ import type { BillingService } from './billing';
 import type { ClipboardService } from './clipboard';
 import type { ConnectivityService } from './connectivity';
 import type { CrashReporter } from './crashReporter';
+import type { FileService } from './files';
 import type { HapticsService } from './haptics';
+import type { KeepAwakeService } from './keepAwake';
 import type { LocationService } from './location';
 import type { MapComponents } from './map';
+import type { NotificationService } from './notifications';
 
 export interface Clock {
   getTimeMs(): number;
@@ -25,8 +28,11 @@ export interface AppServices {
   clock: Clock;
   connectivity: ConnectivityService;
   crashReporter: CrashReporter;
+  files: FileService;
   haptics: HapticsService;
+  keepAwake: KeepAwakeService;
   locale: DeviceLocale;
   location: LocationService;
   map: MapComponents;
+  notifications: NotificationService;
 }

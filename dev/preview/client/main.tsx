@@ -5,6 +5,8 @@ import { browserLocalPersistence } from 'firebase/auth';
 import { createRoot } from 'react-dom/client';
 
 import { App } from '../../../App';
+import { DevControls } from '../../controls/DevControls';
+import { addTripSimulation, useSimulationStore } from '../../controls/tripSimulator';
 import { createFakeServices, type FakeServices } from '../../fakes/createFakeServices';
 import type { EmulatorAddresses } from '../../fakes/emulatorBackend';
 import { type AccountDriver, createAccountDriver } from './accountDriver';
@@ -30,4 +32,17 @@ const services = createFakeServices({
 
 window.preview = { services, map: mapDriver, accounts: createAccountDriver(EMULATOR_ADDRESSES, services.backend.auth) };
 
-createRoot(document.querySelector('#root') ?? document.body).render(<App services={services} />);
+// The screenshot scenes move the boat themselves and show the app alone.
+const hasControls = !new URLSearchParams(window.location.search).has('noControls');
+useSimulationStore.setState({ isEnabled: hasControls });
+const app = <App services={{ ...services, location: addTripSimulation(services.location) }} />;
+
+createRoot(document.querySelector('#root') ?? document.body).render(
+  hasControls ? (
+    <DevControls billing={services.billing} connectivity={services.connectivity}>
+      {app}
+    </DevControls>
+  ) : (
+    app
+  ),
+);

@@ -2,9 +2,11 @@ import { ais } from './ais';
 import { boats } from './boats';
 import { common } from './common';
 import { form } from './form';
+import { live } from './live';
 import { map } from './map';
 import { menu } from './menu';
 import { news } from './news';
+import { offlinePack } from './offlinePack';
 import { places } from './places';
 import { planner } from './planner';
 import { premium } from './premium';
@@ -21,7 +23,9 @@ export const de = {
   ...boats,
   ...common,
   ...form,
+  ...live,
   ...map,
+  ...offlinePack,
   ...menu,
   ...news,
   ...places,

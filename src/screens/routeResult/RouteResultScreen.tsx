@@ -12,6 +12,8 @@ import { RouteLegend } from '../../components/map/RouteLegend';
 import { RouteLine } from '../../components/map/RouteLine';
 import { RouteStructureMarkers } from '../../components/map/RouteStructureMarkers';
 import { StopMarkers } from '../../components/map/StopMarkers';
+import { PackDetails } from '../../components/offlinePack/PackDetails';
+import { PackLayer } from '../../components/offlinePack/PackLayer';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { type PlannedRoute, usePlannedRouteStore } from '../../stores/plannedRouteStore';
 import { fitCamera } from '../../utils/mapCamera';
@@ -70,12 +72,14 @@ function RouteResult({ route }: { route: PlannedRoute }): ReactElement {
           <>
             <WarningList response={response} onShowPosition={showPosition} />
             <DataGapList response={response} onShowPosition={showPosition} />
+            <PackDetails savedRouteId={route.savedRouteId} onShowPosition={showPosition} />
           </>
         ),
         footer: <RouteActions route={route} />,
       }}
     >
       <NauticalOverlay />
+      <PackLayer savedRouteId={route.savedRouteId} />
       <RouteLine response={response} />
       <RouteStructureMarkers response={response} />
       <StopMarkers stops={stops} />

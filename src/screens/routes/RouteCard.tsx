@@ -6,6 +6,7 @@ import { ActivityIndicator } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
+import { PackBadge } from '../../components/offlinePack/PackBadge';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -44,6 +45,7 @@ export function RouteCard({ route, isOpening, onOpen, onShowMenu }: RouteCardPro
           </Text>
           <Row gap="xs" isWrapping style={styles.badges}>
             <Badge {...describeVerdict(t, route, boatState)} />
+            <PackBadge routeId={route.id} />
           </Row>
         </Column>
       </Touchable>

@@ -7,6 +7,7 @@ import { RowGroup } from '../../components/Card';
 import { Dialog } from '../../components/Dialog';
 import { ListRow } from '../../components/ListRow';
 import { NameForm } from '../../components/NameForm';
+import { PackMenuRows } from '../../components/offlinePack/PackMenuRows';
 import { useAccountClient } from '../../hooks/account/useAccountData';
 import { renameSavedRoute } from '../../services/account/savedRouteRepository';
 
@@ -39,10 +40,13 @@ export function RouteMenu({ route, onDelete, onClose }: RouteMenuProps): ReactEl
           onSubmit={name => rename.mutate(name, { onSuccess: onClose })}
         />
       ) : (
-        <RowGroup>
-          <ListRow icon="pencil-outline" title={t('routes.rename')} onPress={() => setIsRenaming(true)} />
-          <ListRow icon="trash-can-outline" title={t('common.delete')} isDestructive onPress={onDelete} />
-        </RowGroup>
+        <>
+          <PackMenuRows routeId={route.id} onClose={onClose} />
+          <RowGroup>
+            <ListRow icon="pencil-outline" title={t('routes.rename')} onPress={() => setIsRenaming(true)} />
+            <ListRow icon="trash-can-outline" title={t('common.delete')} isDestructive onPress={onDelete} />
+          </RowGroup>
+        </>
       )}
     </Dialog>
   );

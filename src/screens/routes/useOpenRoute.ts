@@ -1,3 +1,4 @@
+import { hasErrorCode } from '@keelway/domain/api';
 import type { SavedRoute } from '@keelway/domain/savedRoute';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
@@ -6,12 +7,15 @@ import { showToast } from '../../components/ToastHost';
 import { useAccountClient } from '../../hooks/account/useAccountData';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { readRouteContent } from '../../services/account/savedRouteRepository';
+import { readPack } from '../../services/offlinePacks';
+import { useServices } from '../../services/ServicesContext';
+import { getPackRecord } from '../../stores/offlinePackStore';
 import { setPlannedRoute } from '../../stores/plannedRouteStore';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { getPlannedBoat } from './savedRouteText';
 
 interface RouteOpener {
-  /** Loads the route's content and shows it. Of several calls, the last one wins. */
+  /** Loads the route's content, from its offline pack if there is one, and shows it. Of several calls, the last one wins. */
   openRoute: (route: SavedRoute) => void;
   openingRouteId: string | null;
 }
@@ -20,9 +24,19 @@ export function useOpenRoute(): RouteOpener {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const client = useAccountClient();
+  const { files } = useServices();
   const { mutate, isPending, variables } = useMutation({
-    mutationFn: (route: SavedRoute) => client.runRequest(database => readRouteContent(database, route.id)),
+    mutationFn: async (route: SavedRoute) =>
+      (await readPack(files, route.id))?.content ?? client.runRequest(database => readRouteContent(database, route.id)),
   });
+
+  function describeFailure(route: SavedRoute, error: unknown): string {
+    if (!hasErrorCode(error, 'NETWORK')) {
+      return getErrorMessage(t, error);
+    }
+    return t(getPackRecord(route.id)?.isDamaged ? 'offlinePack.damagedOffline' : 'offlinePack.missingOffline');
+  }
+
   return {
     openRoute: route =>
       mutate(route, {
@@ -34,7 +48,7 @@ export function useOpenRoute(): RouteOpener {
           }
         },
         onError: error =>
-          showToast({ tone: 'danger', title: t('routes.openFailed'), message: getErrorMessage(t, error) }),
+          showToast({ tone: 'danger', title: t('routes.openFailed'), message: describeFailure(route, error) }),
       }),
     openingRouteId: isPending ? variables.id : null,
   };

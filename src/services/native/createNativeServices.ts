@@ -7,12 +7,18 @@ import { nativeAuthPersistence } from './authPersistence';
 import { unavailableBilling } from './billing';
 import { nativeClipboard } from './clipboard';
 import { createNativeConnectivity } from './connectivity';
+import { nativeFiles } from './files';
 import { nativeHaptics } from './haptics';
+import { nativeKeepAwake } from './keepAwake';
 import { createNativeLocation } from './location';
 import { googleMap } from './map';
+import { createNativeNotifications } from './notifications';
 
-export function createNativeServices(backendConfig: BackendConfig, crashReporter: CrashReporter): AppServices {
-  const connectivity = createNativeConnectivity();
+export function createNativeServices(
+  backendConfig: BackendConfig,
+  crashReporter: CrashReporter,
+  connectivity = createNativeConnectivity(),
+): AppServices {
   return {
     backend: createBackend(backendConfig, nativeAuthPersistence, connectivity),
     billing: unavailableBilling,
@@ -20,9 +26,12 @@ export function createNativeServices(backendConfig: BackendConfig, crashReporter
     clock: { getTimeMs: Date.now },
     connectivity,
     crashReporter,
+    files: nativeFiles,
     haptics: nativeHaptics,
+    keepAwake: nativeKeepAwake,
     locale: { languageCodes: getLocales().map(locale => locale.languageCode), uses24HourClock: uses24HourClock() },
     location: createNativeLocation(),
     map: googleMap,
+    notifications: createNativeNotifications(),
   };
 }

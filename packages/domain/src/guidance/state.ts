@@ -70,3 +70,8 @@ export function resumeGuidanceState(state: GuidanceState, nowMs: number): Guidan
 export function isGoingWrongWay(state: GuidanceState): boolean {
   return state.backtrackM >= WRONG_WAY_DISTANCE_M;
 }
+
+/** Gives up the next via point, which must exist. A boat that is off route gets a route without it at once. */
+export function skipNextVia(state: GuidanceState): GuidanceState {
+  return { ...state, nextStopIndex: state.nextStopIndex + 1, recalculationDueAtMs: null };
+}

@@ -1,0 +1,56 @@
+import type { GuidanceRoute } from '@keelway/domain/guidance';
+import { memo, type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MapViewportContext } from '../../components/map/MapViewportContext';
+import { NauticalOverlay } from '../../components/map/NauticalOverlay';
+import { RouteLine } from '../../components/map/RouteLine';
+import { RouteStructureMarkers } from '../../components/map/RouteStructureMarkers';
+import { StopMarkers } from '../../components/map/StopMarkers';
+import { PackLayer } from '../../components/offlinePack/PackLayer';
+import type { MapInsets } from '../../services/map';
+import { useServices } from '../../services/ServicesContext';
+import { useTheme } from '../../theme';
+import { BoatMarker, ManeuverArrow, NextStructureMarker } from './tripMarkers';
+import { useFollowingCamera } from './useFollowingCamera';
+
+interface TripMapProps {
+  route: GuidanceRoute;
+  savedRouteId?: string;
+  insets: MapInsets;
+  isFollowing: boolean;
+  onUserPan: () => void;
+}
+
+/** None of its props changes with a fix; only `BoatMarker` renders again. */
+export const TripMap = memo(function TripMap({
+  route,
+  savedRouteId,
+  insets,
+  isFollowing,
+  onUserPan,
+}: TripMapProps): ReactElement {
+  const { t } = useTranslation();
+  const { map } = useServices();
+  const { sizes } = useTheme();
+  const { mapRef, detailViewport, ...cameraProps } = useFollowingCamera(route, isFollowing);
+  const { response } = route;
+  const stops = useMemo(
+    () => response.stops.map((stop, index) => (index === 0 ? null : { position: stop.requested })),
+    [response],
+  );
+  return (
+    <MapViewportContext value={detailViewport}>
+      <map.View {...cameraProps} ref={mapRef} insets={insets} accessibilityLabel={t('map.label')} onUserPan={onUserPan}>
+        <NauticalOverlay />
+        <PackLayer savedRouteId={savedRouteId} />
+        <RouteLine response={response} width={sizes.routeWidthUnderway} />
+        <RouteStructureMarkers response={response} />
+        <StopMarkers stops={stops} />
+        <ManeuverArrow route={route} />
+        <NextStructureMarker route={route} />
+        <BoatMarker />
+      </map.View>
+    </MapViewportContext>
+  );
+});
