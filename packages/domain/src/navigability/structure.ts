@@ -7,40 +7,50 @@ import { checkDimension, getNavigability, type Verdict } from './verdict';
 export type StructureVerdict = Verdict &
   Pick<RouteStructure, 'fit' | 'passage' | 'isMovable' | 'clearanceM' | 'closedClearanceM' | 'widthM' | 'lengthM'>;
 
-type Passage = Omit<StructureVerdict, 'fit' | 'isMovable'>;
-
 const UNKNOWN_SPAN: Span = { type: 'fixed', clearanceM: null, openClearanceM: null, widthM: null };
 
-function assessLock({ chamberLengthM, chamberWidthM }: StructureLimits, boat: BoatProfile): Passage {
+// A search assesses thousands of structures, so these functions avoid spread syntax, which costs more than the rules.
+
+function assessLock({ chamberLengthM, chamberWidthM }: StructureLimits, boat: BoatProfile): StructureVerdict {
+  const violations = checkDimension(boat, 'width', chamberWidthM).concat(
+    checkDimension(boat, 'length', chamberLengthM),
+  );
+  const isSizeUnknown = chamberLengthM === null || chamberWidthM === null;
   return {
-    violations: [...checkDimension(boat, 'width', chamberWidthM), ...checkDimension(boat, 'length', chamberLengthM)],
-    gaps: chamberLengthM === null || chamberWidthM === null ? ['lockSize'] : [],
+    violations,
+    gaps: isSizeUnknown ? ['lockSize'] : [],
+    fit: getNavigability(violations.length > 0, isSizeUnknown),
     passage: 'lock',
     clearanceM: null,
     closedClearanceM: null,
     widthM: chamberWidthM,
     lengthM: chamberLengthM,
+    isMovable: false,
   };
 }
 
-function assessSpan(span: Span, boat: BoatProfile): Passage {
-  const isMovable = span.type !== 'fixed';
-  const fitsClosed = span.clearanceM !== null && checkDimension(boat, 'height', span.clearanceM).length === 0;
-  const mustOpen = isMovable && !fitsClosed;
+function assessSpan(span: Span, boat: BoatProfile, isBridgeMovable: boolean): StructureVerdict {
+  const isSpanMovable = span.type !== 'fixed';
+  const mustOpen =
+    isSpanMovable && (span.clearanceM === null || checkDimension(boat, 'height', span.clearanceM).length > 0);
   const clearanceM = mustOpen ? span.openClearanceM : span.clearanceM;
+  const violations = checkDimension(boat, 'height', clearanceM).concat(checkDimension(boat, 'width', span.widthM));
+  const isHeightUnknown = clearanceM === null && span.type !== 'opening';
   return {
-    violations: [...checkDimension(boat, 'height', clearanceM), ...checkDimension(boat, 'width', span.widthM)],
-    gaps: clearanceM === null && span.type !== 'opening' ? ['clearance'] : [],
+    violations,
+    gaps: isHeightUnknown ? ['clearance'] : [],
+    fit: getNavigability(violations.length > 0, isHeightUnknown),
     passage: mustOpen ? 'open' : 'under',
     clearanceM,
-    closedClearanceM: isMovable ? span.clearanceM : null,
+    closedClearanceM: isSpanMovable ? span.clearanceM : null,
     widthM: span.widthM,
     lengthM: null,
+    isMovable: isBridgeMovable,
   };
 }
 
 /** Orders spans best first: fitting, then verified, then without an opening, then highest, then widest. */
-function comparePassages(first: Passage, second: Passage): number {
+function compareSpanVerdicts(first: StructureVerdict, second: StructureVerdict): number {
   return (
     first.violations.length - second.violations.length ||
     first.gaps.length - second.gaps.length ||
@@ -51,20 +61,17 @@ function comparePassages(first: Passage, second: Passage): number {
   );
 }
 
-function assessSpans({ spans }: StructureLimits, boat: BoatProfile): Passage {
-  return (spans.length > 0 ? spans : [UNKNOWN_SPAN]).map(span => assessSpan(span, boat)).sort(comparePassages)[0];
-}
-
 export function hasMovableSpan({ spans }: StructureLimits): boolean {
   return spans.some(span => span.type !== 'fixed');
 }
 
 /** Decides whether and how the boat passes; a bridge is judged by the span that suits the boat best. */
 export function assessStructure(limits: StructureLimits, boat: BoatProfile): StructureVerdict {
-  const passage = limits.kind === 'lock' ? assessLock(limits, boat) : assessSpans(limits, boat);
-  return {
-    ...passage,
-    fit: getNavigability(passage.violations.length > 0, passage.gaps.length > 0),
-    isMovable: hasMovableSpan(limits),
-  };
+  if (limits.kind === 'lock') {
+    return assessLock(limits, boat);
+  }
+  const isMovable = hasMovableSpan(limits);
+  return (limits.spans.length > 0 ? limits.spans : [UNKNOWN_SPAN])
+    .map(span => assessSpan(span, boat, isMovable))
+    .reduce((best, verdict) => (compareSpanVerdicts(verdict, best) < 0 ? verdict : best));
 }

@@ -43,11 +43,13 @@ export function getLargestFitM(dimension: Dimension, availableM: number): number
 
 /** Returns one violation if the boat exceeds `availableM`, and none if it fits or the value is unknown. */
 export function checkDimension(boat: BoatProfile, dimension: Dimension, availableM: number | null): Violation[] {
-  const required = getRequiredM(boat, dimension);
-  if (availableM === null || toCentimeters(required) <= toCentimeters(availableM)) {
+  if (availableM === null) {
     return [];
   }
-  return [{ code: DIMENSION_RULES[dimension].code, reason: dimension, required, available: availableM }];
+  const required = getRequiredM(boat, dimension);
+  return toCentimeters(required) <= toCentimeters(availableM)
+    ? []
+    : [{ code: DIMENSION_RULES[dimension].code, reason: dimension, required, available: availableM }];
 }
 
 export function getNavigability(isBlocked: boolean, hasDataGap: boolean): Navigability {

@@ -1,5 +1,7 @@
 import FlatQueue from 'flatqueue';
 
+import type { Waterways } from '../format/Waterways';
+
 /** The parent of a node at which a search starts. */
 export const NO_ARC = -1;
 
@@ -9,11 +11,13 @@ export class Frontier {
   readonly costs: Float64Array;
   /** The arc by which the search reached each node. */
   readonly parentArcs: Int32Array;
-  readonly queue = new FlatQueue<number>();
+  readonly queue: FlatQueue<number>;
   private readonly reachedNodes: Uint32Array;
   private reachedCount = 0;
 
-  constructor(nodeCount: number) {
+  constructor({ nodeCount, edgeCount }: Waterways) {
+    // A search queues the two ends of its first edge, and then each arc at most once.
+    this.queue = new FlatQueue(2 + 2 * edgeCount);
     this.costs = new Float64Array(nodeCount).fill(Infinity);
     this.parentArcs = new Int32Array(nodeCount);
     this.reachedNodes = new Uint32Array(nodeCount);
@@ -44,6 +48,6 @@ export class Frontier {
 
   /** Returns a lower bound on the cost of the nodes that remain to be settled. */
   getMinCost(): number {
-    return this.queue.peekValue() ?? Infinity;
+    return this.queue.length > 0 ? this.queue.values[0] : Infinity;
   }
 }

@@ -16,8 +16,8 @@ export class LineSearch {
   private meetingNode = NO_NODE;
 
   constructor(private readonly waterways: Waterways) {
-    this.forward = new Frontier(waterways.nodeCount);
-    this.backward = new Frontier(waterways.nodeCount);
+    this.forward = new Frontier(waterways);
+    this.backward = new Frontier(waterways);
     this.admittedSearchIds = new Uint32Array(waterways.nodeCount);
   }
 

@@ -28,7 +28,8 @@ export interface Leg<LegStep extends Step = Step> {
 export function createArcStep({ sections }: Waterways, arc: number): LineStep {
   const edge = arc >> 1;
   const lengthM = sections.edgeLengthsM[edge];
-  return arc & 1 ? { kind: 'line', edge, fromM: lengthM, toM: 0 } : { kind: 'line', edge, fromM: 0, toM: lengthM };
+  const fromM = arc & 1 ? lengthM : 0;
+  return { kind: 'line', edge, fromM, toM: lengthM - fromM };
 }
 
 /** Returns the arc that the step follows. */
