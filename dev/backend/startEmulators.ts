@@ -58,7 +58,7 @@ export async function startEmulators(session: Session, options: EmulatorOptions)
   const log = createWriteStream(path.join(projectDirectory, 'emulators.log'));
   let isReady = false;
   await startServerProcess(session, {
-    name: 'The Firebase CLI',
+    name: 'Firebase CLI',
     command: 'firebase',
     commandArguments: ['emulators:start', '--only', 'auth,firestore,functions', '--project', PROJECT_ID],
     workingDirectory: projectDirectory,

@@ -1,10 +1,12 @@
 import { spawn } from 'node:child_process';
 import { createInterface } from 'node:readline';
+import { setTimeout } from 'node:timers/promises';
 import { stripVTControlCharacters } from 'node:util';
 
 import type { Session } from './session';
 
 const REPORTED_LINE_COUNT = 30;
+const START_TIMEOUT_MS = 120_000;
 
 interface ServerProcessOptions {
   name: string;
@@ -28,17 +30,9 @@ export function startServerProcess(session: Session, options: ServerProcessOptio
     detached: true,
   });
   const exited = new Promise(resolve => child.once('exit', resolve).once('error', resolve));
-  session.defer(() => {
-    child.kill('SIGTERM');
-    return exited;
-  });
 
   let recentLines: string[] = [];
-  void exited.then(cause =>
-    session.fail(new Error([...recentLines, `${options.name} exited unexpectedly (${cause})`].join('\n'))),
-  );
-
-  return new Promise(resolve => {
+  const ready = new Promise<void>(resolve => {
     for (const input of [child.stdout, child.stderr]) {
       createInterface({ input }).on('line', rawLine => {
         const line = stripVTControlCharacters(rawLine);
@@ -50,4 +44,16 @@ export function startServerProcess(session: Session, options: ServerProcessOptio
       });
     }
   });
+
+  void exited.then(cause =>
+    session.fail(new Error([...recentLines, `${options.name} exited unexpectedly (${cause})`].join('\n'))),
+  );
+  session.defer(async () => {
+    console.log(`Stopping ${options.name}...`);
+    // A Firebase CLI that is signalled while it starts can exit and leave the Firestore emulator running.
+    await Promise.race([ready, exited, setTimeout(START_TIMEOUT_MS, undefined, { ref: false })]);
+    child.kill('SIGTERM');
+    await exited;
+  });
+  return ready;
 }
