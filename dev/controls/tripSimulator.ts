@@ -26,7 +26,8 @@ export const useSimulationStore = create<SimulationSettings>(() => ({
   isGpsLost: false,
 }));
 
-function createFix(
+/** Returns the fix of a boat that follows the route `offsetM` to starboard of it. */
+export function createRouteFix(
   { points, distancesM }: GuidanceRoute,
   progressM: number,
   offsetM: number,
@@ -60,7 +61,9 @@ function simulateTrip(listener: FixListener): () => void {
       // Off route the boat keeps its real speed, so that it is still nearby when the recalculation is due.
       progressM += ((isOffRoute ? 1 : speedFactor) * speedKmh * METERS_PER_KM * FIX_INTERVAL_MS) / MS_PER_HOUR;
     }
-    listener(createFix(route, progressM, useSimulationStore.getState().isOffRoute ? OFF_ROUTE_OFFSET_M : 0, speedKmh));
+    listener(
+      createRouteFix(route, progressM, useSimulationStore.getState().isOffRoute ? OFF_ROUTE_OFFSET_M : 0, speedKmh),
+    );
   }, FIX_INTERVAL_MS);
   return () => clearInterval(timer);
 }

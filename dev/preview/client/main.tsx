@@ -10,6 +10,7 @@ import { addTripSimulation, useSimulationStore } from '../../controls/tripSimula
 import { createFakeServices, type FakeServices } from '../../fakes/createFakeServices';
 import type { EmulatorAddresses } from '../../fakes/emulatorBackend';
 import { type AccountDriver, createAccountDriver } from './accountDriver';
+import { type BoatDriver, createBoatDriver } from './boatDriver';
 import { previewMap } from './map';
 import { type MapDriver, mapDriver } from './map/mapDriver';
 
@@ -19,7 +20,7 @@ declare const EMULATOR_ADDRESSES: EmulatorAddresses;
 declare global {
   interface Window {
     /** Lets the screenshot scenes and the browser console control the fake device. */
-    preview: { services: FakeServices; map: MapDriver; accounts: AccountDriver };
+    preview: { services: FakeServices; map: MapDriver; accounts: AccountDriver; boat: BoatDriver };
   }
 }
 
@@ -30,7 +31,12 @@ const services = createFakeServices({
   map: previewMap,
 });
 
-window.preview = { services, map: mapDriver, accounts: createAccountDriver(EMULATOR_ADDRESSES, services.backend.auth) };
+window.preview = {
+  services,
+  map: mapDriver,
+  accounts: createAccountDriver(EMULATOR_ADDRESSES, services.backend.auth),
+  boat: createBoatDriver(services.location),
+};
 
 // The screenshot scenes move the boat themselves and show the app alone.
 const hasControls = !new URLSearchParams(window.location.search).has('noControls');
