@@ -8,12 +8,14 @@ import { createFakeClipboard, type FakeClipboard } from './clipboard';
 import { createFakeClock, type FakeClock } from './clock';
 import { createFakeConnectivity, type FakeConnectivity } from './connectivity';
 import { createFakeCrashReporter, type FakeCrashReporter } from './crashReporter';
+import { FakeDateTimePicker } from './DateTimePicker';
 import { connectEmulators, type EmulatorAddresses, getEmulatorBackendConfig } from './emulatorBackend';
 import { createFakeFiles, type FakeFiles } from './files';
 import { createFakeHaptics, type FakeHaptics } from './haptics';
 import { createFakeKeepAwake, type FakeKeepAwake } from './keepAwake';
 import { createFakeLocation, type FakeLocation } from './location';
 import { createFakeNotifications, type FakeNotifications } from './notifications';
+import { createFakeSharing, type FakeSharing } from './sharing';
 
 export interface FakeServices extends AppServices {
   billing: FakeBilling;
@@ -26,6 +28,7 @@ export interface FakeServices extends AppServices {
   keepAwake: FakeKeepAwake;
   location: FakeLocation;
   notifications: FakeNotifications;
+  sharing: FakeSharing;
 }
 
 interface FakeServicesOptions {
@@ -48,6 +51,7 @@ export function createFakeServices({ addresses, authPersistence, locale, map }: 
     clock,
     connectivity,
     crashReporter: createFakeCrashReporter(),
+    DateTimePicker: FakeDateTimePicker,
     files: createFakeFiles(),
     haptics: createFakeHaptics(),
     keepAwake: createFakeKeepAwake(),
@@ -55,5 +59,6 @@ export function createFakeServices({ addresses, authPersistence, locale, map }: 
     location: createFakeLocation({ permission: 'undetermined', getNowMs: clock.getTimeMs }),
     map,
     notifications: createFakeNotifications(),
+    sharing: createFakeSharing(),
   };
 }

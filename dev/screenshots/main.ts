@@ -22,7 +22,7 @@ const program = new Command('screenshots')
   .argument('[pattern]', 'run only the scenes whose name matches this regular expression', '')
   .option('--output <directory>', 'where the PNG files go', 'screenshots')
   .option('--attach', 'use the running "npm run dev" instead of starting a backend')
-  .option('--quick', 'capture only the phone, in light and dark')
+  .option('--quick', 'capture only the phone, in light and dark, at half the resolution')
   .option('--scenes <file>', 'take the scenes from this module instead of dev/screenshots/scenes')
   .parse();
 const options = program.opts<{ output: string; attach?: true; quick?: true; scenes?: string }>();
@@ -68,7 +68,16 @@ void runSession(async session => {
     const hasExtraDevices = scene.isMain === true && !options.quick;
     const failures = [];
     for (const language of hasExtraDevices ? ['en', 'de'] : ['en']) {
-      failures.push(...(await runScene(scene, { browser, previewUrl, outputDirectory, language, hasExtraDevices })));
+      failures.push(
+        ...(await runScene(scene, {
+          browser,
+          previewUrl,
+          outputDirectory,
+          language,
+          hasExtraDevices,
+          scaleFactor: options.quick ? 1 : 2,
+        })),
+      );
     }
     console.log([`${failures.length === 0 ? 'ok  ' : 'FAIL'} ${scene.name}`, ...new Set(failures)].join('\n  '));
     failedCount += failures.length === 0 ? 0 : 1;

@@ -16,6 +16,7 @@ export interface SceneRunOptions {
   previewUrl: string;
   outputDirectory: string;
   language: string;
+  scaleFactor: number;
   hasExtraDevices: boolean;
 }
 
@@ -24,7 +25,7 @@ export async function runScene(scene: Scene, { browser, previewUrl, ...options }
   const context = await browser.newContext({
     locale: options.language,
     timezoneId: 'Europe/Berlin',
-    deviceScaleFactor: 2,
+    deviceScaleFactor: options.scaleFactor,
     reducedMotion: 'reduce',
   });
   const page = await context.newPage();

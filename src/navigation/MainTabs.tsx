@@ -30,7 +30,7 @@ export function MainTabs(): ReactElement {
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarLabelPosition: 'below-icon',
         tabBarAllowFontScaling: false,
-        tabBarLabelStyle: typography.captionStrong,
+        tabBarLabelStyle: { fontFamily: 'System', ...typography.captionStrong },
         tabBarStyle: { height: sizes.tabBarHeight + bottom, backgroundColor: colors.surface },
       })}
     >

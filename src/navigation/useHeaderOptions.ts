@@ -5,7 +5,7 @@ import { useTheme } from '../theme';
 interface HeaderOptions {
   headerStyle: { backgroundColor: string };
   headerTintColor: string;
-  headerTitleStyle: Pick<TextStyle, 'fontSize' | 'fontWeight'>;
+  headerTitleStyle: Pick<TextStyle, 'fontFamily' | 'fontSize' | 'fontWeight'>;
   headerTitleAlign: 'center';
   headerShadowVisible: false;
 }
@@ -17,7 +17,7 @@ export function useHeaderOptions(): HeaderOptions {
   return {
     headerStyle: { backgroundColor: colors.header },
     headerTintColor: colors.onHeader,
-    headerTitleStyle: { fontSize, fontWeight },
+    headerTitleStyle: { fontFamily: 'System', fontSize, fontWeight },
     headerTitleAlign: 'center',
     headerShadowVisible: false,
   };

@@ -4,11 +4,13 @@ import type { ClipboardService } from './clipboard';
 import type { ConnectivityService } from './connectivity';
 import type { CrashReporter } from './crashReporter';
 import type { FileService } from './files';
+import type { DateTimePickerComponent } from './dateTimePicker';
 import type { HapticsService } from './haptics';
 import type { KeepAwakeService } from './keepAwake';
 import type { LocationService } from './location';
 import type { MapComponents } from './map';
 import type { NotificationService } from './notifications';
+import type { SharingService } from './sharing';
 
 export interface Clock {
   getTimeMs(): number;
@@ -28,6 +30,7 @@ export interface AppServices {
   clock: Clock;
   connectivity: ConnectivityService;
   crashReporter: CrashReporter;
+  DateTimePicker: DateTimePickerComponent;
   files: FileService;
   haptics: HapticsService;
   keepAwake: KeepAwakeService;
@@ -35,4 +38,5 @@ export interface AppServices {
   location: LocationService;
   map: MapComponents;
   notifications: NotificationService;
+  sharing: SharingService;
 }

@@ -62,6 +62,18 @@ export function removeVia(stopIndex: number): void {
   updateStops(stops => stops.filter((_stop, index) => index !== stopIndex));
 }
 
+/** Moves a stop to another index. All stops must be set. */
+export function moveStop(stopIndex: number, targetIndex: number): void {
+  updateStops(stops => {
+    stops.splice(targetIndex, 0, ...stops.splice(stopIndex, 1));
+    return stops;
+  });
+}
+
+export function setDeparture(departureMs: number | null): void {
+  usePlannerStore.setState({ departureMs });
+}
+
 export function reverseStops(): void {
   updateStops(stops => stops.reverse());
 }

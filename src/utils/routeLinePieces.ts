@@ -1,5 +1,6 @@
 import {
   type Bounds,
+  createLineSimplifier,
   decodePolyline,
   getCumulativeDistancesM,
   getPointAtDistance,
@@ -7,8 +8,6 @@ import {
   type LatLng,
 } from '@keelway/domain/geo';
 import type { RouteResponse } from '@keelway/domain/route';
-
-import { createLineSimplifier } from './lineSimplifier';
 
 /** The casing repeats every vertex and each piece adds two, which keeps the total under 2,000 points. */
 const MAX_VERTEX_COUNT = 750;

@@ -3,10 +3,16 @@ import type { TFunction } from 'i18next';
 import moment, { type Moment } from 'moment';
 import 'moment/locale/de';
 
+import { createQuantity } from './quantityFormat';
+
 /** `utcOffsetMin` is the offset of the location that a time refers to; it defaults to the device's. */
 export interface TimeFormat {
   /** h:mm, with hours that may exceed 24. */
   formatDuration(durationMin: number): string;
+  /** Such as "+0:20" or "−1:05". */
+  formatSignedDuration(durationMin: number): string;
+  /** Such as "20 min" or "1:05 h". */
+  formatShortDuration(durationMin: number): string;
   formatTime(epochMs: number, utcOffsetMin?: number): string;
   formatWeekday(epochMs: number, utcOffsetMin?: number): string;
   formatDate(epochMs: number, utcOffsetMin?: number): string;
@@ -17,6 +23,11 @@ export interface TimeFormat {
   formatAge(ageMs: number): string;
 }
 
+function formatDuration(durationMin: number): string {
+  const totalMin = Math.round(durationMin);
+  return `${Math.floor(totalMin / 60)}:${String(totalMin % 60).padStart(2, '0')}`;
+}
+
 export function createTimeFormat(t: TFunction, language: string, uses24HourClock: boolean): TimeFormat {
   function toMoment(epochMs: number, utcOffsetMin?: number): Moment {
     const instant = moment(epochMs).locale(language);
@@ -24,10 +35,12 @@ export function createTimeFormat(t: TFunction, language: string, uses24HourClock
   }
 
   return {
-    formatDuration(durationMin) {
-      const totalMin = Math.round(durationMin);
-      return `${Math.floor(totalMin / 60)}:${String(totalMin % 60).padStart(2, '0')}`;
-    },
+    formatDuration,
+    formatSignedDuration: durationMin => `${durationMin < 0 ? '−' : '+'}${formatDuration(Math.abs(durationMin))}`,
+    formatShortDuration: durationMin =>
+      Math.round(durationMin) < 60
+        ? createQuantity(String(Math.round(durationMin)), t('units.min')).text
+        : createQuantity(formatDuration(durationMin), t('units.h')).text,
     formatTime: (epochMs, utcOffsetMin) => toMoment(epochMs, utcOffsetMin).format(uses24HourClock ? 'HH:mm' : 'h:mm A'),
     formatWeekday: (epochMs, utcOffsetMin) => toMoment(epochMs, utcOffsetMin).format('ddd'),
     formatDate: (epochMs, utcOffsetMin) => toMoment(epochMs, utcOffsetMin).format(t('time.datePattern')),

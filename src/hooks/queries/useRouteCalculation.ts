@@ -6,7 +6,7 @@ import { useServices } from '../../services/ServicesContext';
 import type { PlannedRoute } from '../../stores/plannedRouteStore';
 
 export interface RoutePlan extends Pick<PlannedRoute, 'stops' | 'boat'> {
-  /** Null means "leave now". */
+  /** Null, or a time in the past, means "leave now". */
   departureMs: number | null;
 }
 
@@ -17,7 +17,7 @@ function createRouteRequest({ stops, boat, departureMs }: RoutePlan, nowMs: numb
     end: positions[positions.length - 1],
     vias: positions.slice(1, -1),
     boat: boat.profile,
-    departureAt: formatInstant(departureMs ?? nowMs),
+    departureAt: formatInstant(Math.max(departureMs ?? nowMs, nowMs)),
   };
 }
 

@@ -137,6 +137,11 @@ export const result: Translation<typeof english> = {
         title_other: '{{count}} Einschränkungen ohne Maß',
         message: 'Eine Meldung schränkt die Durchfahrt ein, nennt aber kein Maß.',
       },
+      stageClosures: {
+        verdict: 'Sperrungen prüfen',
+        title: 'Sperrungen an den Etappentagen ungeprüft',
+        message: 'An diesen Tagen gelten andere Sperrungen oder Zeiten. Berechne jede Etappe vor dem Ablegen.',
+      },
       noticesUnavailable: {
         verdict: 'Meldungen prüfen',
         title: 'Meldungen konnten nicht geprüft werden',

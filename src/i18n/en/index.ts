@@ -16,6 +16,7 @@ import { routes } from './routes';
 import { safety } from './safety';
 import { signIn } from './signIn';
 import { terms } from './terms';
+import { trip } from './trip';
 import { weather } from './weather';
 
 export const en = {
@@ -37,5 +38,6 @@ export const en = {
   ...safety,
   ...signIn,
   ...terms,
+  ...trip,
   ...weather,
 };

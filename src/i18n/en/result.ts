@@ -115,6 +115,11 @@ export const result = {
         title_other: '{{count}} restrictions without a figure',
         message: 'A notice limits the passage but does not say by how much.',
       },
+      stageClosures: {
+        verdict: 'Check closures',
+        title: 'Closures not checked for the stage days',
+        message: 'Other closures or hours apply on those days. Calculate each day’s stage before you leave.',
+      },
       noticesUnavailable: {
         verdict: 'Check notices',
         title: 'Notices could not be checked',

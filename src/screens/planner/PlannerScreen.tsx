@@ -15,6 +15,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import type { StackScreenProps } from '../../navigation/types';
 import { clearStops, usePlannerStore } from '../../stores/plannerStore';
 import { describeBoat, getBoatName } from '../../utils/boatLabels';
+import { DepartureCard } from './DepartureCard';
 import { StopsCard } from './StopsCard';
 import { usePlannerCalculation } from './usePlannerCalculation';
 
@@ -66,6 +67,9 @@ export function PlannerScreen({ navigation }: StackScreenProps<'Planner'>): Reac
             onPress={() => navigation.navigate('BoatPicker')}
           />
         </Card>
+      </Section>
+      <Section title={t('trip.departure.title')}>
+        <DepartureCard />
       </Section>
     </Screen>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
@@ -6,8 +6,17 @@ import { Card, Divider } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Stack';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { canAddVia, removeVia, reverseStops, usePlannerStore } from '../../stores/plannerStore';
+import {
+  canAddVia,
+  getCompleteStops,
+  moveStop,
+  removeVia,
+  reverseStops,
+  usePlannerStore,
+} from '../../stores/plannerStore';
 import { createStyles } from '../../theme';
+import { getStopRoleLabel } from '../../utils/stopLabels';
+import { ReorderableRow } from './ReorderableRow';
 import { StopRow } from './StopRow';
 
 export function StopsCard(): ReactElement {
@@ -15,28 +24,51 @@ export function StopsCard(): ReactElement {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { stops, refusal } = usePlannerStore();
-  return (
-    <Card>
-      {stops.map((stop, stopIndex) => (
-        <StopRow
-          key={stopIndex}
-          stop={stop}
-          stopIndex={stopIndex}
-          stopCount={stops.length}
-          error={refusal?.context.stopIndex === stopIndex ? t('errors.POINT_OFF_WATERWAY') : undefined}
-          onPress={() => navigation.navigate('Search', { purpose: 'stop', target: stopIndex })}
-          trailing={
-            stopIndex > 0 &&
-            stopIndex < stops.length - 1 && (
+  const isReorderable = stops.length > 2 && getCompleteStops(stops) !== null;
+
+  function renderStop(stopIndex: number, dragHandle?: ReactNode): ReactElement {
+    const isVia = stopIndex > 0 && stopIndex < stops.length - 1;
+    return (
+      <StopRow
+        key={stopIndex}
+        stop={stops[stopIndex]}
+        stopIndex={stopIndex}
+        stopCount={stops.length}
+        error={refusal?.context.stopIndex === stopIndex ? t('errors.POINT_OFF_WATERWAY') : undefined}
+        onPress={() => navigation.navigate('Search', { purpose: 'stop', target: stopIndex })}
+        trailing={
+          <>
+            {isVia && (
               <IconButton
                 icon="close"
                 accessibilityLabel={t('planner.removeVia', { number: stopIndex })}
                 onPress={() => removeVia(stopIndex)}
               />
-            )
-          }
-        />
-      ))}
+            )}
+            {dragHandle}
+          </>
+        }
+      />
+    );
+  }
+
+  return (
+    <Card>
+      {stops.map((_stop, stopIndex) =>
+        isReorderable ? (
+          <ReorderableRow
+            key={stopIndex}
+            label={getStopRoleLabel(t, stopIndex, stops.length)}
+            index={stopIndex}
+            rowCount={stops.length}
+            onMove={targetIndex => moveStop(stopIndex, targetIndex)}
+          >
+            {dragHandle => renderStop(stopIndex, dragHandle)}
+          </ReorderableRow>
+        ) : (
+          renderStop(stopIndex)
+        ),
+      )}
       <Divider />
       <Row isWrapping style={styles.actions}>
         <Button

@@ -1,7 +1,9 @@
 import { decodePolyline, getBounds, type LatLng } from '@keelway/domain/geo';
 import { type ReactElement, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
+import { Button } from '../../components/Button';
 import { BackButton } from '../../components/map/BackButton';
 import { MapControlRow } from '../../components/map/MapControlRow';
 import { MapCredits } from '../../components/map/MapCredits';
@@ -17,21 +19,32 @@ import { PackLayer } from '../../components/offlinePack/PackLayer';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { type PlannedRoute, usePlannedRouteStore } from '../../stores/plannedRouteStore';
 import { fitCamera } from '../../utils/mapCamera';
-import { DataGapList } from './DataGapList';
 import { RouteActions } from './RouteActions';
-import { RouteHeader } from './RouteHeader';
-import { RouteStatistics } from './RouteStatistics';
-import { RouteVerdict } from './RouteVerdict';
-import { WarningList } from './WarningList';
+import { RouteDetails } from './RouteDetails';
+import { RouteMenuButtons } from './RouteMenuButtons';
+import { CautionBadges } from './summary/CautionBadges';
+import { RouteHeader } from './summary/RouteHeader';
+import { RouteStatistics } from './summary/RouteStatistics';
+import { RouteVerdict } from './summary/RouteVerdict';
+import { useRouteEditing } from './useRouteEditing';
+import { useTrip } from './useTrip';
+import { useRouteWind } from './wind/useRouteWind';
+import { WindMarkers } from './wind/WindMarkers';
 
 const DETAIL_ZOOM = 15;
 
 function RouteResult({ route }: { route: PlannedRoute }): ReactElement {
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const windowSize = useWindowDimensions();
   const mapRef = useRef<MapHandle>(null);
   const sheetRef = useRef<MapSheetHandle>(null);
-  const { response, stops } = route;
+  const { response, stops, savedRouteId } = route;
+  const editing = useRouteEditing(route);
+  const planning = useTrip(response);
+  const wind = useRouteWind(planning.trip, route.boat.profile.type);
+  // The summary follows the day stages. Saving and live routing take the route as the server checked it.
+  const timedRoute = { ...route, response: planning.trip.route };
   const bounds = useMemo(
     () => getBounds([...decodePolyline(response.encodedGeometry), ...stops.map(stop => stop.position)]),
     [response.encodedGeometry, stops],
@@ -48,7 +61,9 @@ function RouteResult({ route }: { route: PlannedRoute }): ReactElement {
       ref={mapRef}
       initialCamera={initialCamera}
       fittedBounds={bounds}
-      topControls={<MapControlRow start={<BackButton />} />}
+      topControls={
+        <MapControlRow start={<BackButton />} end={<RouteMenuButtons route={timedRoute} editing={editing} />} />
+      }
       bottomControls={
         <>
           <RouteLegend response={response} />
@@ -57,32 +72,48 @@ function RouteResult({ route }: { route: PlannedRoute }): ReactElement {
       }
       sheet={{
         ref: sheetRef,
-        header: <RouteHeader route={route} onClose={navigation.popToTop} />,
+        header: (
+          <RouteHeader route={timedRoute} stageCount={planning.trip.stages.length} onClose={navigation.popToTop} />
+        ),
         summary: (
           <>
-            <RouteStatistics response={response} />
-            <RouteVerdict
-              route={route}
-              onShowDetails={() => sheetRef.current?.expand()}
-              onShowPosition={showPosition}
-            />
+            <RouteStatistics response={timedRoute.response} />
+            {!editing.pendingPlan && (
+              <RouteVerdict
+                route={timedRoute}
+                onShowDetails={() => sheetRef.current?.expand()}
+                onShowPosition={showPosition}
+                onChangeBoat={editing.changeBoat}
+              />
+            )}
+            <CautionBadges response={timedRoute.response} wind={wind.assessment} />
           </>
         ),
         details: (
           <>
-            <WarningList response={response} onShowPosition={showPosition} />
-            <DataGapList response={response} onShowPosition={showPosition} />
-            <PackDetails savedRouteId={route.savedRouteId} onShowPosition={showPosition} />
+            <RouteDetails
+              route={route}
+              planning={planning}
+              wind={wind}
+              onChangeDeparture={editing.changeDeparture}
+              onShowPosition={showPosition}
+            />
+            <PackDetails savedRouteId={savedRouteId} onShowPosition={showPosition} />
           </>
         ),
-        footer: <RouteActions route={route} />,
+        footer: editing.pendingPlan ? (
+          <Button variant="secondary" label={t('trip.recalculating')} isLoading onPress={() => undefined} />
+        ) : (
+          <RouteActions route={route} />
+        ),
       }}
     >
       <NauticalOverlay />
-      <PackLayer savedRouteId={route.savedRouteId} />
+      <PackLayer savedRouteId={savedRouteId} />
       <RouteLine response={response} />
       <RouteStructureMarkers response={response} />
-      <StopMarkers stops={stops} />
+      {wind.forecasts && <WindMarkers forecasts={wind.forecasts} trip={planning.trip} />}
+      <StopMarkers stops={editing.pendingPlan?.stops ?? stops} onMove={editing.moveStop} />
     </MapScaffold>
   );
 }

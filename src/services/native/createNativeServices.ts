@@ -8,11 +8,13 @@ import { unavailableBilling } from './billing';
 import { nativeClipboard } from './clipboard';
 import { createNativeConnectivity } from './connectivity';
 import { nativeFiles } from './files';
+import { NativeDateTimePicker } from './DateTimePicker';
 import { nativeHaptics } from './haptics';
 import { nativeKeepAwake } from './keepAwake';
 import { createNativeLocation } from './location';
 import { googleMap } from './map';
 import { createNativeNotifications } from './notifications';
+import { nativeSharing } from './sharing';
 
 export function createNativeServices(
   backendConfig: BackendConfig,
@@ -26,6 +28,7 @@ export function createNativeServices(
     clock: { getTimeMs: Date.now },
     connectivity,
     crashReporter,
+    DateTimePicker: NativeDateTimePicker,
     files: nativeFiles,
     haptics: nativeHaptics,
     keepAwake: nativeKeepAwake,
@@ -33,5 +36,6 @@ export function createNativeServices(
     location: createNativeLocation(),
     map: googleMap,
     notifications: createNativeNotifications(),
+    sharing: nativeSharing,
   };
 }

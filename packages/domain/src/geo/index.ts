@@ -1,4 +1,5 @@
 export * from './coordinates';
+export * from './lineSimplifier';
 export * from './mercator';
 export * from './padBounds';
 export * from './polyline';

@@ -61,6 +61,7 @@ export const DATA_GAP_KINDS = [
   'hours',
   'noticeLimit',
   'noticesUnavailable', // The published notices could not be read; covers the whole route.
+  'stageClosures', // Added on the phone: day stages move the trip into other closures or past `scheduleWindow`.
 ] as const;
 export type DataGapKind = (typeof DATA_GAP_KINDS)[number];
 

@@ -2,17 +2,17 @@ import { MS_PER_HOUR } from '@keelway/domain/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
-import { FailureBanner } from '../../components/FailureBanner';
-import { usePlannedBoatStatus } from '../../hooks/account/usePlannedBoatStatus';
-import { useRouteCalculation } from '../../hooks/queries/useRouteCalculation';
-import { useActiveBoat } from '../../hooks/useActiveBoat';
-import { useCurrentTimeMs } from '../../hooks/useCurrentTimeMs';
-import { useFormat } from '../../hooks/useFormat';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { type PlannedRoute, setPlannedRoute } from '../../stores/plannedRouteStore';
-import { describeBoat, getBoatName } from '../../utils/boatLabels';
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { FailureBanner } from '../../../components/FailureBanner';
+import { usePlannedBoatStatus } from '../../../hooks/account/usePlannedBoatStatus';
+import { useRouteCalculation } from '../../../hooks/queries/useRouteCalculation';
+import { useActiveBoat } from '../../../hooks/useActiveBoat';
+import { useCurrentTimeMs } from '../../../hooks/useCurrentTimeMs';
+import { useFormat } from '../../../hooks/useFormat';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { type PlannedRoute, setPlannedRoute } from '../../../stores/plannedRouteStore';
+import { describeBoat, getBoatName } from '../../../utils/boatLabels';
 
 const MAX_DEPARTURE_AGE_MS = MS_PER_HOUR;
 

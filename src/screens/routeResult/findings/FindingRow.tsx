@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { Icon } from '../../components/Icon';
-import { Column } from '../../components/Stack';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { createStyles, type Tone, TONES } from '../../theme';
-import type { FindingText } from '../../utils/findingText';
+import { Icon } from '../../../components/Icon';
+import { Column } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { createStyles, type Tone, TONES } from '../../../theme';
+import type { FindingText } from '../../../utils/findingText';
 
 interface FindingRowProps extends FindingText {
   tone: Tone;

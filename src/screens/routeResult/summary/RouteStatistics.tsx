@@ -2,8 +2,8 @@ import type { RouteResponse } from '@keelway/domain/route';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type Statistic, StatisticRow } from '../../components/Figure';
-import { useFormat } from '../../hooks/useFormat';
+import { type Statistic, StatisticRow } from '../../../components/Figure';
+import { useFormat } from '../../../hooks/useFormat';
 
 const NO_VALUE = '–';
 

@@ -1,6 +1,5 @@
-import { type Bounds, type LatLng, type MercatorPoint, projectToMercator } from '@keelway/domain/geo';
-
-import { getWorldSize } from './mapCamera';
+import type { Bounds, LatLng } from './coordinates';
+import { type MercatorPoint, projectToMercator, TILE_SIZE } from './mercator';
 
 const TOLERANCE_POINTS = 0.6;
 /** Outside the viewport, which shows only during a gesture, a chord may deviate by this share of its distance to it. */
@@ -85,7 +84,7 @@ export function createLineSimplifier(line: readonly LatLng[]): LineSimplifier {
     selectIndexes(bounds, zoom, maxCount) {
       const min = projectToMercator({ lat: bounds.north, lon: bounds.west });
       const max = projectToMercator({ lat: bounds.south, lon: bounds.east });
-      for (let tolerance = TOLERANCE_POINTS / getWorldSize(zoom); ; tolerance *= 1.5) {
+      for (let tolerance = TOLERANCE_POINTS / (TILE_SIZE * 2 ** zoom); ; tolerance *= 1.5) {
         const indexes = collectIndexes(min, max, tolerance, maxCount);
         if (indexes.length <= maxCount) {
           return indexes;

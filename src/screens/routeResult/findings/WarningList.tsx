@@ -3,14 +3,14 @@ import type { RouteResponse } from '@keelway/domain/route';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
-import { RowGroup, Section } from '../../components/Card';
-import { NoticeLink } from '../../components/feeds/NoticeLink';
-import { Text } from '../../components/Text';
-import { useFormat } from '../../hooks/useFormat';
-import { usePagedItems } from '../../hooks/usePagedItems';
-import { describeWarning } from '../../utils/findingText';
-import { getStructureKind } from '../../utils/routeVerdict';
+import { Button } from '../../../components/Button';
+import { RowGroup, Section } from '../../../components/Card';
+import { NoticeLink } from '../../../components/feeds/NoticeLink';
+import { Text } from '../../../components/Text';
+import { useFormat } from '../../../hooks/useFormat';
+import { usePagedItems } from '../../../hooks/usePagedItems';
+import { describeWarning } from '../../../utils/findingText';
+import { getStructureKind } from '../../../utils/routeVerdict';
 import { FindingRow } from './FindingRow';
 
 const FIRST_PAGE_SIZE = 6;

@@ -2,18 +2,17 @@ import type { Warning } from '@keelway/domain/route';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { NoticeLink } from '../../components/feeds/NoticeLink';
-import { Row } from '../../components/Stack';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { useFormat } from '../../hooks/useFormat';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
-import type { PlannedRoute } from '../../stores/plannedRouteStore';
-import { createStyles } from '../../theme';
-import { describeWarning } from '../../utils/findingText';
-import { getStructureKind } from '../../utils/routeVerdict';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { NoticeLink } from '../../../components/feeds/NoticeLink';
+import { Row } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { useFormat } from '../../../hooks/useFormat';
+import type { PlannedRoute } from '../../../stores/plannedRouteStore';
+import { createStyles } from '../../../theme';
+import { describeWarning } from '../../../utils/findingText';
+import { getStructureKind } from '../../../utils/routeVerdict';
 import { ClearanceDiagram } from './ClearanceDiagram';
 
 const DIMENSION_KEYS = ['airDraftM', 'draftM', 'beamM', 'lengthM'] as const;
@@ -22,14 +21,14 @@ interface ObstacleCardProps {
   route: PlannedRoute;
   warning: Warning;
   onPress: () => void;
+  onChangeBoat: () => void;
 }
 
 /** Explains the first obstacle of a blocked route, and what boat would pass. */
-export function ObstacleCard({ route, warning, onPress }: ObstacleCardProps): ReactElement {
+export function ObstacleCard({ route, warning, onPress, onChangeBoat }: ObstacleCardProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles();
-  const navigation = useAppNavigation();
   const { response, boat } = route;
   const { title, message } = describeWarning(t, format, warning, getStructureKind(response, warning));
   const furtherCount = response.warnings.filter(other => other.isBlocking).length - 1;
@@ -62,7 +61,7 @@ export function ObstacleCard({ route, warning, onPress }: ObstacleCardProps): Re
           {notes.join(' ')}
         </Text>
         <NoticeLink noticeId={warning.noticeId} />
-        <Button variant="text" label={t('result.changeBoat')} onPress={() => navigation.navigate('BoatPicker')} />
+        <Button variant="text" label={t('result.changeBoat')} onPress={onChangeBoat} />
       </Row>
     </Card>
   );

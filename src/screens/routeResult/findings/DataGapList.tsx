@@ -3,15 +3,15 @@ import type { DataGap, RouteResponse } from '@keelway/domain/route';
 import { Fragment, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
-import { RowGroup, Section } from '../../components/Card';
-import { NoticeLink } from '../../components/feeds/NoticeLink';
-import { Icon } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
-import { useFormat } from '../../hooks/useFormat';
-import { usePagedItems } from '../../hooks/usePagedItems';
-import { describeDataGaps, getFindingName, STRUCTURE_ICONS } from '../../utils/findingText';
-import { getStructureKind, groupDataGaps } from '../../utils/routeVerdict';
+import { Button } from '../../../components/Button';
+import { RowGroup, Section } from '../../../components/Card';
+import { NoticeLink } from '../../../components/feeds/NoticeLink';
+import { Icon } from '../../../components/Icon';
+import { ListRow } from '../../../components/ListRow';
+import { useFormat } from '../../../hooks/useFormat';
+import { usePagedItems } from '../../../hooks/usePagedItems';
+import { describeDataGaps, getFindingName, STRUCTURE_ICONS } from '../../../utils/findingText';
+import { getStructureKind, groupDataGaps } from '../../../utils/routeVerdict';
 import { FindingRow } from './FindingRow';
 
 const FIRST_PAGE_SIZE = 12;

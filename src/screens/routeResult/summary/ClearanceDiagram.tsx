@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
-import { BOAT_DRAWING_EXTENTS, BoatDrawing } from '../../components/illustrations/BoatDrawing';
-import { Column } from '../../components/Stack';
-import { Text } from '../../components/Text';
-import { useFormat } from '../../hooks/useFormat';
-import { createStyles, useTheme } from '../../theme';
+import { BOAT_DRAWING_EXTENTS, BoatDrawing } from '../../../components/illustrations/BoatDrawing';
+import { Column } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { useFormat } from '../../../hooks/useFormat';
+import { createStyles, useTheme } from '../../../theme';
 
 const WIDTH = 220;
 const HEIGHT = 92;

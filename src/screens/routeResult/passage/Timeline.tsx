@@ -1,0 +1,108 @@
+import type { LatLng } from '@keelway/domain/geo';
+import { createTimeline, type TimelineEntry, type Trip } from '@keelway/domain/trip';
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge } from '../../../components/Badge';
+import { Button } from '../../../components/Button';
+import { Icon } from '../../../components/Icon';
+import { MarkerView, StopSymbol } from '../../../components/map/markerViews';
+import { useFormat } from '../../../hooks/useFormat';
+import { usePagedItems } from '../../../hooks/usePagedItems';
+import type { PlannedRoute } from '../../../stores/plannedRouteStore';
+import { useTheme } from '../../../theme';
+import { getFindingName, STRUCTURE_ICONS } from '../../../utils/findingText';
+import { getStopName } from '../../../utils/routeLabels';
+import { getStopRoleLabel } from '../../../utils/stopLabels';
+import { DetailSection } from '../DetailSection';
+import { getMooringName } from '../schedule/mooringName';
+import { useRouteTime } from '../useRouteTime';
+import { describeStructure, listStructureBadges } from './structureText';
+import { TimelineRow, type TimelineRowContent } from './TimelineRow';
+
+const FIRST_PAGE_SIZE = 25;
+
+interface TimelineProps {
+  route: PlannedRoute;
+  trip: Trip;
+  onShowPosition: (position: LatLng) => void;
+}
+
+export function Timeline({ route, trip, onShowPosition }: TimelineProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { colors } = useTheme();
+  const getRouteTime = useRouteTime(trip.route);
+  const [expandedRunsKm, setExpandedRunsKm] = useState<number[]>([]);
+  const { airDraftM } = route.boat.profile;
+  const timeline = useMemo(() => createTimeline(trip.route, trip.timing, airDraftM), [trip, airDraftM]);
+  const entries = timeline.flatMap((entry): TimelineEntry[] =>
+    entry.kind === 'easyRun' && expandedRunsKm.includes(entry.distanceKm) ? entry.entries : [entry],
+  );
+  const { visibleItems, hiddenCount, showMore } = usePagedItems(entries, FIRST_PAGE_SIZE);
+
+  function getContent(entry: TimelineEntry): TimelineRowContent {
+    switch (entry.kind) {
+      case 'stop':
+        return {
+          symbol: <StopSymbol stopIndex={entry.stopIndex} stopCount={route.stops.length} />,
+          title: getStopName(t, route, entry.stopIndex),
+          subtitle: getStopRoleLabel(t, entry.stopIndex, route.stops.length),
+          onPress: () => onShowPosition(trip.route.stops[entry.stopIndex].snapped),
+        };
+      case 'overnight': {
+        const { mooring } = trip.stages[entry.stageIndex];
+        return {
+          symbol: <MarkerView icon="weather-night" color={colors.poi.marina} />,
+          title: getMooringName(t, mooring),
+          subtitle: t('trip.timeline.overnight', { time: getRouteTime(entry.distanceKm, entry.resumeMs).text }),
+          onPress: () => mooring && onShowPosition(mooring),
+        };
+      }
+      case 'easyRun':
+        return {
+          symbol: <MarkerView icon="dots-vertical" color={colors.poi.bridge} />,
+          title: t('trip.timeline.easyRun', { count: entry.entries.length }),
+          subtitle: t('trip.timeline.easyRunSpare', { height: format.formatLimit(entry.minSpareHeightM).text }),
+          badge: <Icon name="chevron-down" size={20} color="textSecondary" />,
+          onPress: () => setExpandedRunsKm([...expandedRunsKm, entry.distanceKm]),
+        };
+      case 'structure': {
+        const { structure } = entry;
+        return {
+          symbol: (
+            <MarkerView
+              icon={STRUCTURE_ICONS[structure.kind]}
+              color={structure.kind === 'lock' ? colors.poi.lock : colors.poi.bridge}
+            />
+          ),
+          title: getFindingName(t, structure.name, structure.kind),
+          subtitle: describeStructure(t, format, structure),
+          badge: listStructureBadges(t, format, entry).map(badge => <Badge key={badge.label} {...badge} />),
+          onPress: () => onShowPosition(structure.position),
+        };
+      }
+    }
+  }
+
+  return (
+    <DetailSection title={t('trip.timeline.title')}>
+      <View>
+        {visibleItems.map((entry, index) => (
+          <TimelineRow
+            key={index}
+            {...getContent(entry)}
+            time={trip.timing.arrivalMs === null ? null : getRouteTime(entry.distanceKm, entry.timeMs)}
+            positionLabel={format.formatRoutePosition(entry.distanceKm)}
+            isFirst={index === 0}
+            isLast={index === entries.length - 1}
+          />
+        ))}
+      </View>
+      {hiddenCount > 0 && (
+        <Button variant="secondary" label={t('result.showMore', { count: hiddenCount })} onPress={showMore} />
+      )}
+    </DetailSection>
+  );
+}

@@ -1,0 +1,81 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Column, Row } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { createStyles } from '../../../theme';
+import type { RouteTime } from '../useRouteTime';
+
+export interface TimelineRowContent {
+  symbol: ReactNode;
+  title: string;
+  subtitle: string;
+  badge?: ReactNode;
+  onPress: () => void;
+}
+
+interface TimelineRowProps extends TimelineRowContent {
+  /** Null on a route without headway. */
+  time: RouteTime | null;
+  positionLabel: string;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+export function TimelineRow({
+  time,
+  positionLabel,
+  symbol,
+  title,
+  subtitle,
+  badge,
+  isFirst,
+  isLast,
+  onPress,
+}: TimelineRowProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable onPress={onPress} style={styles.row}>
+      <Column style={styles.times}>
+        {time && !time.isDepartureDay && (
+          <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.2}>
+            {time.weekday}
+          </Text>
+        )}
+        {time && (
+          <Text variant="subheadStrong" isTabular maxFontSizeMultiplier={1.2}>
+            {time.time}
+          </Text>
+        )}
+        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.2}>
+          {positionLabel}
+        </Text>
+      </Column>
+      <View style={styles.rail}>
+        <View style={[styles.line, isFirst && styles.hidden]} />
+        {symbol}
+        <View style={[styles.line, isLast && styles.hidden]} />
+      </View>
+      <Row isFlexible isWrapping style={styles.content}>
+        <Column style={styles.texts}>
+          <Text variant="bodyStrong">{title}</Text>
+          <Text variant="footnote" color="textSecondary">
+            {subtitle}
+          </Text>
+        </Column>
+        {badge}
+      </Row>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors, sizes, spacing }) => ({
+  row: { flexDirection: 'row', minHeight: sizes.listRowMinHeight, gap: spacing.sm },
+  times: { width: 62, alignItems: 'flex-end', justifyContent: 'center' },
+  rail: { alignItems: 'center' },
+  line: { flex: 1, width: 3, backgroundColor: colors.primary },
+  hidden: { opacity: 0 },
+  content: { paddingVertical: spacing.sm, gap: spacing.xs, alignContent: 'center' },
+  texts: { flexGrow: 1, flexBasis: 120 },
+}));

@@ -1,0 +1,132 @@
+import type { LatLng } from '@keelway/domain/geo';
+import { getRouteUtcOffsetMin } from '@keelway/domain/timing';
+import type { DayStage } from '@keelway/domain/trip';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '../../../components/Badge';
+import { Card, RowGroup } from '../../../components/Card';
+import { ErrorState } from '../../../components/EmptyState';
+import { IconButton } from '../../../components/IconButton';
+import { ListRow } from '../../../components/ListRow';
+import { PlaceSymbol } from '../../../components/PlaceSymbol';
+import { StopSymbol } from '../../../components/map/markerViews';
+import { SkeletonCard } from '../../../components/Skeleton';
+import { Column, Row } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { Toggle } from '../../../components/Toggle';
+import { useFormat } from '../../../hooks/useFormat';
+import { createStyles } from '../../../theme';
+import { DetailSection } from '../DetailSection';
+import { useRouteTime } from '../useRouteTime';
+import type { TripPlanning } from '../useTrip';
+import { getMooringName } from './mooringName';
+
+const HOURS_PER_DAY = { min: 2, initial: 6, max: 14 };
+
+interface DayStagesProps {
+  planning: TripPlanning;
+  onShowPosition: (position: LatLng) => void;
+}
+
+export function DayStages({ planning, onShowPosition }: DayStagesProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate, formatDistance } = useFormat();
+  const styles = useStyles();
+  const { trip, hoursPerDay, setHoursPerDay, mooringQuery } = planning;
+  const getRouteTime = useRouteTime(trip.route);
+  const { stops } = trip.route;
+
+  function renderStage(stage: DayStage, index: number): ReactElement {
+    const { startKm, endKm, departureMs, arrivalMs, lockCount, mooring } = stage;
+    const departure = getRouteTime(startKm, departureMs);
+    const arrival = getRouteTime(endKm, arrivalMs);
+    const date = formatDate(departureMs, getRouteUtcOffsetMin(trip.route, startKm, departureMs));
+    const arrivalTime = arrival.weekday === departure.weekday ? arrival.time : `${arrival.weekday} ${arrival.time}`;
+    return (
+      <Column key={index}>
+        <ListRow
+          isEmphasized
+          leading={
+            mooring ? (
+              <PlaceSymbol kind={mooring.type} />
+            ) : (
+              <StopSymbol stopIndex={stops.length - 1} stopCount={stops.length} />
+            )
+          }
+          title={t('trip.stages.day', { number: index + 1, name: getMooringName(t, mooring) })}
+          subtitle={[
+            `${departure.weekday} ${date} · ${departure.time}–${arrivalTime}`,
+            `${formatDistance(endKm - startKm).text} · ${t('trip.breakdown.locks', { count: lockCount })}`,
+          ].join('\n')}
+          onPress={() => onShowPosition(mooring ?? stops[stops.length - 1].snapped)}
+        />
+        {stage.isOverLimit && (
+          <Row style={styles.overLimit}>
+            <Badge tone="warning" label={t('trip.stages.noMooring', { hours: hoursPerDay })} />
+          </Row>
+        )}
+      </Column>
+    );
+  }
+
+  function renderStages(): ReactElement {
+    if (mooringQuery.data) {
+      return <RowGroup>{trip.stages.map(renderStage)}</RowGroup>;
+    }
+    return mooringQuery.isError ? (
+      <Card>
+        <ErrorState
+          title={t('trip.stages.failed')}
+          error={mooringQuery.error}
+          onRetry={() => void mooringQuery.refetch()}
+          isRetrying={mooringQuery.isFetching}
+        />
+      </Card>
+    ) : (
+      <SkeletonCard />
+    );
+  }
+
+  return (
+    <DetailSection
+      title={t('trip.stages.title')}
+      accessory={
+        <Toggle
+          accessibilityLabel={t('trip.stages.title')}
+          isOn={hoursPerDay !== null}
+          onChange={isOn => setHoursPerDay(isOn ? HOURS_PER_DAY.initial : null)}
+        />
+      }
+      footnote={t(hoursPerDay === null ? 'trip.stages.hint' : 'trip.stages.note')}
+    >
+      {hoursPerDay !== null && (
+        <>
+          <Row>
+            <Text style={styles.hours}>{t('trip.stages.hoursPerDay', { count: hoursPerDay })}</Text>
+            <IconButton
+              variant="muted"
+              icon="minus"
+              accessibilityLabel={t('trip.stages.fewerHours')}
+              isDisabled={hoursPerDay <= HOURS_PER_DAY.min}
+              onPress={() => setHoursPerDay(hoursPerDay - 1)}
+            />
+            <IconButton
+              variant="muted"
+              icon="plus"
+              accessibilityLabel={t('trip.stages.moreHours')}
+              isDisabled={hoursPerDay >= HOURS_PER_DAY.max}
+              onPress={() => setHoursPerDay(hoursPerDay + 1)}
+            />
+          </Row>
+          {renderStages()}
+        </>
+      )}
+    </DetailSection>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  hours: { flex: 1 },
+  overLimit: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+}));

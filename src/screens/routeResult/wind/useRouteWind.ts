@@ -1,0 +1,50 @@
+import type { BoatType } from '@keelway/domain/boat';
+import { decodePolyline, getCumulativeDistancesM, getPointAtDistance, METERS_PER_KM } from '@keelway/domain/geo';
+import {
+  assessRouteWind,
+  listForecastDistancesKm,
+  type RouteForecast,
+  type Trip,
+  type WindAssessment,
+} from '@keelway/domain/trip';
+import { MAX_FORECAST_HOURS, weatherEndpoint } from '@keelway/domain/weather';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { useEndpointQuery } from '../../../hooks/queries/useEndpointQuery';
+
+const FORECAST_STALE_TIME_MS = 15 * 60_000;
+
+export interface RouteWind {
+  query: UseQueryResult;
+  /** Both are null until the forecasts have loaded. */
+  forecasts: RouteForecast[] | null;
+  assessment: WindAssessment | null;
+}
+
+/** Loads the forecasts along the route once, and assesses them for the trip's current timing. */
+export function useRouteWind({ route, timing }: Trip, boatType: BoatType): RouteWind {
+  const { encodedGeometry, distanceKm } = route;
+  const samples = useMemo(() => {
+    const points = decodePolyline(encodedGeometry);
+    const distancesM = getCumulativeDistancesM(points);
+    return listForecastDistancesKm(distanceKm).map(sampleKm => ({
+      distanceKm: sampleKm,
+      position: getPointAtDistance(points, distancesM, sampleKm * METERS_PER_KM),
+    }));
+  }, [encodedGeometry, distanceKm]);
+  const query = useEndpointQuery(
+    weatherEndpoint,
+    { positions: samples.map(sample => sample.position), forecastHours: MAX_FORECAST_HOURS },
+    { staleTime: FORECAST_STALE_TIME_MS },
+  );
+  const forecasts = useMemo(
+    () => query.data?.forecasts.map((forecast, index) => ({ distanceKm: samples[index].distanceKm, forecast })) ?? null,
+    [query.data, samples],
+  );
+  const assessment = useMemo(
+    () => forecasts && assessRouteWind(forecasts, timing, boatType),
+    [forecasts, timing, boatType],
+  );
+  return { query, forecasts, assessment };
+}
