@@ -1,6 +1,7 @@
 import path from 'node:path';
 
 import type { LatLng } from '@keelway/domain/geo';
+import { formatInstant, MS_PER_DAY } from '@keelway/domain/time';
 import type { TFunction } from 'i18next';
 import type { Locator, Page } from 'playwright-core';
 
@@ -67,6 +68,38 @@ export class AppDriver {
   /** Sets the app's clock; the backend keeps the real time. */
   async setTime(instant: string): Promise<void> {
     await this.page.evaluate(epochMs => window.preview.services.clock.setTime(epochMs), Date.parse(instant));
+  }
+
+  /** Presses the navigation header's back button. */
+  async goBack(): Promise<void> {
+    await this.page.getByLabel(/back$/i).filter({ visible: true }).last().click();
+  }
+
+  /** Drags the map's sheet to its full height. */
+  async expandSheet(): Promise<void> {
+    await this.waitUntilSettled();
+    await this.page.getByRole('slider', { name: /handle/i }).filter({ visible: true }).last().hover();
+    await this.page.mouse.down();
+    await this.page.mouse.move(PHONE.width / 2, 0, { steps: 6 });
+    await this.page.mouse.up();
+    await this.waitUntilSettled();
+  }
+
+  async scrollToText(text: string): Promise<void> {
+    const target = this.page.getByText(text, { exact: true }).filter({ visible: true }).last();
+    // `scrollIntoView` would also scroll the ancestors that only clip.
+    await target.evaluate(element => {
+      let scroller = element.parentElement;
+      while (scroller && getComputedStyle(scroller).overflowY !== 'auto') {
+        scroller = scroller.parentElement;
+      }
+      scroller?.scrollBy(0, element.getBoundingClientRect().top - scroller.getBoundingClientRect().top - 12);
+    });
+  }
+
+  /** Sets the app's clock to 08:00 UTC tomorrow, for a trip in daylight that the forecast covers. */
+  async setNextMorning(): Promise<void> {
+    await this.setTime(`${formatInstant(Date.now() + MS_PER_DAY).slice(0, 10)}T08:00:00Z`);
   }
 
   /** Makes calls to a function fail with a network error, or never answer, until `restoreFunctions`. */

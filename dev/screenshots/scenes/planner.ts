@@ -1,19 +1,50 @@
+import { SAMPLE_TRIPS } from '../../sampleRegion';
 import { setStops } from '../planning';
 import type { Scene } from '../scene';
 
-const KIEL = { lat: 54.366, lon: 10.15 };
-const RENDSBURG = { lat: 54.293, lon: 9.68 };
+const { start, end } = SAMPLE_TRIPS.luebeckToBerkenthin;
+const LUEBECK_OLD_TOWN = { lat: 53.8745, lon: 10.6895 };
+const DRY_LAND = { lat: 53.78, lon: 10.5 };
 
 export const scenes: Scene[] = [
   {
     name: 'planner',
     isMain: true,
     async run(app) {
-      await app.capture('map');
-      await app.longPressMap(KIEL);
-      await app.capture('map-pressed');
-      await setStops(app, KIEL, RENDSBURG);
+      await app.longPressMap(LUEBECK_OLD_TOWN);
+      await app.tap(app.t('map.setDestination'));
+      await app.longPressMap(LUEBECK_OLD_TOWN);
+      await app.tap(app.t('map.addVia'));
+      await app.longPressMap(end);
+      await app.tap(app.t('map.setDestination'));
+      await app.longPressMap(start);
+      await app.tap(app.t('map.setStart'));
+      await app.tap(app.t('trip.departure.later'));
       await app.capture('planner');
+    },
+  },
+  {
+    name: 'planner-states',
+    async run(app) {
+      await app.tap(app.t('map.planRoute'));
+      await app.capture('planner-empty');
+      await app.goBack();
+      await setStops(app, start, DRY_LAND);
+      await app.breakFunction('route', 'unanswered');
+      await app.tap(app.t('planner.calculate'));
+      await app.capture('planner-calculating');
+      await app.waitForText(app.t('errors.TIMEOUT'));
+      await app.capture('planner-timeout');
+      await app.restoreFunctions();
+      await app.tap(app.t('common.retry'));
+      await app.waitForText(app.t('errors.POINT_OFF_WATERWAY'));
+      await app.capture('planner-off-waterway');
+      await app.setOnline(false);
+      await app.capture('planner-offline');
+      await app.setOnline(true);
+      await app.goBack();
+      await app.moveMap(DRY_LAND, 10);
+      await app.capture('map-off-waterway');
     },
   },
 ];

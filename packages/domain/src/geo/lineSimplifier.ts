@@ -4,8 +4,10 @@ import { type MercatorPoint, projectToMercator, TILE_SIZE } from './mercator';
 const TOLERANCE_POINTS = 0.6;
 /** Outside the viewport, which shows only during a gesture, a chord may deviate by this share of its distance to it. */
 const OUTSIDE_TOLERANCE_RATIO = 0.02;
+/** A longer chord is split in half: splitting a meander at its farthest vertex would take quadratic time. */
+const MAX_UNBALANCED_SPAN = 256;
 
-/** A node of the Douglas-Peucker tree: the vertex farthest from the chord between two others. */
+/** A node of the Douglas-Peucker tree: where to split a chord, and how far the line deviates from it. */
 interface Split {
   index: number;
   deviation: number;
@@ -35,7 +37,8 @@ function findSplit(points: readonly MercatorPoint[], startIndex: number, endInde
       index = candidate;
     }
   }
-  return { index, deviation: Math.sqrt(maxSquaredDistance) };
+  const isLong = endIndex - startIndex > MAX_UNBALANCED_SPAN;
+  return { index: isLong ? Math.floor((startIndex + endIndex) / 2) : index, deviation: Math.sqrt(maxSquaredDistance) };
 }
 
 /**

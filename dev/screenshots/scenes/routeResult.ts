@@ -1,0 +1,75 @@
+import { SAMPLE_TRIPS } from '../../sampleRegion';
+import { signIn } from '../account';
+import { planRoute } from '../planning';
+import type { Scene } from '../scene';
+
+const { luebeckToBerkenthin, rendsburgToFriedrichstadt, upTheSchwentine, kielToRendsburg } = SAMPLE_TRIPS;
+const MARSTAL = { lat: 54.858, lon: 10.53 };
+const CUXHAVEN = { lat: 53.8745, lon: 8.708 };
+
+export const scenes: Scene[] = [
+  {
+    name: 'result',
+    isMain: true,
+    async run(app) {
+      await app.setNextMorning();
+      await planRoute(app, luebeckToBerkenthin.start, luebeckToBerkenthin.end);
+      await app.capture('result');
+      await app.tap(app.t('result.fits'));
+      await app.capture('result-expanded');
+    },
+  },
+  {
+    name: 'result-unverified',
+    async run(app) {
+      await planRoute(app, rendsburgToFriedrichstadt.start, rendsburgToFriedrichstadt.end, 'sail');
+      await app.capture('result-unverified');
+      await app.expandSheet();
+      await app.capture('result-findings');
+      await app.scrollToText(app.t('trip.heights.title'));
+      await app.capture('result-timeline');
+    },
+  },
+  {
+    name: 'result-blocked',
+    isMain: true,
+    async run(app) {
+      await signIn(app, { boats: [{ name: 'Aurora', airDraftM: 4 }] });
+      await planRoute(app, upTheSchwentine.start, upTheSchwentine.end);
+      await app.capture('result-blocked');
+    },
+  },
+  {
+    name: 'result-sea',
+    async run(app) {
+      await app.setNextMorning();
+      await planRoute(app, kielToRendsburg.start, MARSTAL, 'sail');
+      await app.capture('result-sea');
+      await app.tap(app.t('result.edit'));
+      await app.capture('result-edit');
+      await app.tap(app.t('common.close'));
+      await app.expandSheet();
+      await app.tap(app.t('trip.tabs.wind'));
+      await app.scrollToText(app.t('trip.wind.title'));
+      await app.capture('result-wind');
+      await app.tap(app.t('trip.tabs.schedule'));
+      await app.capture('result-schedule-free');
+    },
+  },
+  {
+    name: 'result-schedule',
+    async run(app) {
+      await app.setNextMorning();
+      await signIn(app, { isPremium: true });
+      await planRoute(app, kielToRendsburg.start, CUXHAVEN);
+      await app.capture('result-canal-to-sea');
+      await app.expandSheet();
+      await app.tap(app.t('trip.tabs.schedule'));
+      await app.capture('result-departures');
+      await app.tap(app.t('trip.stages.title'));
+      await app.waitForText(app.t('trip.stages.day', { number: 1, name: '' }).trim());
+      await app.scrollToText(app.t('trip.stages.title'));
+      await app.capture('result-stages');
+    },
+  },
+];
