@@ -8,7 +8,7 @@ import { buildWaterways } from './buildWaterways';
 import { intersectsBounds } from './geometry/positions';
 import { assertReadableSource, readSource } from './input/readSource';
 import type { FeatureHandler } from './input/sourceFeature';
-import { buildOpenWater, loadTideStations, OpenWaterCollector } from './openWater';
+import { buildOpenWater, loadTideStations, OpenWaterCollector, type TideStation } from './openWater';
 import { assertReplaceable, replaceDirectory } from './output/replaceDirectory';
 import {
   type BuildReport,
@@ -39,6 +39,8 @@ export interface BuildOptions {
   isSample?: boolean;
   /** The attributions that the map shows. Defaults to OpenStreetMap's. */
   credits?: string[];
+  /** Replaces the tide database, which decides where the sea is tidal. */
+  tideStations?: readonly TideStation[];
   onProgress?: ProgressHandler;
 }
 
@@ -93,7 +95,7 @@ export async function buildNetwork(options: BuildOptions): Promise<BuildReport> 
 
   onProgress?.('Joining lines and structures', 0);
   const waterways = buildWaterways(waterwayCollector);
-  const tideStations = seaPath === undefined ? [] : await loadTideStations();
+  const tideStations = options.tideStations ?? (seaPath === undefined ? [] : await loadTideStations());
   const openWater = buildOpenWater(openWaterCollector, waterways, tideStations, onProgress);
   const { graph } = openWater;
   const places = placeCollector.buildModel(graph);

@@ -6,6 +6,7 @@ import type { Position } from 'geojson';
 import { intersectsBounds, listPaths } from '../geometry/positions';
 import type { SimpleGeometry } from '../input/sourceFeature';
 import type { TagReader } from '../tags/TagReader';
+import { type ClosedLake, listClosures } from './access';
 import { BoxIndex } from './BoxIndex';
 import type { MeshSource } from './mesh/buildMesh';
 import { TiledRings } from './mesh/TiledRings';
@@ -27,6 +28,7 @@ function getMeanWidthM(ring: GridPoint[]): number {
 
 /** Gathers the water and the obstacles in it from the source features, cut to the bounds and into tiles. */
 export class OpenWaterCollector {
+  readonly closedLakes: ClosedLake[] = [];
   private readonly box: GridBox;
   private readonly source: MeshSource = {
     sea: new TiledRings(),
@@ -93,6 +95,7 @@ export class OpenWaterCollector {
       const rings = projectPolygon(coordinates);
       if (waterClass === 'open' || getMeanWidthM(rings[0]) >= MIN_UNCLASSIFIED_WIDTH_M) {
         this.addRings(this.source.lakes, rings);
+        this.closedLakes.push(...listClosures(reader, rings[0]));
         this.lakeSamples.push({ point: rings[0][0], areaM2: getRingAreaM2(rings[0]) });
       }
     }

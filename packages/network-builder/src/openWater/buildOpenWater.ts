@@ -2,8 +2,10 @@ import { getGridBox, listTileKeys, type OpenWaterModel, projectToGrid } from '@k
 
 import type { WaterwayResult } from '../buildWaterways';
 import { convertToLatLng, listPaths } from '../geometry/positions';
+import { markClosedLakes } from './access';
 import { addJoins } from './joins/addJoins';
 import { buildMesh } from './mesh/buildMesh';
+import { markTrunk } from './mesh/markTrunk';
 import type { OpenWaterCollector } from './OpenWaterCollector';
 import { bufferLine } from './shapes';
 import { markTidalEdges, markTidalWater, type TideStation } from './tides';
@@ -49,8 +51,10 @@ export function buildOpenWater(
 
   const mesh = buildMesh(source, tileKeys, fraction => onProgress?.('Triangulating open water', fraction));
   markTidalWater(mesh, source.sea, tideStations);
+  markClosedLakes(mesh, collector.closedLakes);
   onProgress?.('Joining lines to open water', 0);
   const { graph, joins } = addJoins(mesh, graphWithCrossings, plan);
+  markTrunk(mesh, joins);
   return {
     mesh,
     joins,

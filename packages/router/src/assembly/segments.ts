@@ -16,6 +16,7 @@ const OPEN_WATER_FACTS: EdgeFacts = {
   isOpenWater: true,
 };
 const TIDAL_OPEN_WATER_FACTS: EdgeFacts = { ...OPEN_WATER_FACTS, isTidal: true };
+const CLOSED_OPEN_WATER_FACTS: EdgeFacts = { ...OPEN_WATER_FACTS, motorboatAccess: 'denied', canoeAccess: 'denied' };
 
 /** A part of the route on which nothing changes. */
 interface Stretch {
@@ -74,7 +75,8 @@ function listStepStretches(track: Track, trackStep: TrackStep, noticeIndex: Noti
   if (step.kind === 'line') {
     return splitLineStep(track, { step, legIndex, startM, endM }, noticeIndex.getEdgeNotices(step.edge));
   }
-  const facts = step.isTidal ? TIDAL_OPEN_WATER_FACTS : OPEN_WATER_FACTS;
+  const openFacts = step.isTidal ? TIDAL_OPEN_WATER_FACTS : OPEN_WATER_FACTS;
+  const facts = step.isAccessDenied ? CLOSED_OPEN_WATER_FACTS : openFacts;
   return [{ legIndex, startM, endM, name: null, facts, flowKmh: 0, notices: [] }];
 }
 

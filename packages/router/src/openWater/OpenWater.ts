@@ -24,13 +24,13 @@ import { buildCourses } from './smoothing/buildCourses';
 const OPEN_WATER_FACTOR = 1.4;
 
 /**
- * A search that exceeds its budget starts again with a stronger heuristic. The first finds every fairway that is worth
- * its detour, the second is exact on open water alone, and the others bound the time of a passage round a continent.
+ * A search that exceeds its budget starts again with the next stage. The first finds every fairway that is worth its
+ * detour, the second is exact on open water alone, and the last bounds the time of a passage round a continent.
  */
-const LINE_STAGE = { estimateFactor: 1.1, maxVertexCount: 15_000 };
+const LINE_STAGE = { estimateFactor: 1.1, maxVertexCount: 15_000, isCoarse: false };
 const WATER_STAGES = [
-  { estimateFactor: OPEN_WATER_FACTOR, maxVertexCount: 250_000 },
-  { estimateFactor: 1.5 * OPEN_WATER_FACTOR, maxVertexCount: Infinity },
+  { estimateFactor: OPEN_WATER_FACTOR, maxVertexCount: 150_000, isCoarse: false },
+  { estimateFactor: OPEN_WATER_FACTOR, maxVertexCount: Infinity, isCoarse: true },
 ];
 
 /** A path must be cheaper than the best known leg by more than the rounding error of a blocked leg's cost. */
@@ -69,7 +69,7 @@ export class OpenWater {
       to: this.createTerminal(to, lineCosts, waterCostPerM, 'inbound'),
       lineCosts,
       waterCostPerM,
-      prefersShelter: boat.type === 'row',
+      isRowing: boat.type === 'row',
       maxCost: (lineLeg?.cost ?? Infinity) - COST_TOLERANCE,
     };
     const directLeg = this.findDirectLeg(query, distanceM);
@@ -116,32 +116,31 @@ export class OpenWater {
   }
 
   /** The search overestimates a short way through large triangles, so the straight line is tried apart from it. */
-  private findDirectLeg(
-    { from, to, waterCostPerM, prefersShelter, maxCost }: MixedQuery,
-    distanceM: number,
-  ): Leg | null {
-    if (from.water === null || to.water === null || (prefersShelter && distanceM > SHELTER_DISTANCE_M)) {
+  private findDirectLeg({ from, to, waterCostPerM, isRowing, maxCost }: MixedQuery, distanceM: number): Leg | null {
+    if (from.water === null || to.water === null || (isRowing && distanceM > SHELTER_DISTANCE_M)) {
       return null;
     }
     const cost = from.water.cost + distanceM * waterCostPerM + to.water.cost;
-    const { halfedges, isBlocked } = traceSegment(this.mesh, from.water.point, to.water.point);
-    if (cost >= maxCost || isBlocked || halfedges.some(halfedge => getPortal(this.mesh, halfedge).isNarrow)) {
+    const [start, end] = [from.water.point, to.water.point];
+    const { halfedges, isBlocked } = traceSegment(this.mesh, start, end);
+    const isDenied = (triangle: number): boolean => this.mesh.deniesAccess(triangle, isRowing);
+    const hasSurcharge = (halfedge: number): boolean =>
+      getPortal(this.mesh, halfedge).isNarrow || isDenied(halfedge >> 2);
+    if (cost >= maxCost || isBlocked || isDenied(end.triangle) || halfedges.some(hasSurcharge)) {
       return null;
     }
-    return {
-      cost,
-      steps: buildCourses(this.mesh, from.water.point, { halfedges, fractions: [] }, to.water.point, false),
-    };
+    const corridor = { halfedges, fractions: halfedges.map(() => 0.5) };
+    return { cost, steps: buildCourses(this.mesh, start, corridor, end, isRowing) };
   }
 
   private searchLeg(query: MixedQuery, distanceM: number): Leg | null {
     const middle = interpolatePoint(query.from.position, query.to.position, 0.5);
     const hasLinesNearby = this.joins.getJoinDistanceM(middle, distanceM) < distanceM;
     const stages = hasLinesNearby ? [LINE_STAGE, ...WATER_STAGES] : WATER_STAGES;
-    for (const { estimateFactor, maxVertexCount } of stages) {
+    for (const { estimateFactor, ...limits } of stages) {
       const estimatePerM = (query.waterCostPerM * estimateFactor) / OPEN_WATER_FACTOR;
-      const { isComplete, cost, hops } = new MixedSearch(this.space, query, { estimatePerM, maxVertexCount }).run();
-      if (isComplete || maxVertexCount === Infinity) {
+      const { isComplete, cost, hops } = new MixedSearch(this.space, query, { estimatePerM, ...limits }).run();
+      if (isComplete || limits.isCoarse) {
         return hops.length === 0 ? null : { cost, steps: buildSteps(this.space, query, hops) };
       }
     }

@@ -15,6 +15,8 @@ export interface OpenWaterStep {
   kind: 'openWater';
   points: LatLng[];
   isTidal: boolean;
+  /** Set if the water is closed to the type of the request's boat. */
+  isAccessDenied?: boolean;
 }
 
 export type Step = LineStep | OpenWaterStep;

@@ -15,8 +15,12 @@ const SHORE = -1;
 const TIDAL_BIT = 1 << 3;
 /** Set in every record, so that a zero attribute means that the tile has not been read. */
 const PRESENT_BIT = 1 << 4;
+/** The trunk is a connected subset of each body, without its bays and inner skerries, for very long searches. */
+const TRUNK_BIT = 1 << 5;
+const NO_MOTORBOAT_BIT = 1 << 6;
+const NO_CANOE_BIT = 1 << 7;
 /** The remaining bits number the water body: the set of triangles that connect without a line. */
-const BODY_SHIFT = 5;
+const BODY_SHIFT = 8;
 
 /** A position and the triangle that contains it. */
 export interface MeshPoint extends GridPoint {
@@ -84,6 +88,14 @@ export class WaterMesh {
 
   isTidal(triangle: number): boolean {
     return (this.getAttributes(triangle) & TIDAL_BIT) !== 0;
+  }
+
+  isTrunk(triangle: number): boolean {
+    return (this.getAttributes(triangle) & TRUNK_BIT) !== 0;
+  }
+
+  deniesAccess(triangle: number, isRowing: boolean): boolean {
+    return (this.getAttributes(triangle) & (isRowing ? NO_CANOE_BIT : NO_MOTORBOAT_BIT)) !== 0;
   }
 
   getBody(triangle: number): number {
@@ -162,6 +174,14 @@ export class WritableMesh extends WaterMesh {
 
   markTidal(triangle: number): void {
     this.addAttributes(triangle, TIDAL_BIT);
+  }
+
+  markTrunk(triangle: number): void {
+    this.addAttributes(triangle, TRUNK_BIT);
+  }
+
+  denyAccess(triangle: number, isRowing: boolean): void {
+    this.addAttributes(triangle, isRowing ? NO_CANOE_BIT : NO_MOTORBOAT_BIT);
   }
 
   /** Call this once for each triangle. */

@@ -50,3 +50,21 @@ export function reachPoint(mesh: WaterMesh, from: MeshPoint, to: GridPoint): Mes
   const { end, isBlocked } = traceSegment(mesh, from, to);
   return isBlocked ? null : end;
 }
+
+/** Returns `vias` with their triangles if the polyline from `from` through them to `to` stays on the water. */
+export function reachPoints(
+  mesh: WaterMesh,
+  from: MeshPoint,
+  vias: readonly GridPoint[],
+  to: GridPoint,
+): MeshPoint[] | null {
+  const points: MeshPoint[] = [];
+  for (const target of [...vias, to]) {
+    const point = reachPoint(mesh, points.at(-1) ?? from, target);
+    if (point === null) {
+      return null;
+    }
+    points.push(point);
+  }
+  return points.slice(0, -1);
+}

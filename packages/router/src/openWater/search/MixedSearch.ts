@@ -10,6 +10,10 @@ const NONE = -1;
 export const TRANSFER_DISTANCE_M = 150;
 /** A narrow gap's surcharge applies to this much of the way on each side of it. */
 const MAX_NARROW_LENGTH_M = 400;
+/** A coarse search may leave the trunk within this distance of its own end of the leg. */
+const OFF_TRUNK_RADIUS_M = 30_000;
+/** Makes water that is closed to the boat cost more than any detour. */
+const DENIED_ACCESS_FACTOR = 10_000;
 /** Exceeds the number of vertices that one expansion can add. */
 const VERTEX_RESERVE = 100_000;
 
@@ -33,7 +37,7 @@ export class MixedSearch {
     private readonly limits: SearchLimits,
   ) {
     this.vertices = space.vertices;
-    this.vertices.clear();
+    this.vertices.clear(limits.isCoarse);
     this.bestCost = query.maxCost;
     this.terminals = [query.from, query.to].map(({ position, water }) => {
       const point = water?.point ?? { x: position.x, y: position.y, triangle: NONE };
@@ -149,9 +153,18 @@ export class MixedSearch {
     const { vertices } = this;
     const { mesh, joins } = this.space;
     const ownHalfedge = vertices.kinds[from] === SAMPLE ? vertices.subjects[from] : NONE;
+    const staysOnTrunk =
+      this.limits.isCoarse &&
+      mesh.isTrunk(triangle) &&
+      vertices.getDistanceM(from, this.terminals[labels.reversal].vertex) > OFF_TRUNK_RADIUS_M;
     for (let halfedge = 4 * triangle; halfedge < 4 * triangle + 3; halfedge += 1) {
       const twin = mesh.isShore(halfedge) ? NONE : mesh.getTwin(halfedge);
-      if (twin !== NONE && halfedge !== ownHalfedge && twin !== ownHalfedge) {
+      if (
+        twin !== NONE &&
+        halfedge !== ownHalfedge &&
+        twin !== ownHalfedge &&
+        (!staysOnTrunk || mesh.isTrunk(twin >> 2))
+      ) {
         const first = vertices.getFirstSample(halfedge, twin);
         for (let sample = first; sample < first + vertices.sampleCounts[first]; sample += 1) {
           this.relaxOverWater(labels, from, sample, triangle);
@@ -170,11 +183,13 @@ export class MixedSearch {
 
   private relaxOverWater(labels: Labels, from: number, to: number, triangle: number): void {
     const { vertices, query } = this;
+    const { mesh } = this.space;
     const lengthM = vertices.getDistanceM(from, to);
     const surcharge = (vertices.surcharges[from] + vertices.surcharges[to]) / 2;
-    const factor = query.prefersShelter
-      ? getExposureFactor(this.space.mesh, triangle, vertices.getGridPoint(from), vertices.getGridPoint(to))
+    const exposureFactor = query.isRowing
+      ? getExposureFactor(mesh, triangle, vertices.getGridPoint(from), vertices.getGridPoint(to))
       : 1;
+    const factor = mesh.deniesAccess(triangle, query.isRowing) ? DENIED_ACCESS_FACTOR : exposureFactor;
     const weightedM = lengthM * factor + Math.min(lengthM, MAX_NARROW_LENGTH_M) * surcharge;
     this.relax(labels, to, labels.costs[from] + weightedM * query.waterCostPerM, from, triangle);
   }

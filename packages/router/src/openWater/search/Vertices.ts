@@ -10,8 +10,11 @@ import { getPortal, type Portal, STAND_OFF_M } from '../portal';
 /** The arrays are reserved at this size, but the operating system commits only the pages that a search uses. */
 export const MAX_VERTEX_COUNT = 3_000_000;
 
-const SAMPLE_SPACING_M = 1500;
-const MAX_SAMPLE_COUNT = 6;
+/** A portal has one sample up to `singleM` of usable length, and else two and one more for each `spacingM`. */
+const FINE_SAMPLING = { singleM: STAND_OFF_M, spacingM: 1500, maxCount: 6 };
+const COARSE_SAMPLING = { singleM: 8000, spacingM: 30_000, maxCount: 3 };
+type Sampling = typeof FINE_SAMPLING;
+
 /** The extra cost in a narrow gap, as a fraction of the distance: this much at half the width that has room. */
 const NARROW_SURCHARGE = 0.15;
 const MAX_NARROW_SURCHARGE = 1;
@@ -28,12 +31,15 @@ export interface WaterPoint {
   join: Join | null;
 }
 
-function listSampleFractions({ lengthM, minFraction, maxFraction, isRightOnShore, isLeftOnShore }: Portal): number[] {
+function listSampleFractions(
+  { lengthM, minFraction, maxFraction, isRightOnShore, isLeftOnShore }: Portal,
+  sampling: Sampling,
+): number[] {
   const usableM = (maxFraction - minFraction) * lengthM;
-  if (usableM < STAND_OFF_M) {
+  if (usableM < sampling.singleM) {
     return [(minFraction + maxFraction) / 2];
   }
-  const count = Math.min(MAX_SAMPLE_COUNT, Math.round(usableM / SAMPLE_SPACING_M) + 2);
+  const count = Math.min(sampling.maxCount, Math.round(usableM / sampling.spacingM) + 2);
   // Routes turn near the shore, so a sample sits there; at an open corner, the next portal continues the spacing.
   const first = isRightOnShore ? minFraction : (maxFraction - minFraction) / (2 * count);
   const last = isLeftOnShore ? maxFraction : 1 - (maxFraction - minFraction) / (2 * count);
@@ -61,6 +67,7 @@ export class Vertices {
   private readonly verticesByNode: Int32Array;
   private readonly verticesByHalfedge: Int32Array;
   private readonly verticesByJoin = new Map<Join, number>();
+  private sampling = FINE_SAMPLING;
 
   constructor(
     private readonly mesh: WaterMesh,
@@ -70,7 +77,8 @@ export class Vertices {
     this.verticesByHalfedge = new Int32Array(4 * mesh.triangleCount);
   }
 
-  clear(): void {
+  clear(isCoarse: boolean): void {
+    this.sampling = isCoarse ? COARSE_SAMPLING : FINE_SAMPLING;
     this.count = 0;
     this.points.length = 0;
     this.verticesByJoin.clear();
@@ -138,7 +146,7 @@ export class Vertices {
     const surcharge = isNarrow
       ? Math.min(MAX_NARROW_SURCHARGE, NARROW_SURCHARGE * ((2 * STAND_OFF_M) / lengthM - 1))
       : 0;
-    const fractions = listSampleFractions(portal);
+    const fractions = listSampleFractions(portal, this.sampling);
     for (const fraction of fractions) {
       const x = right.x + (left.x - right.x) * fraction;
       const vertex = this.addGridVertex(VertexKind.sample, halfedge, x, right.y + (left.y - right.y) * fraction);

@@ -31,7 +31,7 @@ function buildCorridor({ mesh, vertices }: SearchSpace, hops: readonly Hop[]): C
 function buildWaterSteps(space: SearchSpace, query: MixedQuery, hops: readonly Hop[]): Step[] {
   const { points, subjects } = space.vertices;
   const [start, end] = [hops[0], hops[hops.length - 1]].map(({ vertex }) => points[subjects[vertex]]);
-  const steps = buildCourses(space.mesh, start.point, buildCorridor(space, hops), end.point, query.prefersShelter);
+  const steps = buildCourses(space.mesh, start.point, buildCorridor(space, hops), end.point, query.isRowing);
   // A line may end a few metres short of the water.
   if (start.join !== null) {
     steps[0].points[0] = getNodePosition(space, start.join.node);

@@ -15,7 +15,7 @@ export interface MixedQuery {
   to: Terminal;
   lineCosts: SearchCosts;
   waterCostPerM: number;
-  prefersShelter: boolean;
+  isRowing: boolean;
   /** Only a cheaper path is of interest. */
   maxCost: number;
 }
@@ -24,6 +24,8 @@ export interface SearchLimits {
   /** The heuristic's cost of a metre; the result is exact if no way is cheaper than this. */
   estimatePerM: number;
   maxVertexCount: number;
+  /** Samples the portals sparsely, and stays on the trunk of the mesh except near the ends of the leg. */
+  isCoarse: boolean;
 }
 
 /** A vertex of a path, and the arc or triangle by which the path gets there, in the direction of travel. */

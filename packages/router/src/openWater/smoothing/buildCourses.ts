@@ -4,7 +4,6 @@ import type { MeshPoint, WaterMesh } from '../../format/mesh/WaterMesh';
 import type { OpenWaterStep } from '../../search/steps';
 import type { Corridor } from '../portal';
 import { listShelteredGates, pullTaut } from './funnel';
-import { listGreatCirclePoints } from './greatCircle';
 import { keepOffShore } from './keepOffShore';
 import { dropWaypoints, mergeTurns } from './reduceWaypoints';
 import { StandOff } from './StandOff';
@@ -15,15 +14,16 @@ const MAX_POINT_SPACING_M = 3000;
 /** How far a stage may move a rowing boat's path, which has to stay near the shore. */
 const MAX_SHELTERED_DEVIATION_M = 100;
 
-function createStep(mesh: WaterMesh, from: MeshPoint, to: MeshPoint): OpenWaterStep {
+function createStep(mesh: WaterMesh, from: MeshPoint, to: MeshPoint, isRowing: boolean): OpenWaterStep {
   const gapCount = Math.max(1, Math.ceil(getGridDistanceM(from, to) / MAX_POINT_SPACING_M));
-  const { halfedges } = traceSegment(mesh, from, to);
+  const triangles = [...traceSegment(mesh, from, to).halfedges.map(halfedge => halfedge >> 2), to.triangle];
   return {
     kind: 'openWater',
     points: Array.from({ length: gapCount + 1 }, (_, index) =>
       unprojectFromGrid(interpolatePoint(from, to, index / gapCount)),
     ),
-    isTidal: mesh.isTidal(to.triangle) || halfedges.some(halfedge => mesh.isTidal(halfedge >> 2)),
+    isTidal: triangles.some(triangle => mesh.isTidal(triangle)),
+    isAccessDenied: triangles.some(triangle => mesh.deniesAccess(triangle, isRowing)),
   };
 }
 
@@ -33,17 +33,14 @@ export function buildCourses(
   start: MeshPoint,
   corridor: Corridor,
   end: MeshPoint,
-  prefersShelter: boolean,
+  isRowing: boolean,
 ): OpenWaterStep[] {
   const standOff = new StandOff(mesh, start, end);
-  const maxDeviationM = prefersShelter ? MAX_SHELTERED_DEVIATION_M : Infinity;
-  const tautPath = prefersShelter
+  const maxDeviationM = isRowing ? MAX_SHELTERED_DEVIATION_M : Infinity;
+  const tautPath = isRowing
     ? pullTaut(mesh, start, listShelteredGates(mesh, corridor, [start, end]), end)
     : tightenPath(mesh, start, corridor.halfedges, end);
   const safePath = keepOffShore(standOff, dropWaypoints(standOff, tautPath, maxDeviationM));
-  const shortPath = mergeTurns(standOff, dropWaypoints(standOff, safePath, maxDeviationM), maxDeviationM);
-  const path = shortPath.flatMap((point, index) =>
-    index === 0 ? point : [...listGreatCirclePoints(standOff, shortPath[index - 1], point), point],
-  );
-  return path.slice(1).map((point, index) => createStep(mesh, path[index], point));
+  const path = mergeTurns(standOff, dropWaypoints(standOff, safePath, maxDeviationM), maxDeviationM);
+  return path.slice(1).map((point, index) => createStep(mesh, path[index], point, isRowing));
 }

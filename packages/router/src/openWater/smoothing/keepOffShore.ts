@@ -1,5 +1,5 @@
-import { getGridDistanceM, getProjectionFraction, type GridPoint, interpolatePoint } from '../../format/mesh/grid';
-import { reachPoint } from '../../format/mesh/trace';
+import { getGridDistanceM, getProjectionFraction, interpolatePoint } from '../../format/mesh/grid';
+import { reachPoints } from '../../format/mesh/trace';
 import type { MeshPoint } from '../../format/mesh/WaterMesh';
 import type { StandOff } from './StandOff';
 
@@ -8,29 +8,11 @@ const MAX_INSERTION_DEPTH = 7;
 /** If moving a whole leg would put it on land, only this much of it on each side of the fault moves. */
 const LOCAL_DETOUR_M = 500;
 
-/** Returns `targets` with their triangles if the polyline from `from` through them to `to` stays on the water. */
-export function reachPoints(
-  standOff: StandOff,
-  from: MeshPoint,
-  targets: readonly GridPoint[],
-  to: MeshPoint,
-): MeshPoint[] | null {
-  const points: MeshPoint[] = [];
-  for (const target of [...targets, to]) {
-    const point = reachPoint(standOff.mesh, points.at(-1) ?? from, target);
-    if (point === null) {
-      return null;
-    }
-    points.push(point);
-  }
-  return points.slice(0, -1);
-}
-
 function moveWaypoint(standOff: StandOff, from: MeshPoint, waypoint: MeshPoint, to: MeshPoint): MeshPoint {
   let current = waypoint;
   for (let count = 0; count < MAX_MOVE_COUNT; count += 1) {
     const { correction } = standOff.assessWaypoint(current);
-    const moved = correction && reachPoints(standOff, from, [correction.target], to);
+    const moved = correction && reachPoints(standOff.mesh, from, [correction.target], to);
     if (moved === null) {
       break;
     }
@@ -52,7 +34,8 @@ function repairLeg(standOff: StandOff, from: MeshPoint, to: MeshPoint, depth: nu
     correction.target,
     ...(fraction < 1 - margin ? [interpolatePoint(from, to, fraction + margin)] : []),
   ];
-  const inserted = reachPoints(standOff, from, [correction.target], to) ?? reachPoints(standOff, from, localDetour, to);
+  const inserted =
+    reachPoints(standOff.mesh, from, [correction.target], to) ?? reachPoints(standOff.mesh, from, localDetour, to);
   return inserted === null ? [] : repairLegs(standOff, [from, ...inserted, to], depth + 1).slice(1, -1);
 }
 

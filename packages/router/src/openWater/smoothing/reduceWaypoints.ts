@@ -5,41 +5,60 @@ import {
   type GridPoint,
   interpolatePoint,
 } from '../../format/mesh/grid';
+import { reachPoints } from '../../format/mesh/trace';
 import type { MeshPoint } from '../../format/mesh/WaterMesh';
-import { reachPoints } from './keepOffShore';
+import { listGreatCirclePoints } from './greatCircle';
 import type { StandOff } from './StandOff';
 
 /** Two turns become one if that adds no more than this length, plus this fraction of the three legs involved. */
 const MAX_MERGE_DETOUR_M = 40;
 const MAX_MERGE_DETOUR_FRACTION = 0.004;
+/** Turns that are farther apart stay apart, as the waypoints of a great circle must. */
+const MAX_MERGE_LEG_M = 10_000;
 
 function getDeviationM(from: GridPoint, to: GridPoint, point: GridPoint): number {
   return getGridDistanceM(point, getClosestPoint(from, to, point));
 }
 
-/** Drops each waypoint without which the path is as far from the shore, and within `maxDeviationM` of itself. */
+/** The way from an earlier waypoint to the one at `index`, with both ends. */
+interface Course {
+  index: number;
+  points: MeshPoint[];
+  ratio: number;
+}
+
+/**
+ * Replaces each run of legs by the great circle between its ends, where that is as far from the shore as the run
+ * and within `maxDeviationM` of its waypoints.
+ */
 export function dropWaypoints(standOff: StandOff, path: readonly MeshPoint[], maxDeviationM: number): MeshPoint[] {
-  const keptIndexes = [0];
-
-  function canSkip(fromIndex: number, viaIndex: number, toIndex: number): boolean {
-    const [from, via, to] = [path[fromIndex], path[viaIndex], path[toIndex]];
-    if (path.slice(fromIndex + 1, toIndex).some(point => getDeviationM(from, to, point) > maxDeviationM)) {
-      return false;
+  function findShortcut(fromIndex: number, index: number, minRatio: number): Course | null {
+    const [from, to] = [path[fromIndex], path[index]];
+    const isNear = path.slice(fromIndex + 1, index).every(point => getDeviationM(from, to, point) <= maxDeviationM);
+    const vias = isNear ? reachPoints(standOff.mesh, from, listGreatCirclePoints(from, to), to) : null;
+    if (vias === null || vias.some(via => standOff.assessWaypoint(via).ratio < 1)) {
+      return null;
     }
-    const ratio = standOff.getLeastRatio([from, to]);
-    return ratio === 1 || (ratio > 0 && ratio >= standOff.getLeastRatio([from, via, to]));
+    const points = [from, ...vias, to];
+    const ratio = standOff.getLeastRatio(points);
+    return ratio > 0 && ratio >= minRatio ? { index, points, ratio } : null;
   }
 
+  const courses: Course[] = [{ index: 0, points: [], ratio: 1 }];
   for (let index = 1; index < path.length; index += 1) {
-    while (
-      keptIndexes.length > 1 &&
-      canSkip(keptIndexes[keptIndexes.length - 2], keptIndexes[keptIndexes.length - 1], index)
-    ) {
-      keptIndexes.pop();
+    const points = path.slice(index - 1, index + 1);
+    const ratio = standOff.getLeastRatio(points);
+    let course: Course | null = findShortcut(index - 1, index, ratio) ?? { index, points, ratio };
+    courses.push(course);
+    while (course !== null && courses.length > 2) {
+      const [origin, previous, latest] = courses.slice(-3);
+      course = findShortcut(origin.index, index, Math.min(previous.ratio, latest.ratio));
+      if (course !== null) {
+        courses.splice(-2, 2, course);
+      }
     }
-    keptIndexes.push(index);
   }
-  return keptIndexes.map(index => path[index]);
+  return [path[0], ...courses.flatMap(({ points }) => points.slice(1))];
 }
 
 /** Returns where the leg into `first` and the leg out of `second` meet, if that is a short detour. */
@@ -54,7 +73,8 @@ function findMergedCorner(from: GridPoint, first: GridPoint, second: GridPoint, 
   const middleM = getGridDistanceM(first, second);
   const detourM = getGridDistanceM(first, corner) + getGridDistanceM(corner, second) - middleM;
   const lengthM = getGridDistanceM(from, first) + middleM + getGridDistanceM(second, to);
-  return detourM <= MAX_MERGE_DETOUR_M + MAX_MERGE_DETOUR_FRACTION * lengthM ? corner : null;
+  const isShort = middleM <= MAX_MERGE_LEG_M && detourM <= MAX_MERGE_DETOUR_M + MAX_MERGE_DETOUR_FRACTION * lengthM;
+  return isShort ? corner : null;
 }
 
 /** Replaces successive turns to the same side, as around a headland, by one turn at most `maxDeviationM` out. */
@@ -65,7 +85,7 @@ export function mergeTurns(standOff: StandOff, path: readonly MeshPoint[], maxDe
     const [from, first, second, to] = turns;
     const corner = findMergedCorner(from, first, second, to);
     const isNear = corner !== null && getDeviationM(first, second, corner) <= maxDeviationM;
-    const [point] = (isNear ? reachPoints(standOff, from, [corner], to) : null) ?? [];
+    const [point] = (isNear ? reachPoints(standOff.mesh, from, [corner], to) : null) ?? [];
     const isSafe =
       point !== undefined &&
       standOff.assessWaypoint(point).ratio === 1 &&
