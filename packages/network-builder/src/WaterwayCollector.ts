@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import type { Bounds } from '@keelway/domain/geo';
 import type { LineString, Position } from 'geojson';
 import { clipPolyline } from 'lineclip';
@@ -32,6 +34,8 @@ export class WaterwayCollector {
   readonly overheads: OverheadFeature[] = [];
   /** Weirs, dams and waterfalls. */
   readonly barriers: SimpleGeometry[] = [];
+  /** By the longitude of their first position. */
+  private readonly overheadsByLongitude = new Map<number, OverheadFeature[]>();
 
   constructor(private readonly bounds: Bounds) {}
 
@@ -83,10 +87,20 @@ export class WaterwayCollector {
     if (geometry.type === 'Point' || (isLine && isSeamarkBridge(reader) && !reader.isSet('bridge'))) {
       // On a waterway line, the seamark tags describe the bridge above that line.
       const { lat, lon } = getCenter(geometry);
-      this.overheads.push({ geometry: { type: 'Point', coordinates: [lon, lat] }, tags, isAqueduct: false });
+      this.addDistinctOverhead({ geometry: { type: 'Point', coordinates: [lon, lat] }, tags, isAqueduct: false });
     } else {
       const [coordinates] = listPaths(geometry);
-      this.overheads.push({ geometry: { type: 'LineString', coordinates }, tags, isAqueduct: isLine });
+      this.addDistinctOverhead({ geometry: { type: 'LineString', coordinates }, tags, isAqueduct: isLine });
+    }
+  }
+
+  /** Overlapping extracts repeat features. */
+  private addDistinctOverhead(feature: OverheadFeature): void {
+    const [[start]] = listPaths(feature.geometry);
+    const neighbors = this.overheadsByLongitude.get(start[0]) ?? [];
+    if (!neighbors.some(neighbor => isDeepStrictEqual(neighbor, feature))) {
+      this.overheadsByLongitude.set(start[0], [...neighbors, feature]);
+      this.overheads.push(feature);
     }
   }
 }

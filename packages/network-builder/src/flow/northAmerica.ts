@@ -46,6 +46,7 @@ export const NORTH_AMERICAN_RIVERS: readonly River[] = [
       ['Cincinnati', 39.09, -84.51, 2, ESTIMATE],
       ['Louisville', 38.27, -85.76, 2, ESTIMATE],
       ['Paducah', 37.09, -88.59, 3, ESTIMATE],
+      ['Joppa', 37.21, -88.9, 3, ESTIMATE],
     ],
     end: ['Cairo', 36.98, -89.14],
   },

@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import { BuildError } from '../BuildError';
 
-/** OpenStreetMap tags. Keys are in lower case, and values are trimmed and never empty. */
+/** OpenStreetMap tags. Keys are in lower case, and values are trimmed, in NFC and never empty. */
 export type Tags = Readonly<Partial<Record<string, string>>>;
 
 export type SimpleGeometry = Point | LineString | Polygon;
@@ -41,7 +41,11 @@ function formatTagValue(value: unknown): string {
   if (typeof value === 'boolean') {
     return value ? 'yes' : 'no';
   }
-  return Array.isArray(value) ? value.join(';') : String(value ?? '').trim();
+  return Array.isArray(value)
+    ? value.join(';')
+    : String(value ?? '')
+        .normalize()
+        .trim();
 }
 
 function normalizeTags(properties: Record<string, unknown>): Tags {

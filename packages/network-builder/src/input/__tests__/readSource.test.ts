@@ -52,10 +52,10 @@ test('it reads a line that spans many chunks', async () => {
   expect(await readFeatures('a.geojsonl', formatLines([line, line]))).toHaveLength(2);
 });
 
-test('tags become trimmed strings under lower-case keys', async () => {
-  const feature = createPoint({ CEMT: ' IV ', depth: 2.5, tidal: true, name: null }, 0);
+test('tags become trimmed NFC strings under lower-case keys', async () => {
+  const feature = createPoint({ CEMT: ' IV ', depth: 2.5, tidal: true, ref: null, name: 'Su\u0308d' }, 0);
   const [{ tags }] = await readFeatures('a.geojsonl', formatLines([feature]));
-  expect(tags).toEqual({ cemt: 'IV', depth: '2.5', tidal: 'yes' });
+  expect(tags).toEqual({ cemt: 'IV', depth: '2.5', tidal: 'yes', name: 'Süd' });
 });
 
 test('a MultiLineString gives a feature for each line', async () => {
