@@ -99,7 +99,8 @@ export function MapScaffold({
   }, [isReady, fittedBounds, fitWidth, fitHeight]);
 
   return (
-    <View style={styles.screen} onLayout={event => setSize(event.nativeEvent.layout)}>
+    // A hidden screen can report a height of 0, which the sheet does not accept as a snap point.
+    <View style={styles.screen} onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setSize(layout)}>
       {isFocused && <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />}
       <MapViewportContext value={viewport}>
         <map.View
