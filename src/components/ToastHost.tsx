@@ -1,8 +1,10 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
+import { useStorageFaultStore } from '../stores/createStore';
 import { createStyles, type Tone, useTheme } from '../theme';
 import { Banner } from './Banner';
 
@@ -28,8 +30,20 @@ function ToastBanner(content: ToastContent): ReactElement {
 
 const TOAST_CONFIG: ToastConfig = { banner: ({ props }) => <ToastBanner {...props} /> };
 
+/** Shows the toasts of `showToast`, and one when device storage fails. */
 export function ToastHost(): ReactElement {
+  const { t } = useTranslation();
   const { spacing } = useTheme();
+  const storageFault = useStorageFaultStore(state => state.fault);
+  useEffect(() => {
+    if (storageFault) {
+      showToast({
+        tone: 'warning',
+        title: t(`storage.${storageFault}.title`),
+        message: t(`storage.${storageFault}.message`),
+      });
+    }
+  }, [storageFault, t]);
   return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + spacing.sm} />;
 }
 

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist, type PersistStorage } from 'zustand/middleware';
 
 type Store<State> = UseBoundStore<StoreApi<State>>;
 
@@ -19,30 +19,46 @@ export function resetMemoryStores(): void {
   resetCallbacks.forEach(reset => reset());
 }
 
+/** The latest failure of device storage. The stores keep working in memory. */
+export const useStorageFaultStore = createMemoryStore<{ fault: 'read' | 'write' | null }>({ fault: null });
+
 interface PersistedStoreOptions<State> {
   /** The AsyncStorage key is `keelway.<name>`. */
   name: string;
   /** The stored format's version. */
   version: number;
-  /** Stored data that fails this schema is replaced by `initialState`. */
+  /** Stored data that fails this schema is reported, and the store starts with `initialState`. */
   schema: z.ZodType<State>;
   initialState: State;
 }
 
+function createStorage<State>({ version, schema, initialState }: PersistedStoreOptions<State>): PersistStorage<State> {
+  const storedValueSchema = z.object({ version: z.literal(version), state: schema });
+  return {
+    async getItem(key) {
+      try {
+        const text = await AsyncStorage.getItem(key);
+        return text === null ? { version, state: initialState } : storedValueSchema.parse(JSON.parse(text));
+      } catch {
+        useStorageFaultStore.setState({ fault: 'read' });
+        return { version, state: initialState };
+      }
+    },
+    setItem: (key, value) =>
+      AsyncStorage.setItem(key, JSON.stringify(value)).catch(() => useStorageFaultStore.setState({ fault: 'write' })),
+    removeItem: key => AsyncStorage.removeItem(key),
+  };
+}
+
 /** Creates a store that is saved to AsyncStorage on every change and read by `loadPersistedStores`. */
-export function createPersistedStore<State>({
-  name,
-  version,
-  schema,
-  initialState,
-}: PersistedStoreOptions<State>): Store<State> {
+export function createPersistedStore<State>(options: PersistedStoreOptions<State>): Store<State> {
   const store = create<State>()(
-    persist(() => initialState, {
-      name: `keelway.${name}`,
-      version,
-      storage: createJSONStorage(() => AsyncStorage),
+    persist(() => options.initialState, {
+      name: `keelway.${options.name}`,
+      version: options.version,
+      storage: createStorage(options),
       skipHydration: true,
-      merge: storedState => schema.safeParse(storedState).data ?? initialState,
+      merge: storedState => storedState as State,
     }),
   );
   loadCallbacks.push(() => store.persist.rehydrate());

@@ -41,6 +41,16 @@ export const common: Translation<typeof english> = {
     hoursAgo: 'vor {{count}} Std.',
     daysAgo: 'vor {{count}} Tagen',
   },
+  storage: {
+    read: {
+      title: 'Einige Daten auf diesem Telefon sind nicht lesbar',
+      message: 'Prüfe deine Einstellungen. Boote und Routen in deinem Konto sind sicher.',
+    },
+    write: {
+      title: 'Änderungen konnten nicht auf dem Telefon gespeichert werden',
+      message: 'Gib Speicher frei, sonst gelten sie nur, bis du Keelway schließt.',
+    },
+  },
   errors: {
     NETWORK: 'Prüfe deine Verbindung und versuche es erneut.',
     TIMEOUT: 'Der Server hat zu lange gebraucht. Versuche es erneut.',

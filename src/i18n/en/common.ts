@@ -38,6 +38,16 @@ export const common = {
     hoursAgo: '{{count}} h ago',
     daysAgo: '{{count}} days ago',
   },
+  storage: {
+    read: {
+      title: 'Some data on this phone could not be read',
+      message: 'Check your settings. Boats and routes in your account are safe.',
+    },
+    write: {
+      title: 'Changes could not be stored on this phone',
+      message: 'Free some storage, or they last only until you close Keelway.',
+    },
+  },
   errors: {
     NETWORK: 'Check your connection and try again.',
     TIMEOUT: 'The server took too long to answer. Try again.',
