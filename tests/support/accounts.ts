@@ -57,11 +57,12 @@ export function requestUserDocument(user: TestUser, subpath = '', init: RequestI
 
 /** Returns the messages that the mail catcher received for `email`, newest first. */
 export async function readMails(email: string): Promise<{ subject: string; text: string }[]> {
-  const mails = await (await fetch(`http://127.0.0.1:${ports.mailbox}`)).json();
+  const response = await fetch(`http://127.0.0.1:${ports.mailbox}`);
+  const mails = (await response.json()) as { to: string; subject: string; text: string }[];
   return mails.filter(mail => mail.to === email);
 }
 
 export async function readSignInCode(email: string): Promise<string> {
   const [mail] = await readMails(email);
-  return /\d{6}/.exec(mail.text)[0];
+  return /\d{6}/.exec(mail.text)?.[0] ?? '';
 }

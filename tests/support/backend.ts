@@ -23,5 +23,3 @@ export const testDependencies = {
   getFirestore: async () => adminFirestore,
   networkDirectory: TEST_NETWORK_DIRECTORY,
 };
-
-afterAll(() => adminFirestore.terminate());

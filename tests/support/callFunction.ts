@@ -3,13 +3,17 @@ import { ApiError, type Endpoint, errorDetailsSchema, type ResponseOf } from '@k
 import { addresses } from './backend';
 import type { TestUser } from './users';
 
-/** Posts `data` to the callable `name` in the wire format; `user` null sends no ID token. */
-export function postCallable(name: string, data: unknown, user: TestUser | null): Promise<Response> {
-  return fetch(`${addresses.functionsUrl}/${name}`, {
+/** Returns a callable request in the wire format; `user` null sends no ID token. */
+export function createCallableInit(data: unknown, user: TestUser | null): RequestInit {
+  return {
     method: 'POST',
     headers: { 'Content-Type': 'application/json', ...(user && { Authorization: `Bearer ${user.idToken}` }) },
     body: JSON.stringify({ data }),
-  });
+  };
+}
+
+export function postCallable(name: string, data: unknown, user: TestUser | null): Promise<Response> {
+  return fetch(`${addresses.functionsUrl}/${name}`, createCallableInit(data, user));
 }
 
 /** Resolves with the result, validated by the endpoint's response schema, or rejects with the typed `ApiError`. */
@@ -22,7 +26,10 @@ export async function callFunction<T extends Endpoint>(
   if (!response.headers.get('Content-Type')?.includes('json')) {
     throw new Error(`${endpoint.name} answered ${response.status}: ${await response.text()}`);
   }
-  const { result, error } = await response.json();
+  const { result, error } = (await response.json()) as {
+    result?: unknown;
+    error?: { message: string; details: unknown };
+  };
   if (error) {
     const { code, ...context } = errorDetailsSchema.parse(error.details);
     throw new ApiError(code, error.message, context);

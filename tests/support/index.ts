@@ -1,4 +1,8 @@
+import { adminFirestore } from './backend';
+
 export * from './accounts';
 export * from './backend';
 export * from './callFunction';
 export * from './users';
+
+afterAll(() => adminFirestore.terminate());

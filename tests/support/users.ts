@@ -25,7 +25,7 @@ export async function requestIdToken(
   if (!response.ok) {
     throw new Error(`The Auth emulator answered ${method} with ${response.status}: ${await response.text()}`);
   }
-  const { localId, idToken } = await response.json();
+  const { localId, idToken } = (await response.json()) as { localId: string; idToken: string };
   return { uid: localId, idToken };
 }
 
