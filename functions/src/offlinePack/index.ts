@@ -3,6 +3,7 @@ import { FIRESTORE_PATHS } from '@keelway/domain/storage';
 import type { HttpsFunction } from 'firebase-functions/https';
 
 import { createCallable } from '../callable/createCallable';
+import { ROUTE_INSTANCE } from '../callable/instanceSizes';
 import type { Dependencies } from '../dependencies';
 import { requirePremium } from '../entitlement/entitlementStore';
 import { createLazyLoader } from '../lazyLoader';
@@ -16,7 +17,7 @@ export function createOfflinePackFunctions(dependencies: Dependencies): Record<s
       endpoint: createOfflinePackEndpoint,
       accessLevel: 'account',
       maxCallsPerMinute: 20,
-      runtimeOptions: { memory: '2GiB', concurrency: 4, timeoutSeconds: OFFLINE_PACK_TIMEOUT_SEC },
+      runtimeOptions: { ...ROUTE_INSTANCE, concurrency: 4, timeoutSeconds: OFFLINE_PACK_TIMEOUT_SEC },
       handleRequest: async ({ routeId }, caller) => {
         const firestore = await dependencies.getFirestore();
         await requirePremium(firestore, caller.uid, dependencies.getNowMs());

@@ -7,6 +7,7 @@ import {
 import type { HttpsFunction } from 'firebase-functions/https';
 
 import { createCallable } from '../callable/createCallable';
+import { LOOKUP_INSTANCE } from '../callable/instanceSizes';
 import type { Dependencies } from '../dependencies';
 import { createLazyLoader } from '../lazyLoader';
 
@@ -22,16 +23,19 @@ export function createPlaceFunctions(dependencies: Dependencies): Record<string,
       maxBodyBytes: 2 * MAX_ENCODED_GEOMETRY_LENGTH,
       // The map asks for up to four areas after each camera move.
       maxCallsPerMinute: 600,
+      runtimeOptions: LOOKUP_INSTANCE,
       handleRequest: async request => (await loadHandlers()).findPois(request),
     }),
     [searchPlacesEndpoint.name]: createCallable({
       endpoint: searchPlacesEndpoint,
       accessLevel: 'guest',
+      runtimeOptions: LOOKUP_INSTANCE,
       handleRequest: async request => (await loadHandlers()).searchPlaces(request),
     }),
     [reverseGeocodeEndpoint.name]: createCallable({
       endpoint: reverseGeocodeEndpoint,
       accessLevel: 'guest',
+      runtimeOptions: LOOKUP_INSTANCE,
       handleRequest: async request => (await loadHandlers()).describePosition(request),
     }),
   };

@@ -2,6 +2,7 @@ import { ROUTE_TIMEOUT_SEC, routeEndpoint } from '@keelway/domain/route';
 import type { HttpsFunction } from 'firebase-functions/https';
 
 import { createCallable } from '../callable/createCallable';
+import { ROUTE_INSTANCE } from '../callable/instanceSizes';
 import type { Dependencies } from '../dependencies';
 import { createLazyLoader } from '../lazyLoader';
 
@@ -14,7 +15,7 @@ export function createRouteFunctions(dependencies: Dependencies): Record<string,
       endpoint: routeEndpoint,
       accessLevel: 'guest',
       maxCallsPerMinute: 60,
-      runtimeOptions: { timeoutSeconds: ROUTE_TIMEOUT_SEC, memory: '1GiB', concurrency: 8 },
+      runtimeOptions: { ...ROUTE_INSTANCE, timeoutSeconds: ROUTE_TIMEOUT_SEC },
       handleRequest: async request => (await loadCalculator())(request),
     }),
   };

@@ -2,6 +2,7 @@ import { tidesEndpoint } from '@keelway/domain/tide';
 import type { HttpsFunction } from 'firebase-functions/https';
 
 import { createCallable } from '../callable/createCallable';
+import { LOOKUP_INSTANCE } from '../callable/instanceSizes';
 import type { Dependencies } from '../dependencies';
 
 export function createTideFunctions({ getNowMs }: Dependencies): Record<string, HttpsFunction> {
@@ -9,7 +10,7 @@ export function createTideFunctions({ getNowMs }: Dependencies): Record<string, 
     tides: createCallable({
       endpoint: tidesEndpoint,
       accessLevel: 'guest',
-      runtimeOptions: { memory: '512MiB' },
+      runtimeOptions: LOOKUP_INSTANCE,
       handleRequest: async ({ position }) => {
         const { predictTides } = await import('./predictTides');
         return { prediction: predictTides(position, getNowMs()) };

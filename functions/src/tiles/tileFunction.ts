@@ -3,6 +3,7 @@ import { MS_PER_MINUTE, MS_PER_SECOND } from '@keelway/domain/time';
 import { type HttpsFunction, onRequest } from 'firebase-functions/https';
 
 import { toHttpsError } from '../callable/httpsError';
+import { LOOKUP_INSTANCE } from '../callable/instanceSizes';
 import type { Dependencies } from '../dependencies';
 import { createLazyLoader } from '../lazyLoader';
 import { createMemoryRateLimiter } from '../rateLimit';
@@ -22,7 +23,7 @@ export function createTileFunction({ getNowMs, getSetting, networkDirectory }: D
     windowMs: MS_PER_MINUTE,
   });
 
-  return onRequest({ cors: true }, async (request, response) => {
+  return onRequest({ ...LOOKUP_INSTANCE, cors: true }, async (request, response) => {
     try {
       const token = typeof request.query.token === 'string' ? request.query.token : '';
       const lifetimeMs = getTokenLifetimeMs(getSetting('HASH_SECRET'), token, getNowMs());
