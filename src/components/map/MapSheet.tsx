@@ -16,6 +16,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, useTheme } from '../../theme';
 import { useBottomInset } from '../Screen';
 
+const RESTING_INDEX = 1;
 const HANDLE_HEIGHT = 18;
 const MAX_RESTING_HEIGHT_RATIO = 0.66;
 
@@ -69,13 +70,12 @@ export function MapSheet({
   const headerOnlyHeight = HANDLE_HEIGHT + headerHeight + footerHeight;
   const restingHeight = Math.min(headerOnlyHeight + summaryHeight, maxRestingHeight);
   const isExpandable = Boolean(details) || headerOnlyHeight + summaryHeight > maxRestingHeight;
-  const isCollapsible = Boolean(summary);
-  // Keeps the count of snap points constant while the content is measured, so the resting index stays valid.
+  // There are always three snap points, because BottomSheet checks its index against the previous ones and throws.
+  // A height that the content does not need lies one point from the resting height.
   const collapsedHeight = Math.min(headerOnlyHeight, restingHeight - 1);
-  const restingIndex = isCollapsible ? 1 : 0;
   const snapPoints = useMemo(
-    () => [...(isCollapsible ? [collapsedHeight] : []), restingHeight, ...(isExpandable ? ['100%'] : [])],
-    [isCollapsible, collapsedHeight, restingHeight, isExpandable],
+    () => [collapsedHeight, restingHeight, isExpandable ? '100%' : restingHeight + 1],
+    [collapsedHeight, restingHeight, isExpandable],
   );
 
   useEffect(() => onRestingHeightChange(restingHeight), [onRestingHeightChange, restingHeight]);
@@ -85,17 +85,17 @@ export function MapSheet({
       expand: () => sheetRef.current?.expand(),
       rest() {
         scrollRef.current?.scrollTo({ y: 0, animated: false });
-        sheetRef.current?.snapToIndex(restingIndex);
+        sheetRef.current?.snapToIndex(RESTING_INDEX);
       },
     }),
-    [restingIndex],
+    [],
   );
 
   return (
     <>
       <BottomSheet
         ref={sheetRef}
-        index={restingIndex}
+        index={RESTING_INDEX}
         snapPoints={snapPoints}
         topInset={topInset}
         enableDynamicSizing={false}

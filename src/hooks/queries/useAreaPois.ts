@@ -1,7 +1,7 @@
 import { getTileBounds, listTiles } from '@keelway/domain/geo';
 import { type AreaPois, areaPoisEndpoint, type PoiType, UNCLUSTERED_ZOOM } from '@keelway/domain/places';
-import { MS_PER_HOUR } from '@keelway/domain/time';
-import { type QueryClient, useQueries, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { MS_PER_HOUR, MS_PER_SECOND } from '@keelway/domain/time';
+import { type Query, type QueryClient, useQueries, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 
 import type { MapViewport } from '../../services/map';
@@ -11,6 +11,7 @@ import { type AreaRequest, findCoveringArea, pruneCachedAreas } from './areaPoiC
 
 /** One request covers a tile this many levels above the map's zoom, which is 1024 points wide. */
 const TILE_ZOOM_OFFSET = 2;
+const RETRY_INTERVAL_MS = 15 * MS_PER_SECOND;
 
 export interface AreaPoisResult {
   /** Undefined when no part of the viewport has data. */
@@ -62,6 +63,7 @@ export function useAreaPois(viewport: MapViewport | null, types: PoiType[]): Are
       queryKey: [areaPoisEndpoint.name, request],
       queryFn: ({ signal }: { signal: AbortSignal }) => api.call(areaPoisEndpoint, request, { signal }),
       staleTime: MS_PER_HOUR,
+      refetchInterval: (query: Query<AreaPois>) => query.state.status === 'error' && RETRY_INTERVAL_MS,
     })),
     combine: useCallback(
       (results: UseQueryResult<AreaPois>[]) => combineAreas(queryClient, requests, results),

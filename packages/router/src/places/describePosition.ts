@@ -1,13 +1,13 @@
 import { getBounds, getDistanceM, type LatLng, padBounds, projectOntoSegment } from '@keelway/domain/geo';
 import type { PlaceKind, PositionDescription } from '@keelway/domain/places';
-import type Flatbush from 'flatbush';
 
-import { projectBoundsToGrid } from '../format/places/grid';
+import { projectBoundsToGrid, projectToGrid } from '../format/places/grid';
 import type { Places } from './Places';
 
 const MAX_POI_DISTANCE_M = 50;
 const MAX_WATERWAY_DISTANCE_M = 300;
 const MAX_LOCALITY_DISTANCE_M = 20_000;
+const LOCALITY_CANDIDATE_COUNT = 16;
 
 /** A settlement's distance is divided by its weight, so that a city names its outskirts. */
 const SETTLEMENT_WEIGHTS: Partial<Record<PlaceKind, number>> = { city: 4, town: 2 };
@@ -22,15 +22,13 @@ function findNearestName(candidates: Candidate[], maxDistanceM: number): string 
   return namedCandidates.sort((first, second) => first.distanceM - second.distanceM).at(0)?.name ?? null;
 }
 
-function searchAround(index: Flatbush | null, position: LatLng, radiusM: number): number[] {
-  return index?.search(...projectBoundsToGrid(padBounds(getBounds([position]), radiusM))) ?? [];
-}
-
 export function findLocality(places: Places, position: LatLng): string | null {
-  const candidates = searchAround(places.settlementIndex, position, MAX_LOCALITY_DISTANCE_M).map(settlement => {
+  const settlements = places.settlementIndex?.neighbors(...projectToGrid(position), LOCALITY_CANDIDATE_COUNT) ?? [];
+  const candidates = settlements.flatMap(settlement => {
     const entry = places.poiCount + settlement;
     const { kind, name } = places.getLabel(entry);
-    return { name, distanceM: getDistanceM(position, places.getPosition(entry)) / (SETTLEMENT_WEIGHTS[kind] ?? 1) };
+    const distanceM = getDistanceM(position, places.getPosition(entry));
+    return distanceM > MAX_LOCALITY_DISTANCE_M ? [] : { name, distanceM: distanceM / (SETTLEMENT_WEIGHTS[kind] ?? 1) };
   });
   return findNearestName(candidates, MAX_LOCALITY_DISTANCE_M);
 }
@@ -51,7 +49,8 @@ export function findWaterwayName(places: Places, position: LatLng): string | nul
 }
 
 function findPoiName(places: Places, position: LatLng): string | null {
-  const candidates = searchAround(places.poiIndex, position, MAX_POI_DISTANCE_M).map(entry => {
+  const box = projectBoundsToGrid(padBounds(getBounds([position]), MAX_POI_DISTANCE_M));
+  const candidates = (places.poiIndex?.search(...box) ?? []).map(entry => {
     const poi = places.getPoi(entry);
     return { name: poi.name, distanceM: getDistanceM(position, poi) };
   });

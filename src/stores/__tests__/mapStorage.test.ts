@@ -1,0 +1,19 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { loadPersistedStores } from '../createStore';
+import { useMapCameraStore } from '../mapCameraStore';
+import { useMapLayerStore } from '../mapLayerStore';
+import { useRecentPlaceStore } from '../recentPlaceStore';
+import storageV1 from './fixtures/mapStorage.v1.json';
+
+it.each([
+  ['keelway.mapCamera', useMapCameraStore],
+  ['keelway.mapLayers', useMapLayerStore],
+  ['keelway.recentPlaces', useRecentPlaceStore],
+])('opens version 1 of %s', async (key, store) => {
+  await AsyncStorage.setItem(key, JSON.stringify(storageV1[key]));
+
+  await loadPersistedStores();
+
+  expect(store.getState()).toEqual(storageV1[key].state);
+});
