@@ -5,7 +5,7 @@ import { STRUCTURE_KINDS } from '../route';
 // A null value is unknown, never unlimited.
 
 /** One passage through a bridge; a cable or tunnel has one fixed span. */
-export const spanSchema = z.object({
+const spanSchema = z.object({
   /** `lift` rises horizontally, so its height is limited even when open; `opening` is every other movable span. */
   type: z.enum(['fixed', 'opening', 'lift']),
   /** The height of a fixed span, or of a movable span while closed. */

@@ -5,7 +5,7 @@ import { STRUCTURE_KINDS, warningSchema } from './findings';
 export const MAX_LISTED_OBSTACLE_COUNT = 5;
 
 /** Something on the direct way that would block the boat. */
-export const avoidedObstacleSchema = warningSchema
+const avoidedObstacleSchema = warningSchema
   .pick({ code: true, reason: true, name: true, position: true, required: true, available: true, noticeId: true })
   .extend({ structureKind: z.enum(STRUCTURE_KINDS).nullable() });
 export type AvoidedObstacle = z.infer<typeof avoidedObstacleSchema>;

@@ -1,5 +1,5 @@
 import { getUnknownClearanceCost } from '../search/BoatCosts';
-import { createBridge, createBypass, createCanal, createLock, listReasons, planTrip } from './testNetwork';
+import { createBridge, createBypass, createCanal, createLine, createLock, listReasons, planTrip } from './testNetwork';
 
 const LOW = { clearanceM: 2.5 };
 
@@ -38,6 +38,26 @@ describe('without a passable route', () => {
       createBypass(0, 10, 5, { structures: [createBridge(2, LOW)] }),
     ];
     expect(listReasons(planTrip(lines, [0, 10]))).toEqual(['height']);
+  });
+
+  describe('a shallow reach is one obstacle', () => {
+    const bypass = createBypass(0, 3, 1, { structures: [createBridge(1, LOW), createBridge(2, LOW)] });
+
+    test('although its depth varies', () => {
+      const reach = [1, 1.1, 1.2].map((maxDraftM, km) => createCanal(km, km + 1, { maxDraftM }));
+      expect(listReasons(planTrip([...reach, bypass], [0, 3]))).toEqual(['depth']);
+    });
+
+    test('although side canals join it', () => {
+      const reach = [0, 1, 2].map(km => createCanal(km, km + 1, { maxDraftM: 1 }));
+      const sideCanals = [1, 2].map(km =>
+        createLine([
+          [km, 0],
+          [km, -1],
+        ]),
+      );
+      expect(listReasons(planTrip([...reach, ...sideCanals, bypass], [0, 3]))).toEqual(['depth']);
+    });
   });
 
   test('the response keeps its figures', () => {

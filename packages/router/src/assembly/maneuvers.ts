@@ -2,7 +2,7 @@ import { getBearingDeg, getTurnAngleDeg, METERS_PER_KM, normalizeBearingDeg } fr
 import type { Maneuver, ManeuverType } from '@keelway/domain/route';
 
 import type { Waterways } from '../format/Waterways';
-import { createArcStep, getStepArc, type LineStep, type Step } from '../search/steps';
+import { createArcStep, getStepArc, type LineStep, startsAtNode, type Step } from '../search/steps';
 import { getStepPosition } from './stepGeometry';
 import { isReversal, toRouteKm, type Track, type TrackStep } from './Track';
 
@@ -34,13 +34,13 @@ function getFinalCourseDeg(waterways: Waterways, step: Step): number {
 }
 
 /** Lists the arcs that leave the node between two steps, besides those of the steps. */
-function listBranchArcs({ sections }: Waterways, previous: Step, next: LineStep): number[] {
+function listBranchArcs(waterways: Waterways, previous: Step, next: LineStep): number[] {
+  const { sections } = waterways;
   const nextArc = getStepArc(next);
   const node = sections.arcHeads[nextArc ^ 1];
-  const startsAtNode = next.fromM === (nextArc & 1 ? sections.edgeLengthsM[next.edge] : 0);
   const backArc = previous.kind === 'line' ? getStepArc(previous) ^ 1 : null;
   const arcs = sections.nodeArcs.subarray(sections.nodeArcStarts[node], sections.nodeArcStarts[node + 1]);
-  return startsAtNode ? [...arcs].filter(arc => arc !== nextArc && arc !== backArc) : [];
+  return startsAtNode(waterways, next) ? [...arcs].filter(arc => arc !== nextArc && arc !== backArc) : [];
 }
 
 /** Decides what to announce where the route enters `next`; null if the way on is obvious. */

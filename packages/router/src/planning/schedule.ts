@@ -21,7 +21,7 @@ const MAX_EARLY_ARRIVAL_MS = 7 * MS_PER_DAY;
 
 const TIME_ZONE_SAMPLE_STEP_KM = 10;
 
-export function intersectIntervals(first: Interval, second: Interval): Interval {
+function intersectIntervals(first: Interval, second: Interval): Interval {
   return { startMs: Math.max(first.startMs, second.startMs), endMs: Math.min(first.endMs, second.endMs) };
 }
 

@@ -1,6 +1,6 @@
 import type { BoatProfile } from '@keelway/domain/boat';
 import { METERS_PER_KM } from '@keelway/domain/geo';
-import { assessCurrent, assessStructure, assessWaterway } from '@keelway/domain/navigability';
+import { assessCurrent, assessStructure, assessWaterway, type Violation } from '@keelway/domain/navigability';
 import type { DataGapKind } from '@keelway/domain/route';
 import { getTravelMin, LOCK_DURATION_MIN, OPENING_WAIT_MIN } from '@keelway/domain/timing';
 
@@ -10,6 +10,9 @@ import type { Waterways } from '../format/Waterways';
 
 /** Exceeds the cost of any route without an obstacle, so a search minimises blocking obstacles first. */
 export const BLOCKING_COST = 1e10;
+
+/** An edge that only continues an obstacle is no new one, but must still cost more than any passable route. */
+export const CONTINUED_BLOCKING_COST = BLOCKING_COST / 100;
 
 /** Makes a kilometre of slow headway cost more than any detour. */
 const SLOW_HEADWAY_COST_PER_M = 100;
@@ -38,6 +41,8 @@ export class BoatCosts {
   // Indexed by `2 * factIndex + isBackward`; NaN until priced.
   private readonly costsPerM: Float64Array;
   private readonly entryCosts: Float64Array;
+  // Indexed by fact record: why it blocks the boat in both directions, or null.
+  private readonly blockingReasons: (Violation['reason'] | null)[];
   // Indexed by limit record; NaN until priced.
   private readonly structureCosts: Float64Array;
   private readonly unknownClearanceCost: number;
@@ -48,17 +53,16 @@ export class BoatCosts {
   ) {
     this.costsPerM = new Float64Array(2 * waterways.factRecords.recordCount).fill(NaN);
     this.entryCosts = new Float64Array(this.costsPerM.length);
+    this.blockingReasons = new Array(waterways.factRecords.recordCount);
     this.structureCosts = new Float64Array(waterways.limitRecords.recordCount).fill(NaN);
     this.unknownClearanceCost = getUnknownClearanceCost(boat.airDraftM);
   }
 
   /** Returns the cost of `lengthM` along `arc` without its structures; `Infinity` against a one-way rule. */
-  getWaterCost(arc: number, lengthM: number): number {
-    const index = 2 * this.waterways.sections.edgeFacts[arc >> 1] + (arc & 1);
-    if (Number.isNaN(this.costsPerM[index])) {
-      this.priceFacts(index >> 1);
-    }
-    return this.entryCosts[index] + lengthM * this.costsPerM[index];
+  getWaterCost(arc: number, lengthM: number, startsAtNode: boolean): number {
+    const index = 2 * this.getPricedFactIndex(arc >> 1) + (arc & 1);
+    const isContinuation = startsAtNode && this.entryCosts[index] === BLOCKING_COST && this.continuesObstacle(arc);
+    return (isContinuation ? CONTINUED_BLOCKING_COST : this.entryCosts[index]) + lengthM * this.costsPerM[index];
   }
 
   getStructureCost(structure: number): number {
@@ -67,6 +71,32 @@ export class BoatCosts {
       this.priceLimits(limitIndex);
     }
     return this.structureCosts[limitIndex];
+  }
+
+  private getPricedFactIndex(edge: number): number {
+    const factIndex = this.waterways.sections.edgeFacts[edge];
+    if (Number.isNaN(this.costsPerM[2 * factIndex])) {
+      this.priceFacts(factIndex);
+    }
+    return factIndex;
+  }
+
+  /** Whether every edge that leads to `arc`, dead ends aside, blocks the boat for the same reason as `arc` does. */
+  private continuesObstacle(arc: number): boolean {
+    const { arcHeads, nodeArcStarts, nodeArcs, nodeExits } = this.waterways.sections;
+    const tail = arcHeads[arc ^ 1];
+    const reason = this.blockingReasons[this.getPricedFactIndex(arc >> 1)];
+    let approachCount = 0;
+    for (let slot = nodeArcStarts[tail]; slot < nodeArcStarts[tail + 1]; slot += 1) {
+      const otherArc = nodeArcs[slot];
+      if (otherArc !== arc && nodeExits[arcHeads[otherArc]] !== tail) {
+        if (reason === null || this.blockingReasons[this.getPricedFactIndex(otherArc >> 1)] !== reason) {
+          return false;
+        }
+        approachCount += 1;
+      }
+    }
+    return approachCount > 0;
   }
 
   private priceFacts(factIndex: number): void {
@@ -84,6 +114,7 @@ export class BoatCosts {
       this.costsPerM[index] = travelCost + (isHeldBack ? SLOW_HEADWAY_COST_PER_M : 0);
       this.entryCosts[index] = isForbidden ? Infinity : Number(isBlocked) * BLOCKING_COST;
     }
+    this.blockingReasons[factIndex] = violations[0]?.reason ?? null;
     this.hasMetObstacle ||= violations.length > 0;
   }
 

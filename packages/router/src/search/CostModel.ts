@@ -1,7 +1,7 @@
 import { OFFSET_TOLERANCE_M } from '../format/waterwayLayout';
 import type { Waterways } from '../format/Waterways';
 import { BLOCKING_COST, type BoatCosts } from './BoatCosts';
-import { createArcStep, getOverlapM, getStepArc, getStepLengthM, type LineStep } from './steps';
+import { createArcStep, getOverlapM, getStepArc, getStepLengthM, type LineStep, startsAtNode } from './steps';
 
 /** What a search minimises. `Infinity` forbids a direction. */
 export interface SearchCosts {
@@ -51,7 +51,7 @@ export class CostModel implements SearchCosts {
   getArcCost(arc: number): number {
     const { edgeLengthsM, edgeExtentStarts } = this.waterways.sections;
     const edge = arc >> 1;
-    let cost = this.boatCosts.getWaterCost(arc, edgeLengthsM[edge]);
+    let cost = this.boatCosts.getWaterCost(arc, edgeLengthsM[edge], true);
     for (let extent = edgeExtentStarts[edge]; extent < edgeExtentStarts[edge + 1]; extent += 1) {
       cost += this.getExtentCost(extent);
     }
@@ -65,7 +65,7 @@ export class CostModel implements SearchCosts {
       return 0;
     }
     const { edgeExtentStarts } = this.waterways.sections;
-    let cost = this.boatCosts.getWaterCost(getStepArc(step), getStepLengthM(step));
+    let cost = this.boatCosts.getWaterCost(getStepArc(step), getStepLengthM(step), startsAtNode(this.waterways, step));
     for (let extent = edgeExtentStarts[step.edge]; extent < edgeExtentStarts[step.edge + 1]; extent += 1) {
       cost += this.isExtentPassed(step, extent) ? this.getExtentCost(extent) : 0;
     }

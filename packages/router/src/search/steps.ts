@@ -39,6 +39,10 @@ export function getStepArc({ edge, fromM, toM }: LineStep): number {
   return 2 * edge + Number(toM < fromM);
 }
 
+export function startsAtNode({ sections }: Waterways, { edge, fromM }: LineStep): boolean {
+  return fromM === 0 || fromM === sections.edgeLengthsM[edge];
+}
+
 export function getStepLengthM({ fromM, toM }: LineStep): number {
   return Math.abs(toM - fromM);
 }
