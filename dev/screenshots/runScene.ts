@@ -23,6 +23,7 @@ export interface SceneRunOptions {
 /** Runs `scene` in a fresh browser profile. Returns its failures: an exception, or an error in the console. */
 export async function runScene(scene: Scene, { browser, previewUrl, ...options }: SceneRunOptions): Promise<string[]> {
   const context = await browser.newContext({
+    viewport: { width: PHONE.width, height: PHONE.height },
     locale: options.language,
     timezoneId: 'Europe/Berlin',
     deviceScaleFactor: options.scaleFactor,

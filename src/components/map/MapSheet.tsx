@@ -62,6 +62,7 @@ export function MapSheet({
   const bottomInset = useBottomInset();
   const sheetRef = useRef<BottomSheet>(null);
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
+  const [sheetIndex, setSheetIndex] = useState(0);
   const [headerHeight, measureHeader] = useMeasuredHeight();
   const [summaryHeight, measureSummary] = useMeasuredHeight();
   const [footerHeight, measureFooter] = useMeasuredHeight();
@@ -97,6 +98,7 @@ export function MapSheet({
         ref={sheetRef}
         index={RESTING_INDEX}
         snapPoints={snapPoints}
+        onChange={setSheetIndex}
         topInset={topInset}
         enableDynamicSizing={false}
         accessible={false}
@@ -115,7 +117,11 @@ export function MapSheet({
       </BottomSheet>
       <View
         onLayout={measureFooter}
-        style={[styles.footer, { paddingBottom: footer ? Math.max(bottomInset, spacing.md) : bottomInset }]}
+        style={[
+          styles.footer,
+          Boolean(footer) && sheetIndex > restingIndex && styles.footerDivider,
+          { paddingBottom: footer ? Math.max(bottomInset, spacing.md) : bottomInset },
+        ]}
       >
         {footer && <View style={styles.footerContent}>{footer}</View>}
       </View>
@@ -135,6 +141,15 @@ const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
   handleIndicator: { width: 36, height: 5, backgroundColor: colors.inputBorder },
   block: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md, gap: spacing.md },
   details: { paddingTop: spacing.sm, gap: spacing.xl },
-  footer: { position: 'absolute', left: 0, right: 0, bottom: 0, backgroundColor: colors.surface },
-  footerContent: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, gap: spacing.sm },
+  footer: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    backgroundColor: colors.surface,
+    borderTopWidth: 1,
+    borderColor: colors.surface,
+  },
+  footerDivider: { borderColor: colors.border },
+  footerContent: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, gap: spacing.sm },
 }));

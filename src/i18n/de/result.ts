@@ -6,6 +6,7 @@ export const result: Translation<typeof english> = {
     duration: 'Dauer',
     distance: 'Strecke',
     arrival: 'Ankunft',
+    arrivalOn: 'An {{date}}',
     locks: 'Schleusen',
     minClearance: 'Min. Höhe',
     lowestKnown: 'Min. bekannt',

@@ -3,6 +3,7 @@ export const result = {
     duration: 'Duration',
     distance: 'Distance',
     arrival: 'Arrival',
+    arrivalOn: 'Arr. {{date}}',
     locks: 'Locks',
     minClearance: 'Min. clearance',
     lowestKnown: 'Lowest known',

@@ -1,8 +1,8 @@
 import type { RouteResponse, RouteStructure } from '../route';
 
-/** In descending order of importance. */
-const BAR_STATUSES = ['blocked', 'unknown', 'open', 'under'] as const;
-export type ClearanceStatus = (typeof BAR_STATUSES)[number];
+export type ClearanceStatus = 'blocked' | 'unknown' | 'open' | 'under';
+
+const RANKS = { blocked: 0, unknown: 1, lowest: 2, open: 3, under: 4 };
 
 export interface ClearanceBar {
   structure: RouteStructure;
@@ -30,11 +30,10 @@ function listBars({ structures, warnings, dataGaps }: RouteResponse): ClearanceB
   });
 }
 
-function compareImportance(first: ClearanceBar, second: ClearanceBar): number {
-  return (
-    BAR_STATUSES.indexOf(first.status) - BAR_STATUSES.indexOf(second.status) ||
-    (first.heightM ?? 0) - (second.heightM ?? 0)
-  );
+function sortByImportance(bars: ClearanceBar[], minClearanceM: number | null): ClearanceBar[] {
+  const getRank = ({ status, heightM }: ClearanceBar): number =>
+    RANKS[status === 'under' && heightM === minClearanceM ? 'lowest' : status];
+  return bars.sort((first, second) => getRank(first) - getRank(second) || (first.heightM ?? 0) - (second.heightM ?? 0));
 }
 
 /**
@@ -43,7 +42,7 @@ function compareImportance(first: ClearanceBar, second: ClearanceBar): number {
  */
 export function createClearanceProfile(route: RouteResponse, minSpacingKm: number): ClearanceBar[] {
   const keptBars: ClearanceBar[] = [];
-  for (const bar of listBars(route).sort(compareImportance)) {
+  for (const bar of sortByImportance(listBars(route), route.minClearanceM)) {
     if (keptBars.every(kept => Math.abs(kept.structure.distanceKm - bar.structure.distanceKm) >= minSpacingKm)) {
       keptBars.push(bar);
     }

@@ -15,7 +15,7 @@ import { getFindingName } from '../../../utils/findingText';
 import { DetailSection } from '../DetailSection';
 
 const PLOT_HEIGHT = 116;
-const BAR_WIDTH = 30;
+const BAR_WIDTH = 26;
 const AXIS_WIDTH = 46;
 const HEAD_SIZE = 16;
 /** Higher structures are cut off at this multiple of the air draft, so that the near misses stay readable. */

@@ -24,7 +24,7 @@ export function RouteStatistics({ response }: { response: RouteResponse }): Reac
     const arrivalDate = format.formatDate(arrivalMs, arrivalUtcOffsetMin);
     const isSameDay = arrivalDate === format.formatDate(Date.parse(departureAt), departureUtcOffsetMin);
     return {
-      label: isSameDay ? t('result.arrival') : arrivalDate,
+      label: isSameDay ? t('result.arrival') : t('result.arrivalOn', { date: arrivalDate }),
       value: format.formatTime(arrivalMs, arrivalUtcOffsetMin),
     };
   }
