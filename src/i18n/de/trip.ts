@@ -81,6 +81,7 @@ export const trip: Translation<typeof english> = {
       title: 'Tagesetappen',
       hint: 'Teile eine lange Fahrt in Tage, die an Marina, Liege- oder Ankerplatz enden.',
       note: 'Die Stunden enthalten Schleusen und Wartezeiten. Frage am Liegeplatz, ob dein Boot dort bleiben kann.',
+      near: 'Bei {{name}}',
       hoursPerDay: '{{count}} Stunden am Tag',
       fewerHours: 'Weniger Stunden am Tag',
       moreHours: 'Mehr Stunden am Tag',

@@ -78,6 +78,7 @@ export const trip = {
       title: 'Day stages',
       hint: 'Split a long trip into days that end at a marina, berth or anchorage.',
       note: 'The hours include locks and waits. Ask each mooring whether it takes your boat.',
+      near: 'Near {{name}}',
       hoursPerDay: '{{count}} hours a day',
       fewerHours: 'Fewer hours a day',
       moreHours: 'More hours a day',

@@ -84,14 +84,20 @@ function describeConditions(route: RouteResponse, timing: RouteTiming, scope: Ro
   return JSON.stringify([noticeKeys.sort(), closedIndexes]);
 }
 
+export function createPositionLookup(encodedGeometry: string): PositionLookup {
+  const points = decodePolyline(encodedGeometry);
+  const distancesM = getCumulativeDistancesM(points);
+  return distanceKm => getPointAtDistance(points, distancesM, distanceKm * METERS_PER_KM);
+}
+
 /**
  * Prepares a route, as the server sent it, for timing other departures. Decoding the geometry is the costly part, so
  * keep the returned function for as long as the route.
  */
-export function createRouteTimer(route: RouteResponse): (options: TimingOptions) => RetimedRoute {
-  const points = decodePolyline(route.encodedGeometry);
-  const distancesM = getCumulativeDistancesM(points);
-  const getPosition: PositionLookup = distanceKm => getPointAtDistance(points, distancesM, distanceKm * METERS_PER_KM);
+export function createRouteTimer(
+  route: RouteResponse,
+  getPosition = createPositionLookup(route.encodedGeometry),
+): (options: TimingOptions) => RetimedRoute {
   const plannedTiming = timeRoute(route, { departureMs: Date.parse(route.departureAt) });
   const otherWarnings = route.warnings.filter(warning => warning.code !== 'NIGHT');
 

@@ -1,6 +1,9 @@
 import type { RouteSegment } from '../route';
 import { getCurrentDelayMin } from './durationBreakdown';
 
+/** Still water up to this length, such as a lock and its approaches, does not end a stretch. */
+const MAX_STILL_WATER_KM = 3;
+
 /** Consecutive segments of one waterway on which the current runs the same way. */
 export interface CurrentStretch {
   name: string | null;
@@ -15,7 +18,7 @@ export interface CurrentStretch {
 
 function continuesStretch(previous: RouteSegment, segment: RouteSegment): boolean {
   return (
-    previous.endKm === segment.startKm &&
+    segment.startKm - previous.endKm <= MAX_STILL_WATER_KM &&
     previous.name === segment.name &&
     previous.flowSource === segment.flowSource &&
     Math.sign(previous.flowKmh) === Math.sign(segment.flowKmh)

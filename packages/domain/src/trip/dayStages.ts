@@ -1,8 +1,9 @@
+import type { LatLng } from '../geo';
 import type { CorridorPoi } from '../places';
 import type { RouteResponse } from '../route';
 import { getSunTimes, isSunDown } from '../sun';
 import { MS_PER_DAY, MS_PER_HOUR } from '../time';
-import { getRouteUtcOffsetMin, getTimeAtDistance, type RouteTiming, timeRoute } from '../timing';
+import { getRouteUtcOffsetMin, getTimeAtDistance, type PositionLookup, type RouteTiming, timeRoute } from '../timing';
 import { fromWallClockMs, toWallClockMs, type UtcOffsetLookup } from './localTime';
 
 export const MOORING_TYPES = ['marina', 'berth', 'anchorage'] as const;
@@ -11,21 +12,29 @@ export const MOORING_RADIUS_M = 400;
 
 const MORNING_START_MS = 9 * MS_PER_HOUR;
 const MIN_REST_MS = 6 * MS_PER_HOUR;
-/** A marina is preferred to a farther berth or anchorage while it keeps this share of the day's distance. */
-const MARINA_DISTANCE_RATIO = 0.8;
-/** A mooring closer than this to the day's start or to the destination does not make a stage. */
+/** A preferred stop wins over a farther one while it keeps this share of the day's distance. */
+const PREFERRED_DISTANCE_RATIO = 0.8;
+/** With no mooring in reach, a day may run this many times its hours to get to one. */
+const MAX_OVERRUN_RATIO = 1.25;
+/** A stop closer than this to the day's start or to the destination does not make a stage. */
 const MIN_STAGE_KM = 1;
+
+/** Where a day ends. Without a mooring in reach that is before a lock, or anywhere on the route. */
+export interface StageEnd {
+  kind: CorridorPoi['type'] | 'unmoored' | 'destination';
+  name: string | null;
+  position: LatLng;
+  distanceKm: number;
+}
 
 export interface DayStage {
   startKm: number;
-  endKm: number;
+  end: StageEnd;
   departureMs: number;
   arrivalMs: number;
   lockCount: number;
-  /** Null on the last day, which ends at the destination. */
-  mooring: CorridorPoi | null;
-  /** No mooring lay within the day's hours, so the stage runs on to the next one or to the destination. */
-  isOverLimit: boolean;
+  /** False when no mooring lies within the day's hours; the day then runs over them, or ends without a mooring. */
+  hasMooringInReach: boolean;
 }
 
 export interface DayStageOptions {
@@ -37,69 +46,111 @@ export interface DayStageOptions {
 }
 
 /** Leaves at 09:00 local time, earlier when the day's hours would not fit before sunset, and never before sunrise. */
-function getMorningDepartureMs(
-  route: RouteResponse,
-  mooring: CorridorPoi,
-  arrivalMs: number,
-  dayLengthMs: number,
-): number {
-  const getOffsetMin: UtcOffsetLookup = epochMs => getRouteUtcOffsetMin(route, mooring.distanceKm, epochMs);
+function getMorningDepartureMs(route: RouteResponse, { end, arrivalMs }: DayStage, dayLengthMs: number): number {
+  const getOffsetMin: UtcOffsetLookup = epochMs => getRouteUtcOffsetMin(route, end.distanceKm, epochMs);
   const restedMs = arrivalMs + MIN_REST_MS;
   const dayIndex = Math.ceil((toWallClockMs(restedMs, getOffsetMin) - MORNING_START_MS) / MS_PER_DAY);
   const morningMs = fromWallClockMs(dayIndex * MS_PER_DAY + MORNING_START_MS, getOffsetMin);
-  const { sunriseMs, sunsetMs } = getSunTimes(mooring, morningMs, getOffsetMin(morningMs));
+  const { sunriseMs, sunsetMs } = getSunTimes(end.position, morningMs, getOffsetMin(morningMs));
   const latestMs = Math.min(morningMs, (sunsetMs ?? Infinity) - dayLengthMs);
   return Math.max(latestMs, sunriseMs ?? latestMs, restedMs);
 }
 
-function chooseMooring(reachable: readonly CorridorPoi[], startKm: number): CorridorPoi | undefined {
-  const farthest = reachable.at(-1);
-  const minMarinaKm = startKm + ((farthest?.distanceKm ?? startKm) - startKm) * MARINA_DISTANCE_RATIO;
-  return reachable.filter(({ type, distanceKm }) => type === 'marina' && distanceKm >= minMarinaKm).at(-1) ?? farthest;
+/** Returns the farthest of `ends` that the boat reaches by `deadlineMs`, in daylight if there is one. */
+function chooseEnd(ends: readonly StageEnd[], timing: RouteTiming, deadlineMs: number): StageEnd | undefined {
+  const firstLateIndex = ends.findIndex(end => getTimeAtDistance(timing, end.distanceKm) > deadlineMs);
+  const inTime = firstLateIndex === -1 ? ends : ends.slice(0, firstLateIndex);
+  const inDaylight = inTime.filter(end => !isSunDown(end.position, getTimeAtDistance(timing, end.distanceKm)));
+  const candidates = inDaylight.length > 0 ? inDaylight : inTime;
+  const farthest = candidates.at(-1);
+  if (!farthest || farthest.kind === 'destination') {
+    return farthest;
+  }
+  const { startKm } = timing.moves[0];
+  const minPreferredKm = startKm + (farthest.distanceKm - startKm) * PREFERRED_DISTANCE_RATIO;
+  const preferred = candidates.filter(
+    ({ kind, distanceKm }) => (kind === 'marina' || kind === 'lock') && distanceKm >= minPreferredKm,
+  );
+  return preferred.at(-1) ?? farthest;
 }
 
-/** Returns where the day ends; null for the destination. */
-function findStageEnd(
-  route: RouteResponse,
-  timing: RouteTiming,
-  startKm: number,
-  deadlineMs: number,
-  moorings: readonly CorridorPoi[],
-): CorridorPoi | null {
-  const ahead = moorings.filter(
-    ({ distanceKm }) => distanceKm >= startKm + MIN_STAGE_KM && distanceKm <= route.distanceKm - MIN_STAGE_KM,
-  );
-  const firstLateIndex = ahead.findIndex(mooring => getTimeAtDistance(timing, mooring.distanceKm) > deadlineMs);
-  const inTime = firstLateIndex === -1 ? ahead : ahead.slice(0, firstLateIndex);
-  const inDaylight = inTime.filter(mooring => !isSunDown(mooring, getTimeAtDistance(timing, mooring.distanceKm)));
-  const arrivalMs = getTimeAtDistance(timing, route.distanceKm);
-  if (arrivalMs <= deadlineMs) {
-    const isArrivalDark = isSunDown(route.stops[route.stops.length - 1].snapped, arrivalMs);
-    return isArrivalDark ? (chooseMooring(inDaylight, startKm) ?? null) : null;
-  }
-  return chooseMooring(inDaylight, startKm) ?? chooseMooring(inTime, startKm) ?? ahead.at(0) ?? null;
+/** Returns the locks, and a point every kilometre, in route order. */
+function listUnmooredEnds(route: RouteResponse, getPosition: PositionLookup): StageEnd[] {
+  const locks = route.structures
+    .filter(structure => structure.kind === 'lock')
+    .map(({ name, position, distanceKm }): StageEnd => ({ kind: 'lock', name, position, distanceKm }));
+  const marks = Array.from({ length: Math.floor(route.distanceKm) }, (_, distanceKm): StageEnd => ({
+    kind: 'unmoored',
+    name: null,
+    position: getPosition(distanceKm),
+    distanceKm,
+  }));
+  return [...marks, ...locks].sort((first, second) => first.distanceKm - second.distanceKm);
 }
 
 /** Splits a route into days that end at moorings, in daylight where possible. A route without headway has no stages. */
 export function planDayStages(
   route: RouteResponse,
+  getPosition: PositionLookup,
   { departureMs, hoursPerDay, moorings }: DayStageOptions,
 ): DayStage[] {
-  const stages: DayStage[] = [];
   const dayLengthMs = hoursPerDay * MS_PER_HOUR;
-  let start = route.durationMin === null ? null : { startKm: 0, departureMs };
-  while (start) {
-    const { startKm } = start;
-    const timing = timeRoute(route, start);
-    const deadlineMs = start.departureMs + dayLengthMs;
-    const mooring = findStageEnd(route, timing, startKm, deadlineMs, moorings);
-    const endKm = mooring?.distanceKm ?? route.distanceKm;
-    const arrivalMs = getTimeAtDistance(timing, endKm);
+  const destination: StageEnd = {
+    kind: 'destination',
+    name: null,
+    position: getPosition(route.distanceKm),
+    distanceKm: route.distanceKm,
+  };
+  const mooringEnds = moorings.map(({ type, name, lat, lon, distanceKm }): StageEnd => ({
+    kind: type,
+    name,
+    position: { lat, lon },
+    distanceKm,
+  }));
+  const unmooredEnds = listUnmooredEnds(route, getPosition);
+
+  function planStage(startKm: number, startMs: number): DayStage {
+    const timing = timeRoute(route, { startKm, departureMs: startMs });
+    const deadlineMs = startMs + dayLengthMs;
+    const listAhead = (ends: StageEnd[]): StageEnd[] => [
+      ...ends.filter(
+        ({ distanceKm }) => distanceKm >= startKm + MIN_STAGE_KM && distanceKm <= route.distanceKm - MIN_STAGE_KM,
+      ),
+      destination,
+    ];
+    const mooringsAhead = listAhead(mooringEnds);
+
+    function chooseEndWithoutMooring(): StageEnd {
+      if (getTimeAtDistance(timing, mooringsAhead[0].distanceKm) <= startMs + dayLengthMs * MAX_OVERRUN_RATIO) {
+        return mooringsAhead[0];
+      }
+      const unmooredAhead = listAhead(unmooredEnds);
+      return chooseEnd(unmooredAhead, timing, deadlineMs) ?? unmooredAhead[0];
+    }
+
+    const reachableEnd = chooseEnd(mooringsAhead, timing, deadlineMs);
+    const end = reachableEnd ?? chooseEndWithoutMooring();
     const locks = route.structures.filter(
-      ({ kind, distanceKm }) => kind === 'lock' && distanceKm >= startKm && distanceKm < endKm,
+      ({ kind, distanceKm }) => kind === 'lock' && distanceKm >= startKm && distanceKm < end.distanceKm,
     );
-    stages.push({ ...start, endKm, arrivalMs, lockCount: locks.length, mooring, isOverLimit: arrivalMs > deadlineMs });
-    start = mooring && { startKm: endKm, departureMs: getMorningDepartureMs(route, mooring, arrivalMs, dayLengthMs) };
+    return {
+      startKm,
+      end,
+      departureMs: startMs,
+      arrivalMs: getTimeAtDistance(timing, end.distanceKm),
+      lockCount: locks.length,
+      hasMooringInReach: reachableEnd !== undefined,
+    };
+  }
+
+  if (route.durationMin === null) {
+    return [];
+  }
+  let stage = planStage(0, departureMs);
+  const stages = [stage];
+  while (stage.end !== destination) {
+    stage = planStage(stage.end.distanceKm, getMorningDepartureMs(route, stage, dayLengthMs));
+    stages.push(stage);
   }
   return stages;
 }

@@ -1,6 +1,6 @@
 import { getNavigability } from '../navigability';
 import type { DataGap, RouteResponse } from '../route';
-import { createRouteTimer, type RetimedRoute } from '../timing';
+import { createPositionLookup, createRouteTimer, type RetimedRoute } from '../timing';
 import { type DayStage, type DayStageOptions, planDayStages } from './dayStages';
 
 export interface Trip extends RetimedRoute {
@@ -36,9 +36,10 @@ function markStagesUnchecked(route: RouteResponse): RouteResponse {
 export function createTripTimer(
   route: RouteResponse,
 ): (departureMs: number, stageSettings: StageSettings | null) => Trip {
-  const retime = createRouteTimer(route);
+  const getPosition = createPositionLookup(route.encodedGeometry);
+  const retime = createRouteTimer(route, getPosition);
   return (departureMs, stageSettings) => {
-    const stages = stageSettings ? planDayStages(route, { ...stageSettings, departureMs }) : [];
+    const stages = stageSettings ? planDayStages(route, getPosition, { ...stageSettings, departureMs }) : [];
     const pauses = stages.slice(1).map(stage => ({ distanceKm: stage.startKm, resumeMs: stage.departureMs }));
     const retimed = retime({ departureMs, pauses });
     const isUnchecked = pauses.length > 0 && retimed.needsNewRoute;

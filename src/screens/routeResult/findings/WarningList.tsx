@@ -20,11 +20,14 @@ interface WarningListProps {
   onShowPosition: (position: LatLng) => void;
 }
 
-/** The route's warnings, blocking ones first. */
+/** The route's warnings, blocking ones first. The tide warning reads the same on every stretch, so it stands once. */
 export function WarningList({ response, onShowPosition }: WarningListProps): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
-  const warnings = [...response.warnings].sort((first, second) => Number(second.isBlocking) - Number(first.isBlocking));
+  const firstTideWarning = response.warnings.find(warning => warning.code === 'TIDE');
+  const warnings = response.warnings
+    .filter(warning => warning.code !== 'TIDE' || warning === firstTideWarning)
+    .sort((first, second) => Number(second.isBlocking) - Number(first.isBlocking));
   const { visibleItems, hiddenCount, showMore } = usePagedItems(warnings, FIRST_PAGE_SIZE);
   if (warnings.length === 0) {
     return null;

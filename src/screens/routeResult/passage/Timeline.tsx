@@ -16,7 +16,7 @@ import { getFindingName, STRUCTURE_ICONS } from '../../../utils/findingText';
 import { getStopName } from '../../../utils/routeLabels';
 import { getStopRoleLabel } from '../../../utils/stopLabels';
 import { DetailSection } from '../DetailSection';
-import { getMooringName } from '../schedule/mooringName';
+import { getStageEndName } from '../schedule/stageEndName';
 import { useRouteTime } from '../useRouteTime';
 import { describeStructure, listStructureBadges } from './structureText';
 import { TimelineRow, type TimelineRowContent } from './TimelineRow';
@@ -52,12 +52,12 @@ export function Timeline({ route, trip, onShowPosition }: TimelineProps): ReactE
           onPress: () => onShowPosition(trip.route.stops[entry.stopIndex].snapped),
         };
       case 'overnight': {
-        const { mooring } = trip.stages[entry.stageIndex];
+        const { end } = trip.stages[entry.stageIndex];
         return {
           symbol: <MarkerView icon="weather-night" color={colors.poi.marina} />,
-          title: getMooringName(t, mooring),
+          title: getStageEndName(t, format, end),
           subtitle: t('trip.timeline.overnight', { time: getRouteTime(entry.distanceKm, entry.resumeMs).text }),
-          onPress: () => mooring && onShowPosition(mooring),
+          onPress: () => onShowPosition(end.position),
         };
       }
       case 'easyRun':

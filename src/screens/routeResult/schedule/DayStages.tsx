@@ -1,6 +1,6 @@
 import type { LatLng } from '@keelway/domain/geo';
 import { getRouteUtcOffsetMin } from '@keelway/domain/timing';
-import type { DayStage } from '@keelway/domain/trip';
+import type { DayStage, StageEnd } from '@keelway/domain/trip';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -20,7 +20,7 @@ import { createStyles } from '../../../theme';
 import { DetailSection } from '../DetailSection';
 import { useRouteTime } from '../useRouteTime';
 import type { TripPlanning } from '../useTrip';
-import { getMooringName } from './mooringName';
+import { getStageEndName } from './stageEndName';
 
 const HOURS_PER_DAY = { min: 2, initial: 6, max: 14 };
 
@@ -31,38 +31,39 @@ interface DayStagesProps {
 
 export function DayStages({ planning, onShowPosition }: DayStagesProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDate, formatDistance } = useFormat();
+  const format = useFormat();
   const styles = useStyles();
   const { trip, hoursPerDay, setHoursPerDay, mooringQuery } = planning;
   const getRouteTime = useRouteTime(trip.route);
   const { stops } = trip.route;
 
+  function renderSymbol({ kind }: StageEnd): ReactElement {
+    if (kind === 'destination') {
+      return <StopSymbol stopIndex={stops.length - 1} stopCount={stops.length} />;
+    }
+    return <PlaceSymbol kind={kind === 'unmoored' ? 'waterway' : kind} />;
+  }
+
   function renderStage(stage: DayStage, index: number): ReactElement {
-    const { startKm, endKm, departureMs, arrivalMs, lockCount, mooring } = stage;
+    const { startKm, end, departureMs, arrivalMs, lockCount } = stage;
     const departure = getRouteTime(startKm, departureMs);
-    const arrival = getRouteTime(endKm, arrivalMs);
-    const date = formatDate(departureMs, getRouteUtcOffsetMin(trip.route, startKm, departureMs));
+    const arrival = getRouteTime(end.distanceKm, arrivalMs);
+    const date = format.formatDate(departureMs, getRouteUtcOffsetMin(trip.route, startKm, departureMs));
     const arrivalTime = arrival.weekday === departure.weekday ? arrival.time : `${arrival.weekday} ${arrival.time}`;
     return (
       <Column key={index}>
         <ListRow
           isEmphasized
-          leading={
-            mooring ? (
-              <PlaceSymbol kind={mooring.type} />
-            ) : (
-              <StopSymbol stopIndex={stops.length - 1} stopCount={stops.length} />
-            )
-          }
-          title={t('trip.stages.day', { number: index + 1, name: getMooringName(t, mooring) })}
+          leading={renderSymbol(end)}
+          title={t('trip.stages.day', { number: index + 1, name: getStageEndName(t, format, end) })}
           subtitle={[
             `${departure.weekday} ${date} · ${departure.time}–${arrivalTime}`,
-            `${formatDistance(endKm - startKm).text} · ${t('trip.breakdown.locks', { count: lockCount })}`,
+            `${format.formatDistance(end.distanceKm - startKm).text} · ${t('trip.breakdown.locks', { count: lockCount })}`,
           ].join('\n')}
-          onPress={() => onShowPosition(mooring ?? stops[stops.length - 1].snapped)}
+          onPress={() => onShowPosition(end.position)}
         />
-        {stage.isOverLimit && (
-          <Row style={styles.overLimit}>
+        {!stage.hasMooringInReach && (
+          <Row style={styles.warning}>
             <Badge tone="warning" label={t('trip.stages.noMooring', { hours: hoursPerDay })} />
           </Row>
         )}
@@ -128,5 +129,5 @@ export function DayStages({ planning, onShowPosition }: DayStagesProps): ReactEl
 
 const useStyles = createStyles(({ spacing }) => ({
   hours: { flex: 1 },
-  overLimit: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  warning: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 }));

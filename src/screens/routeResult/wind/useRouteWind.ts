@@ -1,5 +1,5 @@
 import type { BoatType } from '@keelway/domain/boat';
-import { decodePolyline, getCumulativeDistancesM, getPointAtDistance, METERS_PER_KM } from '@keelway/domain/geo';
+import { createPositionLookup } from '@keelway/domain/timing';
 import {
   assessRouteWind,
   listForecastDistancesKm,
@@ -26,11 +26,10 @@ export interface RouteWind {
 export function useRouteWind({ route, timing }: Trip, boatType: BoatType): RouteWind {
   const { encodedGeometry, distanceKm } = route;
   const samples = useMemo(() => {
-    const points = decodePolyline(encodedGeometry);
-    const distancesM = getCumulativeDistancesM(points);
+    const getPosition = createPositionLookup(encodedGeometry);
     return listForecastDistancesKm(distanceKm).map(sampleKm => ({
       distanceKm: sampleKm,
-      position: getPointAtDistance(points, distancesM, sampleKm * METERS_PER_KM),
+      position: getPosition(sampleKm),
     }));
   }, [encodedGeometry, distanceKm]);
   const query = useEndpointQuery(

@@ -44,6 +44,10 @@ describe('listCurrentStretches', () => {
     ]);
   });
 
+  test('runs on across the still water of a lock', () => {
+    expect(listCurrentStretches([against(0, 8, 2), createSegment(8, 8.3), against(8.3, 20, 2)])).toHaveLength(1);
+  });
+
   test('starts a new stretch on another river', () => {
     const stretches = listCurrentStretches([against(0, 8, 2), against(8, 9, 2, 'Regnitz')]);
     expect(stretches.map(stretch => stretch.name)).toEqual(['Main', 'Regnitz']);
