@@ -27,11 +27,9 @@ test('acceptance 4: a rowing boat at 6 km/h is warned of a 5 km/h current', asyn
   await launchToMap();
   await planRoute(towardGeesthachtWeir.start, towardGeesthachtWeir.end, 'Rowing boat');
 
-  expect(
-    screen.getByRole('button', {
-      name: /5.0 km\/h against you.*Your boat cannot make headway against the current here./,
-    }),
-  ).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /5.0 km\/h against you/ })).toHaveTextContent(
+    /Your boat cannot make headway against the current here./,
+  );
 });
 
 test('acceptance 5: 30 km and 2 locks at 10 km/h take 3:40', async () => {
@@ -56,9 +54,8 @@ test('a point on dry land is refused at that point', async () => {
   await setStops(kielToRendsburg.start, DRY_LAND);
   await pressButton('Calculate');
 
-  expect(
-    await screen.findByRole('button', { name: /^Destination.*Point is not on a navigable waterway/ }),
-  ).toBeOnTheScreen();
+  const stopRow = await screen.findByRole('button', { name: 'Point is not on a navigable waterway' });
+  expect(stopRow).toHaveTextContent(/Destination/);
 });
 
 test('a via point is part of the route', async () => {

@@ -46,11 +46,11 @@ async function planAfterClosure() {
   return services;
 }
 
-test('the timeline lists the locks with their distance', async () => {
+test('the timeline gives a lock its time and distance', async () => {
   await launchToMap();
   await planRoute(luebeckToBerkenthin.start, luebeckToBerkenthin.end);
 
-  expect(screen.getAllByRole('button', { name: /km \d.*Lock/ })).toHaveLength(2);
+  expect(screen.getByRole('button', { name: /Büssau/ })).toHaveTextContent(/\d\d:\d\dkm 1\d\.\d.*Lock/);
 });
 
 test('tapping a bar of the height chart moves the map to its bridge', async () => {

@@ -26,3 +26,8 @@ input,
 textarea {
   outline: none;
 }
+
+/* Gives the map its own render surface. Chromium's software compositor otherwise culls the wrong end of a covered canvas. */
+.maplibregl-map {
+  filter: opacity(1);
+}
