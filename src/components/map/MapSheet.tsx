@@ -119,7 +119,7 @@ export function MapSheet({
         onLayout={measureFooter}
         style={[
           styles.footer,
-          Boolean(footer) && sheetIndex > restingIndex && styles.footerDivider,
+          Boolean(footer) && sheetIndex > RESTING_INDEX && styles.footerDivider,
           { paddingBottom: footer ? Math.max(bottomInset, spacing.md) : bottomInset },
         ]}
       >
