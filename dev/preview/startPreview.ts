@@ -1,6 +1,8 @@
+import { once } from 'node:events';
+import { createServer as createHttpServer } from 'node:http';
 import path from 'node:path';
 
-import type { BackendAddresses } from '../backend/addresses';
+import { type BackendAddresses, LOOPBACK_HOST } from '../backend/addresses';
 import type { Stop } from '../process/session';
 import { createViteConfig } from './viteConfig';
 
@@ -14,11 +16,16 @@ interface PreviewOptions {
 export async function startPreview({ port, addresses, networkDirectory }: PreviewOptions): Promise<Stop> {
   // Vite is an ES module, and this file is loaded as CommonJS.
   const { createServer } = await import('vite');
-  const server = await createServer({
+  const httpServer = createHttpServer();
+  const vite = await createServer({
     ...(await createViteConfig(addresses, networkDirectory)),
     cacheDir: path.resolve('node_modules/.vite'),
-    server: { host: '127.0.0.1', port, strictPort: true, warmup: { clientFiles: ['./main.tsx'] } },
+    // With a server of its own, Vite exits the process on SIGTERM, before the emulators have been stopped.
+    server: { middlewareMode: true, hmr: { server: httpServer }, warmup: { clientFiles: ['./main.tsx'] } },
   });
-  await server.listen();
-  return () => server.close();
+  await once(httpServer.on('request', vite.middlewares).listen(port, LOOPBACK_HOST), 'listening');
+  return async () => {
+    await vite.close();
+    httpServer.close().closeAllConnections();
+  };
 }
