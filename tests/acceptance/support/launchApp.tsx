@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { timeoutManager } from '@tanstack/react-query';
 import { cleanupAsync, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { deleteApp, getApps } from 'firebase/app';
 
@@ -11,6 +12,14 @@ import { resetMemoryStores } from '../../../src/stores/createStore';
 
 // A function's first call starts its process.
 configure({ asyncUtilTimeout: 30_000 });
+
+// The query cache's timers last for days, and would keep Jest from exiting.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout,
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearInterval,
+});
 
 export const addresses = getBackendAddresses('test');
 
