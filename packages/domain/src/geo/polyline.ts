@@ -1,15 +1,45 @@
-import { decode, encode } from '@googlemaps/polyline-codec';
+import { decode } from '@googlemaps/polyline-codec';
 
 import type { LatLng } from './coordinates';
 import { getDistanceM } from './spherical';
 
 const POLYLINE_PRECISION = 5;
+/** `String.fromCharCode` takes its codes as arguments, whose number engines limit. */
+const MAX_BATCH_CODE_COUNT = 4096;
 
+/** Rounds halves away from zero, as the format's reference encoder does. */
+function toPolylineUnits(degrees: number): number {
+  return (Math.sign(degrees) * Math.round(Math.abs(degrees) * 10 ** POLYLINE_PRECISION)) | 0;
+}
+
+/** Appends a zigzag-coded integer in groups of five bits, lowest first; bit 6 marks that another group follows. */
+function appendDelta(codes: number[], delta: number): void {
+  let bits = (delta << 1) ^ (delta >> 31);
+  for (; bits >= 0x20; bits >>= 5) {
+    codes.push((0x20 | (bits & 0x1f)) + 63);
+  }
+  codes.push(bits + 63);
+}
+
+/** Equals the codec's `encode`, whose arrays and strings for each point were the largest cost of a long route. */
 export function encodePolyline(points: readonly LatLng[]): string {
-  return encode(
-    points.map(({ lat, lon }) => [lat, lon]),
-    POLYLINE_PRECISION,
-  );
+  let encoded = '';
+  let codes: number[] = [];
+  let previousLat = 0;
+  let previousLon = 0;
+  for (const point of points) {
+    const lat = toPolylineUnits(point.lat);
+    const lon = toPolylineUnits(point.lon);
+    appendDelta(codes, lat - previousLat);
+    appendDelta(codes, lon - previousLon);
+    previousLat = lat;
+    previousLon = lon;
+    if (codes.length >= MAX_BATCH_CODE_COUNT) {
+      encoded += String.fromCharCode(...codes);
+      codes = [];
+    }
+  }
+  return encoded + String.fromCharCode(...codes);
 }
 
 export function decodePolyline(encoded: string): LatLng[] {

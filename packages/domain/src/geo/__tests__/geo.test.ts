@@ -1,3 +1,5 @@
+import { encode } from '@googlemaps/polyline-codec';
+
 import {
   decodePolyline,
   encodePolyline,
@@ -35,6 +37,14 @@ test('a polyline keeps five decimals through encoding', () => {
   expect(decodePolyline(encodePolyline([{ lat: 38.500004, lon: -120.20001 }]))).toEqual([
     { lat: 38.5, lon: -120.20001 },
   ]);
+});
+
+test("a long polyline in all four hemispheres is encoded as the format's reference encoder does", () => {
+  const pairs = Array.from({ length: 5000 }, (_, index) => [
+    90 * Math.sin(index ** 2 / 1e6),
+    180 * Math.cos(index / 7),
+  ]);
+  expect(encodePolyline(pairs.map(([lat, lon]) => ({ lat, lon })))).toBe(encode(pairs, 5));
 });
 
 test('a distance past the end of a polyline gives its last point', () => {
