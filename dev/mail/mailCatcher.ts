@@ -9,12 +9,7 @@ import { SMTPServer } from 'smtp-server';
 import { LOOPBACK_HOST } from '../backend/addresses';
 import type { BackendPorts } from '../ports';
 import type { Stop } from '../process/session';
-
-interface CaughtMail {
-  to: string;
-  subject?: string;
-  text?: string;
-}
+import type { CaughtMail } from './mailbox';
 
 /**
  * Starts an SMTP server that delivers nothing. It prints each message's subject, which holds the sign-in code, and

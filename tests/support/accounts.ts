@@ -5,7 +5,7 @@ import { PRESET_BOATS } from '@keelway/domain/boat';
 import { verifyPurchaseEndpoint } from '@keelway/domain/entitlement';
 
 import { createSyntheticRoute } from '../../dev/simulation/syntheticRoute';
-import { addresses, ports } from './backend';
+import { addresses } from './backend';
 import { callFunction } from './callFunction';
 import { createAccount, type TestAccount, type TestUser } from './users';
 
@@ -53,16 +53,4 @@ export function requestUserDocument(user: TestUser, subpath = '', init: RequestI
     ...init,
     headers: { Authorization: `Bearer ${user.idToken}` },
   });
-}
-
-/** Returns the messages that the mail catcher received for `email`, newest first. */
-export async function readMails(email: string): Promise<{ subject: string; text: string }[]> {
-  const response = await fetch(`http://127.0.0.1:${ports.mailbox}`);
-  const mails = (await response.json()) as { to: string; subject: string; text: string }[];
-  return mails.filter(mail => mail.to === email);
-}
-
-export async function readSignInCode(email: string): Promise<string> {
-  const [mail] = await readMails(email);
-  return /\d{6}/.exec(mail.text)?.[0] ?? '';
 }

@@ -24,7 +24,7 @@ export const premium: Translation<typeof english> = {
         description: 'Du nutzt die Gratisversion.',
       },
       active: {
-        label: 'Aktiv bis {{date}}',
+        label: 'Bis {{date}}',
         description: 'Dein Premium ist bis {{date}} aktiv.',
       },
       unlimited: {

@@ -3,7 +3,7 @@ import type { Translation } from '../Translation';
 
 export const routes: Translation<typeof english> = {
   routes: {
-    emptyTitle: 'Noch keine Routen – plane eine auf der Karte',
+    emptyTitle: 'Noch keine Routen –\nplane eine auf der Karte',
     emptyMessage: 'Halte die Karte gedrückt, um Start und Ziel zu setzen.',
     guestMessage: 'Melde dich an, um Routen zu speichern und auf all deinen Geräten zu finden.',
     openMap: 'Karte öffnen',

@@ -21,7 +21,7 @@ export const premium = {
         description: 'You are on the free plan.',
       },
       active: {
-        label: 'Active until {{date}}',
+        label: 'Until {{date}}',
         description: 'Your Premium is active until {{date}}.',
       },
       unlimited: {

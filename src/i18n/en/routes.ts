@@ -1,6 +1,6 @@
 export const routes = {
   routes: {
-    emptyTitle: 'No routes yet – plan one from the map',
+    emptyTitle: 'No routes yet –\nplan one from the map',
     emptyMessage: 'Touch and hold the map to set your start and destination.',
     guestMessage: 'Sign in to save your routes and find them on all your devices.',
     openMap: 'Open the map',

@@ -12,8 +12,7 @@ import { createStyles, useTheme } from '../../theme';
 const WIDTH = 286;
 const HEIGHT = 168;
 const WATERLINE_Y = 104;
-const LENGTH_LINE_Y = 148;
-const LENGTH_LABEL_GAP = 116;
+const LENGTH_LINE_Y = 136;
 const LABEL_WIDTH = 64;
 const SCALES: Record<BoatType, number> = { motor: 0.72, sail: 0.6, row: 0.72 };
 
@@ -78,10 +77,7 @@ export function DimensionDiagram({ type, length, draft, airDraft }: DimensionDia
           <G strokeWidth={1.5} fill="none">
             <Path d={`M${airDraftX - 4} ${topY}h8m-4 0V${WATERLINE_Y}m-4 0h8`} stroke={getLineColor(airDraft)} />
             <Path d={`M${draftX - 4} ${WATERLINE_Y}h8m-4 0V${keelY}m-4 0h8`} stroke={getLineColor(draft)} />
-            <Path
-              d={`M${sternX} ${LENGTH_LINE_Y - 4}v8m0 -4H${(WIDTH - LENGTH_LABEL_GAP) / 2}m${LENGTH_LABEL_GAP} 0H${bowX}m0 -4v8`}
-              stroke={getLineColor(length)}
-            />
+            <Path d={`M${sternX} ${LENGTH_LINE_Y - 4}v8m0 -4H${bowX}m0 -4v8`} stroke={getLineColor(length)} />
           </G>
         </Svg>
         <View style={styles.airDraftLabel}>{renderLabel(t('boatEditor.fields.airDraftM'), airDraft)}</View>
@@ -112,7 +108,7 @@ const useStyles = createStyles(({ colors, spacing }) => ({
   draftLabel: { position: 'absolute', right: 0, top: WATERLINE_Y + spacing.xxs, width: LABEL_WIDTH - spacing.sm },
   lengthLabel: {
     position: 'absolute',
-    top: 2 * LENGTH_LINE_Y - HEIGHT,
+    top: LENGTH_LINE_Y,
     bottom: 0,
     left: 0,
     right: 0,

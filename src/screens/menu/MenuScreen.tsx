@@ -1,11 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { RowGroup } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
+import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { APP_VERSION } from '../../config/versions';
 import { useAccount } from '../../hooks/account/useAccount';
@@ -50,7 +52,13 @@ export function MenuScreen({ navigation }: TabScreenProps<'Menu'>): ReactElement
           icon="star-four-points-outline"
           title={t('premium.name')}
           value={plan.tone === 'neutral' ? plan.label : undefined}
-          trailing={plan.tone !== 'neutral' && <Badge tone={plan.tone} label={plan.label} />}
+          trailing={
+            plan.tone !== 'neutral' && (
+              <Row style={styles.planBadge}>
+                <Badge tone={plan.tone} label={plan.label} />
+              </Row>
+            )
+          }
           onPress={() => navigation.navigate('Premium')}
         />
       </RowGroup>
@@ -107,3 +115,6 @@ export function MenuScreen({ navigation }: TabScreenProps<'Menu'>): ReactElement
     </Screen>
   );
 }
+
+// The badge takes only the width that the row's title leaves, so large text wraps the badge and not the title.
+const styles = StyleSheet.create({ planBadge: { flexBasis: 0, flexGrow: 100, justifyContent: 'flex-end' } });

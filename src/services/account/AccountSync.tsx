@@ -32,9 +32,9 @@ function useSessionSync(): void {
   );
 }
 
-/** Reads the data at every launch, however recent the device's copy is. */
-function useLaunchRefresh(name: AccountDataName): void {
-  useQuery({ ...useAccountClient().getQueryOptions(name), refetchOnMount: 'always' });
+/** Reads the data at every launch and reconnect, however recent the device's copy is. */
+function useRefresh(name: AccountDataName): void {
+  useQuery({ ...useAccountClient().getQueryOptions(name), refetchOnMount: 'always', refetchOnReconnect: 'always' });
 }
 
 function useStoreReceipts(): void {
@@ -46,10 +46,10 @@ function useStoreReceipts(): void {
 /** Keeps the device in step with Firebase Authentication, the account's documents and the store. Renders nothing. */
 export function AccountSync(): null {
   useSessionSync();
-  useLaunchRefresh('profile');
-  useLaunchRefresh('entitlement');
-  useLaunchRefresh('boats');
-  useLaunchRefresh('routes');
+  useRefresh('profile');
+  useRefresh('entitlement');
+  useRefresh('boats');
+  useRefresh('routes');
   usePreferenceSync();
   useStoreReceipts();
   return null;

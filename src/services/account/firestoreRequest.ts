@@ -1,5 +1,6 @@
 import { ApiError, type ApiErrorCode } from '@keelway/domain/api';
-import { collection, doc, type Firestore, FirestoreError, type FirestoreErrorCode } from 'firebase/firestore/lite';
+import { FirebaseError } from 'firebase/app';
+import { collection, doc, type Firestore, type FirestoreErrorCode } from 'firebase/firestore/lite';
 import { ZodError } from 'zod';
 
 import type { ConnectivityService } from '../connectivity';
@@ -22,8 +23,9 @@ const API_CODE_BY_FIRESTORE_CODE: Partial<Record<FirestoreErrorCode, ApiErrorCod
 };
 
 function toApiError(error: unknown): unknown {
-  if (error instanceof FirestoreError) {
-    return new ApiError(API_CODE_BY_FIRESTORE_CODE[error.code] ?? 'INTERNAL', error.message);
+  // The SDK resets the prototype of a FirestoreError, so it is an instance of FirebaseError only.
+  if (error instanceof FirebaseError) {
+    return new ApiError(API_CODE_BY_FIRESTORE_CODE[error.code as FirestoreErrorCode] ?? 'INTERNAL', error.message);
   }
   return error instanceof ZodError ? new ApiError('INVALID_RESPONSE', error.message) : error;
 }

@@ -1,5 +1,6 @@
 export * from './account';
 export * from './actions';
 export * from './faults';
+export * from './forms';
 export * from './launchApp';
 export * from './faultProxy';

@@ -12,6 +12,7 @@ import { saveRouteEndpoint } from '@keelway/domain/savedRoute';
 import { MS_PER_MINUTE } from '@keelway/domain/time';
 import { SMTPServer } from 'smtp-server';
 
+import { readMails, readSignInCode } from '../../../../dev/mail/mailbox';
 import {
   adminAuth,
   callFunction,
@@ -19,8 +20,6 @@ import {
   createFreeAccount,
   createGuest,
   createSaveRouteRequest,
-  readMails,
-  readSignInCode,
   requestIdToken,
   requestUserDocument,
   TEST_PREFERENCES,
@@ -36,7 +35,7 @@ const getWrongCode = code => (code === '000000' ? '000001' : '000000');
 
 async function receiveCode(email) {
   await callFunction(requestCodeEndpoint, { email }, await createGuest());
-  return readSignInCode(email);
+  return readSignInCode('test', email);
 }
 
 async function submitCode(email, code) {
@@ -55,7 +54,7 @@ describe('requestCode', () => {
 
     await callFunction(requestCodeEndpoint, { email, language: 'de' }, await createGuest());
 
-    expect(await readMails(email)).toMatchObject([
+    expect(await readMails('test', email)).toMatchObject([
       { subject: expect.stringMatching(/^\d{6} ist dein/), text: expect.stringContaining('für 10 Minuten') },
     ]);
   });
