@@ -1,5 +1,5 @@
 import { decodePolyline, getBounds, type LatLng } from '@keelway/domain/geo';
-import { type ReactElement, useMemo, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
@@ -120,5 +120,12 @@ function RouteResult({ route }: { route: PlannedRoute }): ReactElement {
 
 export function RouteResultScreen(): ReactElement | null {
   const route = usePlannedRouteStore(state => state.route);
+  const navigation = useAppNavigation();
+  // A session that the server ends clears the store while this screen is open.
+  useEffect(() => {
+    if (!route) {
+      navigation.popTo('Tabs');
+    }
+  }, [route, navigation]);
   return route && <RouteResult route={route} />;
 }
