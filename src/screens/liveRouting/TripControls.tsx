@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
+import { MapCredits } from '../../components/map/MapCredits';
 import { SampleDataLabel } from '../../components/map/SampleDataLabel';
 import { useTripSettingsStore } from '../../stores/tripStore';
 import { createStyles, useTheme } from '../../theme';
@@ -32,6 +33,7 @@ export function TripControls({ isSampleData, isFollowing, onFollow, onToggleNigh
           style={styles.button}
         />
         {isSampleData && <SampleDataLabel />}
+        <MapCredits hasSampleLabel={false} />
       </View>
       <View style={styles.column}>
         <IconButton
