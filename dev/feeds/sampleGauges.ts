@@ -5,6 +5,8 @@ import { listSamplePoints } from './sampleRegionData';
 
 const READING_INTERVAL_MS = 15 * MS_PER_MINUTE;
 const HISTORY_READING_COUNT = 24;
+/** A high water at Cuxhaven. The wave arrives later further east, so tidal gauges roughly follow the predictions. */
+const CREST = { timeMs: Date.parse('2027-01-10T13:53:00Z'), lon: 8.72, delayMsPerDegree: 2.8 * MS_PER_HOUR };
 
 /** A model-written gauge whose level oscillates around `meanCm`. */
 export interface SampleGauge extends LatLng {
@@ -20,7 +22,7 @@ export interface SampleReading {
   valueCm: number;
 }
 
-const TIDAL = { meanCm: 520, amplitudeCm: 160, periodHours: 12.42 };
+const TIDAL = { meanCm: 520, amplitudeCm: 160, periodHours: 12.4206 };
 const RIVER = { meanCm: 480, amplitudeCm: 60, periodHours: 140 };
 const STILL = { meanCm: 502, amplitudeCm: 12, periodHours: 27 };
 
@@ -53,7 +55,8 @@ export const AMERICAN_GAUGES: SampleGauge[] = [
 export function simulateReadings(gauge: SampleGauge, nowMs: number): SampleReading[] {
   return Array.from({ length: HISTORY_READING_COUNT }, (_, index) => {
     const timeMs = nowMs - (nowMs % READING_INTERVAL_MS) - index * READING_INTERVAL_MS;
-    const phase = (2 * Math.PI * timeMs) / (gauge.periodHours * MS_PER_HOUR) - gauge.lon;
-    return { timeMs, valueCm: Math.round(gauge.meanCm + gauge.amplitudeCm * Math.sin(phase)) };
+    const crestMs = CREST.timeMs + (gauge.lon - CREST.lon) * CREST.delayMsPerDegree;
+    const phase = (2 * Math.PI * (timeMs - crestMs)) / (gauge.periodHours * MS_PER_HOUR);
+    return { timeMs, valueCm: Math.round(gauge.meanCm + gauge.amplitudeCm * Math.cos(phase)) };
   });
 }

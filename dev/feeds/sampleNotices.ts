@@ -1,6 +1,8 @@
 import { type NoticeDraft, noticeDraftsSchema } from '@keelway/domain/notice';
 import { formatInstant, MS_PER_DAY, MS_PER_HOUR } from '@keelway/domain/time';
 
+import { findSampleLine } from './sampleRegionData';
+
 /** Model-written notices in the sample region, dated relative to `nowMs`. None limits one of the sample trips. */
 export function createSampleNotices(nowMs: number): NoticeDraft[] {
   const inDays = (dayCount: number): string => formatInstant(nowMs - (nowMs % MS_PER_HOUR) + dayCount * MS_PER_DAY);
@@ -61,15 +63,15 @@ export function createSampleNotices(nowMs: number): NoticeDraft[] {
     },
     {
       // Too old for the news list, and still valid for routing.
-      id: 'sample-lombardsbruecke',
-      title: 'Scaffolding under the Lombardsbrücke',
-      body: 'Scaffolding hangs in all three arches while the vaults are restored.',
-      region: 'Alster · Hamburg',
+      id: 'sample-flemhude',
+      title: 'Shoal in the Flemhuder See',
+      body: 'Silt has built up in the channel to the anchorage. It will be dredged next season.',
+      region: 'Kiel Canal',
       publishedAt: inDays(-45),
       validFrom: inDays(-40),
-      positions: [{ lat: 53.5572, lon: 9.9985 }],
-      limitationCode: 'CLEHEI',
-      valueM: 2.4,
+      positions: [findSampleLine('Flemhuder See')[3]],
+      limitationCode: 'AVADEP',
+      valueM: 1.1,
     },
   ]);
 }

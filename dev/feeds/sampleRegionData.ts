@@ -2,7 +2,7 @@ import type { LatLng } from '@keelway/domain/geo';
 
 import { listSampleFeatures } from '../sampleRegion';
 
-export interface SamplePoint extends LatLng {
+interface SamplePoint extends LatLng {
   tags: Record<string, string>;
 }
 

@@ -7,7 +7,7 @@ import { mergeTargets } from './aisCells';
 const MAX_REMEMBERED_NAME_COUNT = 100_000;
 
 /** Decodes and stores one batch of sentences; resolves to the number of vessels with a current position in it. */
-export type IngestBatch = (text: string, nowMs: number) => Promise<number>;
+type IngestBatch = (text: string, nowMs: number) => Promise<number>;
 
 /** A name arrives minutes apart from the positions, so it is remembered and stored with the vessel's next position. */
 export function createBatchIngester(storeTargets: (targets: AisTarget[], nowMs: number) => Promise<void>): IngestBatch {

@@ -10,7 +10,7 @@ import { listCellIds, mergeTargets } from './aisCells';
 const CACHE_TTL_MS = 3 * MS_PER_SECOND;
 const MAX_CACHED_CELL_COUNT = 200;
 
-export type GetTargets = (bounds: Bounds, nowMs: number) => Promise<ResponseOf<typeof aisEndpoint>>;
+type GetTargets = (bounds: Bounds, nowMs: number) => Promise<ResponseOf<typeof aisEndpoint>>;
 
 export function createTargetGetter(readCell: (cellId: string) => Promise<AisTarget[]>): GetTargets {
   const targetsByCell = new LRUCache<string, AisTarget[]>({

@@ -22,7 +22,7 @@ export interface FeedOptions {
 export type QueryParameters = Record<string, string | number | boolean | undefined>;
 
 /** Requests `path` below the base URL and validates the body. Every failure is a FEED_UNAVAILABLE error. */
-export type FetchJson = <Schema extends z.ZodType>(
+type FetchJson = <Schema extends z.ZodType>(
   path: string,
   parameters: QueryParameters,
   schema: Schema,

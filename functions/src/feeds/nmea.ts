@@ -16,9 +16,9 @@ const SENTENCE_PATTERN =
   /(?:\\(?<tagBlock>[^\\\r\n]{1,200})\\)?(?<sentence>![A-Z]{2}VD[MO],\d,\d,(?<sessionKey>\d?,\w?),[0-W`-w]{1,200},\d\*[\dA-Fa-f]{2})/g;
 const TAG_BLOCK_TIME_PATTERN = /(?:^|,)c:(\d+)/;
 
-export type PositionReport = Omit<AisTarget, 'name'>;
+type PositionReport = Omit<AisTarget, 'name'>;
 
-export interface AisBatch {
+interface AisBatch {
   reports: PositionReport[];
   nameByMmsi: Map<string, string>;
 }

@@ -18,7 +18,7 @@ const MARINE_VARIABLES = { waveHeightM: 'wave_height', wavePeriodSec: 'wave_peri
 
 type Step<Field extends string> = Pick<Conditions, 'timeMs'> & Record<Field, number | null>;
 
-export interface Series<Field extends string> {
+interface Series<Field extends string> {
   current: Step<Field> | null;
   hourly: Step<Field>[];
 }

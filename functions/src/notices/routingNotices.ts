@@ -13,7 +13,7 @@ const READ_TIMEOUT_MS = 8 * MS_PER_SECOND;
  * Resolves to the notices that can affect a trip from `fromMs` on, or to null when they cannot be read.
  * The array instance stays the same until the cache expires, so the router can memoise on it.
  */
-export type GetRoutingNotices = (fromMs: number) => Promise<readonly Notice[] | null>;
+type GetRoutingNotices = (fromMs: number) => Promise<readonly Notice[] | null>;
 
 export function createRoutingNoticeGetter(
   listNotices: (fromMs: number) => Promise<Notice[]>,

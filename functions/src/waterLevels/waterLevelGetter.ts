@@ -16,7 +16,7 @@ const MAX_READING_AGE_MS = 30 * MS_PER_DAY;
 const MID_ATLANTIC_LON = -30;
 
 /** Returns the nearest gauges within `radiusKm`, or throws FEED_UNAVAILABLE. */
-export type GetWaterLevels = (position: LatLng, radiusKm: number) => Promise<WaterLevel[]>;
+type GetWaterLevels = (position: LatLng, radiusKm: number) => Promise<WaterLevel[]>;
 
 async function findWaterLevels<FeedGauge extends Gauge>(
   feed: GaugeFeed<FeedGauge>,

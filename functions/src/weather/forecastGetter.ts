@@ -31,7 +31,7 @@ const UNKNOWN_CONDITIONS: Omit<Conditions, 'timeMs'> = {
 };
 
 /** Returns one forecast for each position, or throws FEED_UNAVAILABLE. */
-export type GetForecasts = (positions: LatLng[], forecastHours: number) => Promise<Forecast[]>;
+type GetForecasts = (positions: LatLng[], forecastHours: number) => Promise<Forecast[]>;
 
 function getCellKey(position: LatLng): string {
   const { lat, lon } = roundPosition(position, CELL_SIZE_DEG);

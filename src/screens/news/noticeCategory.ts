@@ -2,7 +2,7 @@ import { hasLimitationCode, type Notice } from '@keelway/domain/notice';
 
 import type { Tone } from '../../theme';
 
-export interface NoticeCategory {
+interface NoticeCategory {
   key: 'closure' | 'restriction' | 'information';
   tone: Tone;
 }

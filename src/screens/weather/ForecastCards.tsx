@@ -19,7 +19,7 @@ interface ForecastCardProps {
 }
 
 /** The 48 hours from the start of the present hour. */
-export function getForecastPeriod(nowMs: number): Interval {
+function getForecastPeriod(nowMs: number): Interval {
   const startMs = nowMs - (nowMs % MS_PER_HOUR);
   return { startMs, endMs: startMs + DEFAULT_FORECAST_HOURS * MS_PER_HOUR };
 }
@@ -45,7 +45,7 @@ export function WindCard({ forecast, nowMs }: ForecastCardProps): ReactElement {
   const seriesList: ChartSeries[] = [
     {
       label: t('weather.windLegend', { unit: formatSpeed(0).unit }),
-      color: 'primary',
+      color: 'primaryText',
       samples: listSamples(steps, 'windKmh', convertSpeed),
     },
     {
@@ -100,7 +100,7 @@ export function WaveCard({ forecast, nowMs }: ForecastCardProps): ReactElement |
         )}
       </CardHeader>
       <ForecastChart
-        seriesList={[{ label: title, color: 'primary', samples: listSamples(steps, 'waveHeightM', convertHeight) }]}
+        seriesList={[{ label: title, color: 'primaryText', samples: listSamples(steps, 'waveHeightM', convertHeight) }]}
         period={getForecastPeriod(nowMs)}
         utcOffsets={forecast.utcOffsets}
         accessibilityLabel={t('weather.waveSummary', { height: formatHeight(maxHeightM).text })}

@@ -21,6 +21,8 @@ import {
 const PLOT = { left: 28, top: 8, bottom: 104 };
 const CHART_HEIGHT = 126;
 const TIME_LABEL_WIDTH = 64;
+/** Keeps a weekday's label clear of "Now". */
+const MIN_WEEKDAY_OFFSET = 44;
 /** The labels must fit the fixed plot; the chart's accessibility label and the three-hourly list carry the same data. */
 const MAX_LABEL_FONT_SCALE = 1.2;
 const LEGEND_LINE = { width: 16, height: 4 };
@@ -106,7 +108,9 @@ export function ForecastChart({
   const getY = createScale([0, gridValues[gridValues.length - 1]], [PLOT.bottom, PLOT.top]);
   const ticks = listTimeTicks(period, utcOffsets);
   const labelledTicks = ticks.filter(
-    ({ timeMs }) => getX(timeMs) > PLOT.left + TIME_LABEL_WIDTH * 0.8 && getX(timeMs) < width - TIME_LABEL_WIDTH / 4,
+    ({ timeMs, isMidnight }) =>
+      getX(timeMs) - PLOT.left > (isMidnight ? MIN_WEEKDAY_OFFSET : TIME_LABEL_WIDTH) &&
+      width - getX(timeMs) > TIME_LABEL_WIDTH / 4,
   );
 
   return (

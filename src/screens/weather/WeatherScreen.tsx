@@ -73,9 +73,9 @@ export function WeatherScreen({ navigation, route }: TabScreenProps<'Weather'>):
   const station = tides.data?.prediction?.station;
   const notes = [
     t('weather.localTimeNote'),
-    forecast && t('weather.credit'),
-    forecast?.waveStatus === 'available' && t('weather.marineCredit'),
-    station && t('tides.credit', { attribution: station.attribution }),
+    ...(forecast ? [t('weather.credit')] : []),
+    ...(forecast?.waveStatus === 'available' ? [t('weather.marineCredit')] : []),
+    ...(station ? [t('tides.credit', { attribution: station.attribution })] : []),
   ];
 
   return (
@@ -119,9 +119,13 @@ export function WeatherScreen({ navigation, route }: TabScreenProps<'Weather'>):
             {({ levels }) => <WaterLevelsCard levels={levels} position={position} />}
           </QueryCard>
         )}
-        <Text variant="caption" color="textSecondary">
-          {notes.filter(Boolean).join(' ')}
-        </Text>
+        <Column gap="sm">
+          {notes.map(note => (
+            <Text key={note} variant="footnote" color="textSecondary">
+              {note}
+            </Text>
+          ))}
+        </Column>
       </Column>
     </Screen>
   );

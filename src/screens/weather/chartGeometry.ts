@@ -11,12 +11,12 @@ export interface ChartSample {
   value: number | null;
 }
 
-export interface ChartPoint {
+interface ChartPoint {
   x: number;
   y: number;
 }
 
-export interface TimeTick {
+interface TimeTick {
   timeMs: number;
   offsetMin: number;
   isMidnight: boolean;

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { useAisLayerStore } from '../aisLayerStore';
 import { loadPersistedStores } from '../createStore';
 import { useMapCameraStore } from '../mapCameraStore';
 import { useMapLayerStore } from '../mapLayerStore';
@@ -7,6 +8,7 @@ import { useRecentPlaceStore } from '../recentPlaceStore';
 import storageV1 from './fixtures/mapStorage.v1.json';
 
 it.each([
+  ['keelway.aisLayer', useAisLayerStore],
   ['keelway.mapCamera', useMapCameraStore],
   ['keelway.mapLayers', useMapLayerStore],
   ['keelway.recentPlaces', useRecentPlaceStore],

@@ -5,7 +5,7 @@ import { type Bounds, boundsSchema, latLngSchema } from '../geo';
 import { instantSchema, MS_PER_MINUTE, MS_PER_SECOND } from '../time';
 
 export const AIS_POLL_INTERVAL_MS = 15 * MS_PER_SECOND;
-export const MAX_AIS_SPAN_DEG = 2;
+const MAX_AIS_SPAN_DEG = 2;
 export const MAX_AIS_TARGET_COUNT = 100;
 const STALE_AGE_MS = 3 * MS_PER_MINUTE;
 const EXPIRED_AGE_MS = 10 * MS_PER_MINUTE;
@@ -34,7 +34,7 @@ export const aisEndpoint = {
   responseSchema: z.object({ targets: z.array(aisTargetSchema), totalCount: z.number().int() }),
 } satisfies Endpoint;
 
-export type AisFreshness = 'fresh' | 'stale' | 'expired';
+type AisFreshness = 'fresh' | 'stale' | 'expired';
 
 export function getAisFreshness(target: Pick<AisTarget, 'receivedAt'>, nowMs: number): AisFreshness {
   const ageMs = nowMs - Date.parse(target.receivedAt);

@@ -6,7 +6,7 @@ import { instantSchema, type Interval, MS_PER_DAY } from '../time';
 /** Notices to Skippers codes whose `valueM` is the available height, width, depth or length. */
 export const DIMENSION_LIMITATION_CODES = ['CLEHEI', 'CLEWID', 'AVADEP', 'AVALEN'] as const;
 /** `OBSTRU` blocks. `NOSERV` closes a lock, and keeps a movable bridge from opening. */
-export const CLOSURE_LIMITATION_CODES = ['OBSTRU', 'NOSERV'] as const;
+const CLOSURE_LIMITATION_CODES = ['OBSTRU', 'NOSERV'] as const;
 /** Codes that are shown to the skipper and do not change a route. */
 const INFORMATIVE_LIMITATION_CODES = [
   'ALTER',
@@ -33,7 +33,7 @@ const INFORMATIVE_LIMITATION_CODES = [
 ] as const;
 
 export const ROUTING_LIMITATION_CODES = [...CLOSURE_LIMITATION_CODES, ...DIMENSION_LIMITATION_CODES] as const;
-export const LIMITATION_CODES = [...ROUTING_LIMITATION_CODES, ...INFORMATIVE_LIMITATION_CODES] as const;
+const LIMITATION_CODES = [...ROUTING_LIMITATION_CODES, ...INFORMATIVE_LIMITATION_CODES] as const;
 export type LimitationCode = (typeof LIMITATION_CODES)[number];
 
 /** A notice position applies to the nearest structure or segment within this distance. */

@@ -37,7 +37,7 @@ export const tidesEndpoint = {
   responseSchema: z.object({ prediction: tidePredictionSchema.nullable() }),
 } satisfies Endpoint;
 
-export interface TideState {
+interface TideState {
   heightM: number;
   isRising: boolean;
 }

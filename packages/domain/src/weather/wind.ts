@@ -1,15 +1,5 @@
-import { normalizeBearingDeg } from '../geo';
-
-const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'] as const;
-export type CompassPoint = (typeof COMPASS_POINTS)[number];
-
 /** The lowest speed of Beaufort forces 1 to 12, in whole km/h. */
 const BEAUFORT_THRESHOLDS_KMH = [1, 6, 12, 20, 29, 39, 50, 62, 75, 89, 103, 118];
-
-export function getCompassPoint(bearingDeg: number): CompassPoint {
-  const sectorDeg = 360 / COMPASS_POINTS.length;
-  return COMPASS_POINTS[Math.round(normalizeBearingDeg(bearingDeg) / sectorDeg) % COMPASS_POINTS.length];
-}
 
 export function getBeaufortForce(windKmh: number): number {
   return BEAUFORT_THRESHOLDS_KMH.filter(thresholdKmh => Math.round(windKmh) >= thresholdKmh).length;

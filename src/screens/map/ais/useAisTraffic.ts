@@ -9,7 +9,7 @@ import { useCurrentTimeMs } from '../../../hooks/useCurrentTimeMs';
 import { useAisLayerStore } from '../../../stores/aisLayerStore';
 import { getRequestBounds, selectVisibleTargets } from './aisArea';
 
-export interface AisTraffic {
+interface AisTraffic {
   status: 'off' | 'zoomedOut' | 'loading' | 'failed' | 'truncated' | 'ready';
   /** After a failed poll these are the last known ones, which age as usual. */
   targets: AisTarget[];
