@@ -4,14 +4,14 @@ import { launchToMap, pressButton } from './support';
 
 const renderError = new Error('Simulated render error');
 
-/** Makes the next render fail, through a service that components read while they render. */
+/** Makes a service that components read while they render throw, and goes offline to cause a render. */
 async function crashApp({ connectivity }) {
   const isOnlineSpy = jest.spyOn(connectivity, 'isOnline').mockImplementation(() => {
     throw renderError;
   });
   // React logs every error that a boundary catches.
   const consoleSpy = jest.spyOn(console, 'error').mockImplementation(() => {});
-  await act(async () => connectivity.setOnline(true));
+  await act(async () => connectivity.setOnline(false));
   isOnlineSpy.mockRestore();
   consoleSpy.mockRestore();
 }

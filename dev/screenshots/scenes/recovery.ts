@@ -14,7 +14,7 @@ export const scenes: Scene[] = [
         connectivity.isOnline = () => {
           throw new Error(message);
         };
-        connectivity.setOnline(true);
+        connectivity.setOnline(false);
       }, ERROR_MESSAGE);
       await app.waitForText(app.t('recovery.title'));
       await app.capture('recovery');
