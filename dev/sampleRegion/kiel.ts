@@ -8,6 +8,8 @@ export const BRUNSBUETTEL_ROADSTEAD = '53.8780 9.1150';
 
 const HOLTENAU_ROADSTEAD = '54.3655 10.1700';
 const SCHWENTINE_MOUTH = '54.3365 10.1650';
+const CANAL_ENTRANCE = '54.3650 10.1540';
+const DUESTERNBROOK = '54.3385 10.1590';
 const LABOE_ROADSTEAD = '54.4035 10.2050';
 const FLEMHUDE_JUNCTION = '54.3440 9.9640';
 const OBEREIDER_JUNCTION = '54.3170 9.7110';
@@ -43,7 +45,7 @@ function drawFjord(): Feature[] {
 
 function drawCanal(): Feature[] {
   return [
-    ...drawWaterway(CANAL, `${HOLTENAU_ROADSTEAD}, 54.3650 10.1540, 54.3655 10.1420`),
+    ...drawWaterway(CANAL, `${HOLTENAU_ROADSTEAD}, ${CANAL_ENTRANCE}, 54.3655 10.1420`),
     drawLine('54.3655 10.1420, 54.3662 10.1374', {
       ...CANAL,
       ...tagLock('Schleuse Kiel-Holtenau', 310, 42, { opening_hours: '24/7', vhf: '12' }),
@@ -82,7 +84,11 @@ function drawCanal(): Feature[] {
 function drawSideWaters(): Feature[] {
   const approach = { ...FJORD, depth: '4', maxspeed: '10' };
   return [
-    drawLine(`${SCHWENTINE_MOUTH}, 54.3385 10.1590`, { ...approach, name: 'Einfahrt Düsternbrook' }),
+    drawLine(`${SCHWENTINE_MOUTH}, ${DUESTERNBROOK}`, { ...approach, name: 'Einfahrt Düsternbrook' }),
+    ...drawWaterway(
+      { ...approach, name: 'Wiker Bucht' },
+      `${DUESTERNBROOK}, 54.3480 10.1585, 54.3600 10.1570, ${CANAL_ENTRANCE}`,
+    ),
     drawLine(`${LABOE_ROADSTEAD}, 54.4035 10.2145`, { ...approach, name: 'Einfahrt Laboe' }),
     ...drawWaterway(
       { waterway: 'link', name: 'Flemhuder See', boat: 'yes', depth: '3' },
