@@ -5,7 +5,7 @@ import type { Feature } from 'geojson';
 import type { Plugin } from 'vite';
 
 import { listWaterPolygons } from '../../functions/src/offlinePack/waterPolygons';
-import { padBounds } from '../../src/utils/mapCamera';
+import { growBounds } from '../../src/utils/mapCamera';
 
 /** The MapLibre zoom from which each kind of settlement is labelled. */
 const MIN_ZOOM_BY_KIND: Record<string, number> = { city: 3, town: 7.5, village: 10 };
@@ -56,8 +56,12 @@ export function createBaseMapPlugin(networkDirectory: string): Plugin {
       server.middlewares.use('/base-map', (request, response) => {
         const query = new URLSearchParams(request.url?.split('?')[1]);
         const [west, south, east, north] = (query.get('bounds') ?? '').split(',').map(Number);
-        const bounds = padBounds({ west, south, east, north }, 0.5);
-        const features = [...(mesh ? listWaters(mesh, bounds) : []), ...listWaterways(places, bounds), ...listTowns(places, bounds, Number(query.get('zoom')))];
+        const bounds = growBounds({ west, south, east, north }, 0.5);
+        const features = [
+          ...(mesh ? listWaters(mesh, bounds) : []),
+          ...listWaterways(places, bounds),
+          ...listTowns(places, bounds, Number(query.get('zoom'))),
+        ];
         response.setHeader('Content-Type', 'application/json');
         response.end(JSON.stringify({ type: 'FeatureCollection', features }));
       });

@@ -37,7 +37,7 @@ export function fitCamera(bounds: Bounds, size: Size): MapCamera {
 }
 
 /** Grows `bounds` on each side by `fraction` of their size, within the valid coordinate range. */
-export function padBounds({ west, south, east, north }: Bounds, fraction: number): Bounds {
+export function growBounds({ west, south, east, north }: Bounds, fraction: number): Bounds {
   const lonPadding = (east - west) * fraction;
   const latPadding = (north - south) * fraction;
   return {

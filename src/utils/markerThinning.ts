@@ -1,7 +1,7 @@
 import { isWithinBounds, type LatLng, type MercatorPoint, projectToMercator } from '@keelway/domain/geo';
 
 import type { MapViewport } from '../services/map';
-import { getWorldSize, padBounds } from './mapCamera';
+import { getWorldSize, growBounds } from './mapCamera';
 
 export interface MarkerCandidate {
   position: LatLng;
@@ -15,7 +15,7 @@ export function thinMarkers<Candidate extends MarkerCandidate>(
   viewport: MapViewport,
   maxCount: number,
 ): Candidate[] {
-  const bounds = padBounds(viewport.bounds, 0.5);
+  const bounds = growBounds(viewport.bounds, 0.5);
   const worldSize = getWorldSize(viewport.zoom);
   const placed: { candidate: Candidate; point: MercatorPoint }[] = [];
   for (const candidate of candidates) {

@@ -3,7 +3,7 @@ import type { ChartTile } from '@keelway/domain/offlinePack';
 import type { Poi } from '@keelway/domain/places';
 
 import type { MapViewport } from '../services/map';
-import { getMetersPerPoint, padBounds } from './mapCamera';
+import { getMetersPerPoint, growBounds } from './mapCamera';
 
 /** Each shape is a native view, so only the largest are drawn. */
 const MAX_SHAPE_COUNT_PER_KIND = 150;
@@ -90,7 +90,7 @@ export function createChartModel(chartTiles: readonly ChartTile[]): {
 
   return {
     selectShapes(viewport) {
-      const bounds = padBounds(viewport.bounds, 0.25);
+      const bounds = growBounds(viewport.bounds, 0.25);
       const metersPerPoint = getMetersPerPoint(viewport);
       const spacingM = MIN_VERTEX_SPACING_POINTS * metersPerPoint;
       const selectVisible = (shapes: IndexedShape[]): ChartShape[] =>

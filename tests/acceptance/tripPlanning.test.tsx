@@ -122,7 +122,7 @@ test('a day without a mooring in reach says so', async () => {
     await pressButton('Fewer hours a day');
   }
 
-  expect(await screen.findAllByText('No mooring within 2 hours')).not.toHaveLength(0);
+  expect(await screen.findAllByText('No mooring in reach on this day')).not.toHaveLength(0);
 });
 
 test('a free user is offered Premium instead of the departure comparison', async () => {

@@ -1,5 +1,4 @@
 import type { Notice } from '@keelway/domain/notice';
-import type { DataGap, RouteResponse } from '@keelway/domain/route';
 import { MS_PER_DAY, MS_PER_MINUTE, MS_PER_SECOND } from '@keelway/domain/time';
 import * as logger from 'firebase-functions/logger';
 import { LRUCache } from 'lru-cache';
@@ -33,24 +32,5 @@ export function createRoutingNoticeGetter(
       logger.error('The notices could not be read', error);
       return null;
     }
-  };
-}
-
-/** Marks a route that was planned without the notices, so that it is never reported as passable. */
-export function markNoticesUnavailable(route: RouteResponse): RouteResponse {
-  const gap: DataGap = {
-    kind: 'noticesUnavailable',
-    segmentIndex: 0,
-    structureIndex: null,
-    startKm: 0,
-    endKm: route.distanceKm,
-    position: route.stops[0].snapped,
-    name: null,
-    noticeId: null,
-  };
-  return {
-    ...route,
-    dataGaps: [gap, ...route.dataGaps],
-    navigability: route.navigability === 'blocked' ? 'blocked' : 'unverified',
   };
 }

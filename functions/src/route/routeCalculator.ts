@@ -1,9 +1,9 @@
-import type { RouteRequest, RouteResponse } from '@keelway/domain/route';
+import { addRouteWideGap, type RouteRequest, type RouteResponse } from '@keelway/domain/route';
 import { loadNetwork, planRoute } from '@keelway/router';
 
 import type { Dependencies } from '../dependencies';
 import { listRoutingNotices } from '../notices/noticeStore';
-import { createRoutingNoticeGetter, markNoticesUnavailable } from '../notices/routingNotices';
+import { createRoutingNoticeGetter } from '../notices/routingNotices';
 
 /** Loads the network, and returns the handler of the `route` function. */
 export function createRouteCalculator({
@@ -21,7 +21,7 @@ export function createRouteCalculator({
     const departureMs = request.departureAt === undefined ? nowMs : Date.parse(request.departureAt);
     const notices = await getNotices(Math.min(nowMs, departureMs));
     if (notices === null) {
-      return markNoticesUnavailable(planRoute(network, request, { nowMs }));
+      return addRouteWideGap(planRoute(network, request, { nowMs }), 'noticesUnavailable');
     }
     return planRoute(network, request, { nowMs, notices });
   };

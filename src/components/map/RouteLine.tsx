@@ -4,7 +4,7 @@ import { memo, type ReactElement, useMemo } from 'react';
 import type { MapPolylineProps } from '../../services/map';
 import { useServices } from '../../services/ServicesContext';
 import { type Palette, useTheme } from '../../theme';
-import { getMetersPerPoint, padBounds } from '../../utils/mapCamera';
+import { getMetersPerPoint, growBounds } from '../../utils/mapCamera';
 import { createRouteLineModel, type LineStyle } from '../../utils/routeLinePieces';
 import { useMapViewport } from './MapViewportContext';
 import { MAP_Z_INDEX } from './zIndex';
@@ -37,7 +37,7 @@ export const RouteLine = memo(function RouteLine({ response, width }: RouteLineP
   const viewport = useMapViewport();
   const model = useMemo(() => createRouteLineModel(response), [response]);
   const line = useMemo(
-    () => viewport && model.getPieces(padBounds(viewport.bounds, 1), viewport.zoom, getMetersPerPoint(viewport)),
+    () => viewport && model.getPieces(growBounds(viewport.bounds, 1), viewport.zoom, getMetersPerPoint(viewport)),
     [model, viewport],
   );
   if (!line) {

@@ -27,8 +27,10 @@ export function useStopNaming(): void {
   const { api } = useServices().backend;
   const stops = usePlannerStore(planner => planner.stops);
   const positions = stops.flatMap(stop => (stop?.name === null ? [stop.position] : []));
-  const results = useQueries({ queries: positions.map(position => getDescriptionOptions(api, position)) });
+  // A round trip has one position twice, and `useQueries` needs distinct keys.
+  const distinctPositions = [...new Map(positions.map(position => [JSON.stringify(position), position])).values()];
+  const results = useQueries({ queries: distinctPositions.map(position => getDescriptionOptions(api, position)) });
   useEffect(() => {
-    results.forEach(({ data }, index) => data?.name && nameStop(positions[index], data.name));
+    results.forEach(({ data }, index) => data?.name && nameStop(distinctPositions[index], data.name));
   });
 }

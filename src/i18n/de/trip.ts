@@ -86,7 +86,7 @@ export const trip: Translation<typeof english> = {
       fewerHours: 'Weniger Stunden am Tag',
       moreHours: 'Mehr Stunden am Tag',
       day: 'Tag {{number}}: {{name}}',
-      noMooring: 'Kein Liegeplatz innerhalb von {{hours}} Stunden',
+      noMooring: 'Kein Liegeplatz an diesem Tag erreichbar',
       failed: 'Liegeplätze konnten nicht geladen werden',
     },
     compare: {

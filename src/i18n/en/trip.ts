@@ -83,7 +83,7 @@ export const trip = {
       fewerHours: 'Fewer hours a day',
       moreHours: 'More hours a day',
       day: 'Day {{number}}: {{name}}',
-      noMooring: 'No mooring within {{hours}} hours',
+      noMooring: 'No mooring in reach on this day',
       failed: 'Moorings could not be loaded',
     },
     compare: {

@@ -14,7 +14,7 @@ import { type Format, useFormat } from '../../hooks/useFormat';
 import type { MapViewport } from '../../services/map';
 import { useServices } from '../../services/ServicesContext';
 import { createStyles, useTheme } from '../../theme';
-import { padBounds } from '../../utils/mapCamera';
+import { growBounds } from '../../utils/mapCamera';
 import { getPlaceTitle, joinLabels, PLACE_ICONS } from '../../utils/placeLabels';
 import { groupPois, type PoiGroup } from '../../utils/poiClustering';
 
@@ -121,7 +121,7 @@ export const PoiMarkers = memo(function PoiMarkers({
   onPress,
 }: PoiMarkersProps): ReactElement[] {
   const groups = useMemo(() => {
-    const bounds = padBounds(viewport.bounds, VIEWPORT_PADDING_RATIO);
+    const bounds = growBounds(viewport.bounds, VIEWPORT_PADDING_RATIO);
     const pois = area.pois.filter(poi => poi.id !== selectedPoiId);
     return groupPois({ ...area, pois }, { bounds, zoom: viewport.zoom }, MAX_POI_MARKER_COUNT);
   }, [area, viewport, selectedPoiId]);

@@ -5,7 +5,6 @@ import type { Endpoint } from '../api';
 import { documentIdSchema } from '../storage';
 
 export const FEEDBACK_CATEGORIES = ['question', 'bug', 'idea'] as const;
-export type FeedbackCategory = (typeof FEEDBACK_CATEGORIES)[number];
 
 export const MAX_FEEDBACK_LENGTH = 2000;
 

@@ -24,7 +24,6 @@ const poiTypesSchema = z
 
 /** Several POIs that are too close to show individually, positioned at their centroid. */
 const poiClusterSchema = latLngSchema.extend({ id: z.string(), poiCount: z.number().int() });
-export type PoiCluster = z.infer<typeof poiClusterSchema>;
 
 const areaPoisSchema = z.object({ pois: z.array(poiSchema), clusters: z.array(poiClusterSchema) });
 export type AreaPois = z.infer<typeof areaPoisSchema>;

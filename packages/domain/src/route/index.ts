@@ -2,3 +2,4 @@ export * from './explanation';
 export * from './findings';
 export * from './request';
 export * from './response';
+export * from './routeWideGap';

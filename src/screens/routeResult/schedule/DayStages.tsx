@@ -64,7 +64,7 @@ export function DayStages({ planning, onShowPosition }: DayStagesProps): ReactEl
         />
         {!stage.hasMooringInReach && (
           <Row style={styles.warning}>
-            <Badge tone="warning" label={t('trip.stages.noMooring', { hours: hoursPerDay })} />
+            <Badge tone="warning" label={t('trip.stages.noMooring')} />
           </Row>
         )}
       </Column>
