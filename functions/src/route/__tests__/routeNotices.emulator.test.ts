@@ -12,7 +12,8 @@ const NOTICE = {
   body: 'Dredging.',
   region: 'Test Canal',
   publishedAt: '2010-01-01T00:00:00Z',
-  positions: [{ lat: 48.3, lon: 9.35 }],
+  // Between the locks. Further west, a lake of the open-water fixture offers a way round.
+  positions: [{ lat: 48.3, lon: 9.48 }],
 };
 
 async function planTrip(departureAt: string) {
