@@ -2,7 +2,7 @@ import { isWithinBounds } from '@keelway/domain/geo';
 import { parseCoordinates } from '@keelway/domain/places';
 import { MS_PER_HOUR } from '@keelway/domain/time';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { launchApp, launchToMap, longPressMap, moveMap, pressButton } from './support';
 
@@ -11,6 +11,9 @@ const KIEL_CANAL_AT_HOLTENAU = { lat: 54.3655, lon: 10.148 };
 
 const getCamera = () => screen.getByTestId('map').props.camera;
 const findMarker = (label: RegExp) => screen.findByLabelText(label);
+
+const findInStopRow = async (role: string, text: string | RegExp) =>
+  within(await screen.findByRole('button', { name: role })).findByText(text);
 
 async function showLuebeck() {
   moveMap(LUEBECK, 15);
@@ -186,7 +189,7 @@ describe('search', () => {
     fireEvent.changeText(await screen.findByLabelText('Search'), 'sporthafen wik');
     await pressButton(/Sporthafen Wik/);
 
-    expect(await screen.findByRole('button', { name: /^Start.*Sporthafen Wik/ })).toBeOnTheScreen();
+    expect(await findInStopRow('Start', 'Sporthafen Wik')).toBeOnTheScreen();
   });
 
   it('names a stop that was set by a long press', async () => {
@@ -196,7 +199,7 @@ describe('search', () => {
     await pressButton('Set as start');
     await pressButton('Plan route');
 
-    expect(await screen.findByRole('button', { name: /^Start.*Nord-Ostsee-Kanal/ })).toBeOnTheScreen();
+    expect(await findInStopRow('Start', /^Nord-Ostsee-Kanal/)).toBeOnTheScreen();
   });
 });
 
@@ -236,15 +239,15 @@ describe('POI detail', () => {
   });
 
   it.each([
-    ['Route here', /^Destination.*Yachthafen Laboe/],
-    ['Route from here', /^Start.*Yachthafen Laboe/],
-  ])('opens the planner from "%s"', async (buttonName, stopRow) => {
+    ['Route here', 'Destination'],
+    ['Route from here', 'Start'],
+  ])('opens the planner from "%s"', async (buttonName, role) => {
     await launchToMap();
     await openPlace('Yachthafen Laboe');
 
     await pressButton(buttonName);
 
-    expect(await screen.findByRole('button', { name: stopRow })).toBeOnTheScreen();
+    expect(await findInStopRow(role, 'Yachthafen Laboe')).toBeOnTheScreen();
   });
 
   it('shows a name with markup, quotes and braces as text', async () => {

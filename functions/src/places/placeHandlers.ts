@@ -1,6 +1,12 @@
 import { ApiError, type Endpoint, type ParsedRequest, type ResponseOf } from '@keelway/domain/api';
 import { boundsSchema, decodePolyline, getBounds, type LatLng } from '@keelway/domain/geo';
-import type { PoiDetail, poisEndpoint, reverseGeocodeEndpoint, searchPlacesEndpoint } from '@keelway/domain/places';
+import type {
+  PoiDetail,
+  poiDetailEndpoint,
+  poisEndpoint,
+  reverseGeocodeEndpoint,
+  searchPlacesEndpoint,
+} from '@keelway/domain/places';
 import {
   describePosition,
   findAreaPois,
@@ -35,10 +41,10 @@ export function createPlaceHandlers({
 }: Pick<Dependencies, 'networkDirectory' | 'getNowMs'>): PlaceHandlers {
   const places = new Places(networkDirectory);
 
-  async function getPoiDetail(id: string): Promise<PoiDetail> {
-    const poi = places.findPoiById(id);
+  async function getPoiDetail(request: ParsedRequest<typeof poiDetailEndpoint>): Promise<PoiDetail> {
+    const poi = places.findPoi(request);
     if (!poi) {
-      throw new ApiError('NOT_FOUND', 'No POI has this id');
+      throw new ApiError('NOT_FOUND', `No POI of type ${request.type} is at this position`);
     }
     // The opening-hours parser is large, and only this query needs it.
     const { getPoiSchedule } = await import('./poiSchedule');
@@ -56,7 +62,7 @@ export function createPlaceHandlers({
         case 'area':
           return findAreaPois(places, request);
         case 'detail':
-          return getPoiDetail(request.id);
+          return getPoiDetail(request);
         case 'corridor':
           return findCorridorPois(places, parseGeometry(request.encodedGeometry), request);
       }

@@ -52,7 +52,8 @@ describe('pois', () => {
   it("gives a POI's waterway and schedule", async () => {
     const { places } = await callFunction(searchPlacesEndpoint, { query: 'Schleuse Holtenau', near: KIEL }, guest);
 
-    const detail = await callFunction(poiDetailEndpoint, { kind: 'detail', id: places[0].poiId }, guest);
+    const request = { kind: 'detail', id: places[0].poiId, type: 'lock', position: places[0].position };
+    const detail = await callFunction(poiDetailEndpoint, request, guest);
 
     expect(detail).toMatchObject({
       poi: { vhf: '12' },
@@ -61,8 +62,10 @@ describe('pois', () => {
     });
   });
 
-  it('answers NOT_FOUND for an unknown id', async () => {
-    await expect(callFunction(poiDetailEndpoint, { kind: 'detail', id: 'none' }, guest)).rejects.toMatchObject({
+  it('answers NOT_FOUND where no such POI is', async () => {
+    await expect(
+      callFunction(poiDetailEndpoint, { kind: 'detail', id: '0', type: 'lock', position: KIEL }, guest),
+    ).rejects.toMatchObject({
       code: 'NOT_FOUND',
     });
   });

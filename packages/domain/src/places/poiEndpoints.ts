@@ -60,7 +60,14 @@ export type PoiDetail = z.infer<typeof poiDetailSchema>;
 
 export const poiDetailEndpoint = {
   name: FUNCTION_NAME,
-  requestSchema: z.object({ kind: z.literal('detail'), id: z.string().min(1).max(MAX_POI_ID_LENGTH) }),
+  requestSchema: z.object({
+    kind: z.literal('detail'),
+    // Ids change when the network is rebuilt, and a device keeps them. So the type and position identify the POI,
+    // and the id only tells POIs at one position apart.
+    type: z.enum(POI_TYPES),
+    position: latLngSchema,
+    id: z.string().max(MAX_POI_ID_LENGTH),
+  }),
   responseSchema: poiDetailSchema,
 } satisfies Endpoint;
 

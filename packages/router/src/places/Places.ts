@@ -1,15 +1,17 @@
 import path from 'node:path';
 
-import type { LatLng } from '@keelway/domain/geo';
+import { getBounds, getDistanceM, type LatLng, padBounds } from '@keelway/domain/geo';
 import { type Poi, POI_TYPES, type PoiType } from '@keelway/domain/places';
 import type Flatbush from 'flatbush';
 
 import { readSectionFile, readWaterways, RecordTable, type Waterways } from '../format';
-import { decodeSpatialIndex } from '../format/places/grid';
+import { decodeSpatialIndex, projectBoundsToGrid } from '../format/places/grid';
 import { type PlaceLabel, PLACES_FILE_NAME, PLACES_LAYOUT, type PlacesSections } from '../format/places/layout';
 import { COORDINATE_SCALE } from '../format/waterwayLayout';
-import { findLowerBound } from './binarySearch';
 import { TermDictionary } from './TermDictionary';
+
+/** How far a POI may move between two builds of the network and remain the same POI. */
+const MAX_POI_DISPLACEMENT_M = 5;
 
 /** Read access to a network's POIs and place names. */
 export class Places {
@@ -37,10 +39,19 @@ export class Places {
     return this.poiRecords.parseRecord(entry);
   }
 
-  findPoiById(id: string): Poi | null {
-    const entry = findLowerBound(this.poiCount, candidate => this.getPoi(candidate).id < id);
-    const poi = entry < this.poiCount ? this.getPoi(entry) : null;
-    return poi?.id === id ? poi : null;
+  /** Returns the POIs within `radiusM` of `position`, nearest first. */
+  findPoisNear(position: LatLng, radiusM: number): Poi[] {
+    const box = projectBoundsToGrid(padBounds(getBounds([position]), radiusM));
+    return (this.poiIndex?.search(...box) ?? [])
+      .map(entry => this.getPoi(entry))
+      .filter(poi => getDistanceM(position, poi) <= radiusM)
+      .sort((first, second) => getDistanceM(position, first) - getDistanceM(position, second));
+  }
+
+  /** Returns the POI of `type` at `position`; `id` decides between several. */
+  findPoi({ id, type, position }: Pick<Poi, 'id' | 'type'> & { position: LatLng }): Poi | null {
+    const pois = this.findPoisNear(position, MAX_POI_DISPLACEMENT_M).filter(poi => poi.type === type);
+    return pois.find(poi => poi.id === id) ?? pois.at(0) ?? null;
   }
 
   /** Returns a predicate that accepts the POI entries of `types`. */

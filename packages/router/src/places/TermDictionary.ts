@@ -1,7 +1,21 @@
 import { TERM_SEPARATOR } from '../format/places/layout';
-import { findLowerBound } from './binarySearch';
 
 const LAST_CODE_UNIT = '\uffff';
+
+/** Returns the first index below `count` for which `isBefore` is false, or `count`. */
+function findLowerBound(count: number, isBefore: (index: number) => boolean): number {
+  let low = 0;
+  let high = count;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (isBefore(middle)) {
+      low = middle + 1;
+    } else {
+      high = middle;
+    }
+  }
+  return low;
+}
 
 /** A half-open range of term indexes. */
 export interface TermRange {

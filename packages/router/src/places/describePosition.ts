@@ -1,7 +1,7 @@
 import { getBounds, getDistanceM, type LatLng, padBounds, projectOntoSegment } from '@keelway/domain/geo';
 import type { PlaceKind, PositionDescription } from '@keelway/domain/places';
 
-import { projectBoundsToGrid, projectToGrid } from '../format/places/grid';
+import { projectToGrid } from '../format/places/grid';
 import type { Places } from './Places';
 
 const MAX_POI_DISTANCE_M = 50;
@@ -17,11 +17,6 @@ interface Candidate {
   distanceM: number;
 }
 
-function findNearestName(candidates: Candidate[], maxDistanceM: number): string | null {
-  const namedCandidates = candidates.filter(({ name, distanceM }) => name !== null && distanceM <= maxDistanceM);
-  return namedCandidates.sort((first, second) => first.distanceM - second.distanceM).at(0)?.name ?? null;
-}
-
 export function findLocality(places: Places, position: LatLng): string | null {
   const settlements = places.settlementIndex?.neighbors(...projectToGrid(position), LOCALITY_CANDIDATE_COUNT) ?? [];
   const candidates = settlements.flatMap(settlement => {
@@ -30,7 +25,7 @@ export function findLocality(places: Places, position: LatLng): string | null {
     const distanceM = getDistanceM(position, places.getPosition(entry));
     return distanceM > MAX_LOCALITY_DISTANCE_M ? [] : { name, distanceM: distanceM / (SETTLEMENT_WEIGHTS[kind] ?? 1) };
   });
-  return findNearestName(candidates, MAX_LOCALITY_DISTANCE_M);
+  return candidates.sort((first, second) => first.distanceM - second.distanceM).at(0)?.name ?? null;
 }
 
 /** Returns the name of the nearest line, or null when that line has none: a neighbour's name would be wrong. */
@@ -48,18 +43,10 @@ export function findWaterwayName(places: Places, position: LatLng): string | nul
   return nearest.name;
 }
 
-function findPoiName(places: Places, position: LatLng): string | null {
-  const box = projectBoundsToGrid(padBounds(getBounds([position]), MAX_POI_DISTANCE_M));
-  const candidates = (places.poiIndex?.search(...box) ?? []).map(entry => {
-    const poi = places.getPoi(entry);
-    return { name: poi.name, distanceM: getDistanceM(position, poi) };
-  });
-  return findNearestName(candidates, MAX_POI_DISTANCE_M);
-}
-
 export function describePosition(places: Places, position: LatLng): PositionDescription {
   const waterwayName = findWaterwayName(places, position);
   const locality = findLocality(places, position);
   const areaName = waterwayName && locality ? `${waterwayName}, ${locality}` : (waterwayName ?? locality);
-  return { name: findPoiName(places, position) ?? areaName, waterwayName, locality };
+  const namedPoi = places.findPoisNear(position, MAX_POI_DISTANCE_M).find(poi => poi.name !== null);
+  return { name: namedPoi?.name ?? areaName, waterwayName, locality };
 }

@@ -37,7 +37,7 @@ function hasHoursSection({ hours, limits }: Poi): boolean {
 
 export function PoiHeader({ place, markerPoi, onClose }: PoiDetailProps & { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const detail = usePoiDetail(place.poiId).data;
+  const detail = usePoiDetail(place).data;
   const kind = describeKind(t, place, detail?.poi ?? markerPoi);
   return (
     <SheetHeader
@@ -50,7 +50,7 @@ export function PoiHeader({ place, markerPoi, onClose }: PoiDetailProps & { onCl
 
 export function PoiSummary({ place, markerPoi }: PoiDetailProps): ReactElement {
   const { t } = useTranslation();
-  const query = usePoiDetail(place.poiId);
+  const query = usePoiDetail(place);
   const poi = query.data?.poi ?? markerPoi;
 
   if (!poi) {

@@ -14,7 +14,7 @@ export interface PlaceLabel {
   name: string;
 }
 
-// An entry is something that search finds. The POIs come first, sorted by id, so a POI's index is its entry;
+// An entry is something that search finds. The POIs come first, so a POI's index is its entry;
 // settlements follow, and then sample points of the named waters.
 export const PLACES_LAYOUT = {
   /** lon, lat of each entry, multiplied by COORDINATE_SCALE. */

@@ -44,13 +44,14 @@ function sampleWaters(waters: readonly NamedWater[]): LabelledEntry[] {
   return [...entriesByCell.values()];
 }
 
-function sortPoisById(pois: readonly Poi[]): Poi[] {
-  const sortedPois = pois.toSorted((first, second) => (first.id < second.id ? -1 : 1));
-  const duplicate = sortedPois.find((poi, index) => poi.id === sortedPois[index + 1]?.id);
-  if (duplicate) {
-    throw new Error(`POI id "${duplicate.id}" is not unique`);
+function assertUniqueIds(pois: readonly Poi[]): void {
+  const ids = new Set<string>();
+  for (const { id } of pois) {
+    if (ids.has(id)) {
+      throw new Error(`POI id "${id}" is not unique`);
+    }
+    ids.add(id);
   }
-  return sortedPois;
 }
 
 function buildTermSections(termsByEntry: string[][]): Pick<PlacesSections, 'terms' | 'termPostingStarts' | 'postings'> {
@@ -75,7 +76,8 @@ function encodePointIndex(positions: readonly LatLng[]): Uint8Array {
 }
 
 export function buildPlacesSections(model: PlacesModel): PlacesSections {
-  const pois = sortPoisById(model.pois);
+  const { pois } = model;
+  assertUniqueIds(pois);
   const poiRecords = new RecordTableWriter<Poi>();
   pois.forEach(poi => poiRecords.addRecord(poi));
 

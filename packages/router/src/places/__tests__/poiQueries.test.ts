@@ -7,20 +7,25 @@ import { createPlaces, createPoi, getPosition, ORIGIN } from './placesFixture';
 
 const getIds = ({ pois }) => pois.map(poi => poi.id);
 
-describe('findPoiById', () => {
-  const marina = createPoi('marina-1', 'marina', ORIGIN, { vhf: '11' });
-  const pois = [marina, createPoi('10', 'lock', ORIGIN), createPoi('9', 'bridge', ORIGIN)];
+describe('findPoi', () => {
+  const bridge = createPoi('1', 'bridge', ORIGIN, { vhf: '11' });
+  const twinBridge = createPoi('2', 'bridge', getPosition(2));
+  const places = createPlaces({ pois: [bridge, twinBridge, createPoi('3', 'bridge', getPosition(900))] });
 
-  it('returns the POI as it was written', () => {
-    expect(createPlaces({ pois }).findPoiById('marina-1')).toEqual(marina);
+  it('tells POIs at one position apart by their id', () => {
+    expect(places.findPoi({ id: '2', type: 'bridge', position: ORIGIN })).toEqual(twinBridge);
   });
 
-  it.each(['1', 'zzz'])('returns null for the unknown id %s', id => {
-    expect(createPlaces({ pois }).findPoiById(id)).toBeNull();
+  it('goes by the position when a new build has given the id to another POI', () => {
+    expect(places.findPoi({ id: '3', type: 'bridge', position: ORIGIN })).toEqual(bridge);
+  });
+
+  it('returns null when no POI of the type is at the position', () => {
+    expect(places.findPoi({ id: '1', type: 'lock', position: ORIGIN })).toBeNull();
   });
 
   it('is never ambiguous, because the writer refuses a repeated id', () => {
-    expect(() => createPlaces({ pois: [marina, marina] })).toThrow('POI id "marina-1" is not unique');
+    expect(() => createPlaces({ pois: [bridge, bridge] })).toThrow('POI id "1" is not unique');
   });
 });
 
