@@ -3,6 +3,7 @@ import {
   type ReactElement,
   type ReactNode,
   type Ref,
+  useCallback,
   useEffect,
   useImperativeHandle,
   useMemo,
@@ -17,6 +18,8 @@ import { createStyles, useTheme } from '../../theme';
 import { useBottomInset } from '../Screen';
 
 const RESTING_INDEX = 1;
+/** BottomSheet takes over new snap points asynchronously. */
+const SNAP_POINT_DELAY_MS = 200;
 const HANDLE_HEIGHT = 18;
 const MAX_RESTING_HEIGHT_RATIO = 0.66;
 
@@ -73,24 +76,25 @@ export function MapSheet({
   const isExpandable = Boolean(details) || headerOnlyHeight + summaryHeight > maxRestingHeight;
   // There are always three snap points, because BottomSheet checks its index against the previous ones and throws.
   // A height that the content does not need lies one point from the resting height.
-  const collapsedHeight = Math.min(headerOnlyHeight, restingHeight - 1);
+  const collapsedHeight = Math.min(headerOnlyHeight, restingHeight) - 1;
   const snapPoints = useMemo(
     () => [collapsedHeight, restingHeight, isExpandable ? '100%' : restingHeight + 1],
     [collapsedHeight, restingHeight, isExpandable],
   );
 
   useEffect(() => onRestingHeightChange(restingHeight), [onRestingHeightChange, restingHeight]);
-  useImperativeHandle(
-    ref,
-    () => ({
-      expand: () => sheetRef.current?.expand(),
-      rest() {
-        scrollRef.current?.scrollTo({ y: 0, animated: false });
-        sheetRef.current?.snapToIndex(RESTING_INDEX);
-      },
-    }),
-    [],
-  );
+  const restSheet = useCallback(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+    sheetRef.current?.snapToIndex(RESTING_INDEX);
+  }, []);
+  useImperativeHandle(ref, () => ({ expand: () => sheetRef.current?.expand(), rest: restSheet }), [restSheet]);
+
+  // New content starts at its resting height. A sheet with details stays where the user is reading them.
+  const hasDetails = Boolean(details);
+  useEffect(() => {
+    const timer = hasDetails ? undefined : setTimeout(restSheet, SNAP_POINT_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [hasDetails, restingHeight, restSheet]);
 
   return (
     <>

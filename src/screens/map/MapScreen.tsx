@@ -13,7 +13,6 @@ import { LocateButton } from '../../components/map/LocateButton';
 import { MapControlRow } from '../../components/map/MapControlRow';
 import { MapCredits } from '../../components/map/MapCredits';
 import { type MapHandle, MapScaffold } from '../../components/map/MapScaffold';
-import type { MapSheetHandle } from '../../components/map/MapSheet';
 import { NauticalOverlay } from '../../components/map/NauticalOverlay';
 import { PositionMarker } from '../../components/map/PositionMarker';
 import { StopMarkers } from '../../components/map/StopMarkers';
@@ -51,7 +50,6 @@ export function MapScreen({ route }: TabScreenProps<'Map'>): ReactElement {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const mapRef = useRef<MapHandle>(null);
-  const sheetRef = useRef<MapSheetHandle>(null);
   const deviceLocation = useDeviceLocation();
   const { stops, refusal } = usePlannerStore();
   const [initialCamera] = useState(() => selectMapCamera(useMapCameraStore.getState()));
@@ -67,7 +65,6 @@ export function MapScreen({ route }: TabScreenProps<'Map'>): ReactElement {
 
   useStopNaming();
   useBackHandler(panel === PLAN_PANEL ? null : closePanel);
-  useEffect(() => sheetRef.current?.rest(), [panel]);
 
   const requestedPlace = route.params?.place;
   useEffect(() => {
@@ -151,7 +148,7 @@ export function MapScreen({ route }: TabScreenProps<'Map'>): ReactElement {
           }
         />
       }
-      sheet={{ ...sheet, ref: sheetRef }}
+      sheet={sheet}
     >
       <NauticalOverlay />
       {viewport && areaPois.data && (
