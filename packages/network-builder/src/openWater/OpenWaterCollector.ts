@@ -34,6 +34,7 @@ export class OpenWaterCollector {
     sea: new TiledRings(),
     lakes: new TiledRings(),
     exclusions: new TiledRings(),
+    walls: new TiledRings(),
   };
   private readonly largeIslands: GridPoint[][][] = [];
   private readonly lakeSamples: { point: GridPoint; areaM2: number }[] = [];
@@ -64,11 +65,11 @@ export class OpenWaterCollector {
     }
   }
 
-  addObstacle(rings: readonly GridPoint[][]): void {
-    this.addRings(this.source.exclusions, rings);
+  addWall(rings: readonly GridPoint[][]): void {
+    this.addRings(this.source.walls, rings);
   }
 
-  /** Call this after the last feature. An obstacle that is added later still takes effect in the result. */
+  /** Call this after the last feature. A wall that is added later still takes effect in the result. */
   finish(): MeshSource {
     // Subtracting an island would remove its lakes too, and the coastline already has an island of that size.
     const lakes = new BoxIndex(this.lakeSamples, lake => [lake.point]);
@@ -107,6 +108,10 @@ export class OpenWaterCollector {
     } else {
       this.largeIslands.push(rings);
     }
+  }
+
+  private addObstacle(rings: readonly GridPoint[][]): void {
+    this.addRings(this.source.exclusions, rings);
   }
 
   private addRings(layer: TiledRings, rings: readonly GridPoint[][]): void {

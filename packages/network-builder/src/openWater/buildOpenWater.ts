@@ -47,7 +47,7 @@ export function buildOpenWater(
   );
   const plan = new WallPlanner(draftMesh, waterways.graph, waterways.barriers, waterways.overheads);
   const graphWithCrossings = addCrossings(draftMesh, waterways.graph, plan);
-  plan.walls.forEach(wall => collector.addObstacle(bufferLine(wall.line.points, WALL_HALF_WIDTH_M)));
+  plan.walls.forEach(wall => collector.addWall(bufferLine(wall.line.points, WALL_HALF_WIDTH_M)));
 
   const mesh = buildMesh(source, tileKeys, fraction => onProgress?.('Triangulating open water', fraction));
   markTidalWater(mesh, source.sea, tideStations);

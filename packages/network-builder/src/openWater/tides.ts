@@ -23,11 +23,13 @@ export interface TideStation {
   rangeM: number;
 }
 
-/** The range is that between the lowest and the highest astronomical tide. */
+/** The range is that between the lowest and the highest astronomical tide. Non-commercial stations are left out. */
 export async function loadTideStations(): Promise<TideStation[]> {
   const { stations } = await import('@neaps/tide-database');
-  return stations.flatMap(({ kind, latitude, longitude, astronomical_bounds: bounds }) =>
-    kind === 'tide' && bounds ? [{ position: { lat: latitude, lon: longitude }, rangeM: bounds.hat - bounds.lat }] : [],
+  return stations.flatMap(({ kind, latitude, longitude, license, astronomical_bounds: bounds }) =>
+    kind === 'tide' && license.commercial_use && bounds
+      ? [{ position: { lat: latitude, lon: longitude }, rangeM: bounds.hat - bounds.lat }]
+      : [],
   );
 }
 

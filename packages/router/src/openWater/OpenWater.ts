@@ -28,8 +28,9 @@ const OPEN_WATER_FACTOR = 1.4;
  * detour, the second is exact on open water alone, and the last bounds the time of a passage round a continent.
  */
 const LINE_STAGE = { estimateFactor: 1.1, maxVertexCount: 15_000, isCoarse: false };
+const MAX_LINE_STAGE_DISTANCE_M = 200_000;
 const WATER_STAGES = [
-  { estimateFactor: OPEN_WATER_FACTOR, maxVertexCount: 150_000, isCoarse: false },
+  { estimateFactor: OPEN_WATER_FACTOR, maxVertexCount: 100_000, isCoarse: false },
   { estimateFactor: OPEN_WATER_FACTOR, maxVertexCount: Infinity, isCoarse: true },
 ];
 
@@ -43,6 +44,8 @@ export class OpenWater {
   readonly mesh: WaterMesh;
   readonly joins: JoinIndex;
   private readonly space: SearchSpace;
+  /** A request searches a leg again to explain a detour or to avoid a closure, and skips the stages that failed. */
+  private readonly failedStages = new WeakMap<Snap, Set<object>>();
 
   constructor(
     private readonly waterways: Waterways,
@@ -74,7 +77,7 @@ export class OpenWater {
     };
     const directLeg = this.findDirectLeg(query, distanceM);
     query.maxCost = directLeg?.cost ?? query.maxCost;
-    return this.searchLeg(query, distanceM) ?? directLeg ?? lineLeg;
+    return this.searchLeg(from, query, distanceM) ?? directLeg ?? lineLeg;
   }
 
   /** Whether a path of at most `maxLengthM` could get from `from` to a join, and from a join to `to`. */
@@ -129,20 +132,24 @@ export class OpenWater {
     if (cost >= maxCost || isBlocked || isDenied(end.triangle) || halfedges.some(hasSurcharge)) {
       return null;
     }
-    const corridor = { halfedges, fractions: halfedges.map(() => 0.5) };
-    return { cost, steps: buildCourses(this.mesh, start, corridor, end, isRowing) };
+    return { cost, steps: buildCourses(this.mesh, start, { halfedges, points: [] }, end, isRowing) };
   }
 
-  private searchLeg(query: MixedQuery, distanceM: number): Leg | null {
+  private searchLeg(from: Snap, query: MixedQuery, distanceM: number): Leg | null {
     const middle = interpolatePoint(query.from.position, query.to.position, 0.5);
-    const hasLinesNearby = this.joins.getJoinDistanceM(middle, distanceM) < distanceM;
+    const hasLinesNearby =
+      distanceM < MAX_LINE_STAGE_DISTANCE_M && this.joins.getJoinDistanceM(middle, distanceM) < distanceM;
     const stages = hasLinesNearby ? [LINE_STAGE, ...WATER_STAGES] : WATER_STAGES;
-    for (const { estimateFactor, ...limits } of stages) {
+    const failedStages = this.failedStages.get(from) ?? new Set<object>();
+    this.failedStages.set(from, failedStages);
+    for (const stage of stages.filter(candidate => !failedStages.has(candidate))) {
+      const { estimateFactor, ...limits } = stage;
       const estimatePerM = (query.waterCostPerM * estimateFactor) / OPEN_WATER_FACTOR;
       const { isComplete, cost, hops } = new MixedSearch(this.space, query, { estimatePerM, ...limits }).run();
       if (isComplete || limits.isCoarse) {
         return hops.length === 0 ? null : { cost, steps: buildSteps(this.space, query, hops) };
       }
+      failedStages.add(stage);
     }
     return null;
   }

@@ -1,6 +1,6 @@
 import { getGridDistanceM, type GridPoint } from '../format/mesh/grid';
 import { MIN_SHORE_DISTANCE_M } from '../format/mesh/locate';
-import type { WaterMesh } from '../format/mesh/WaterMesh';
+import type { MeshPoint, WaterMesh } from '../format/mesh/WaterMesh';
 
 /** The distance that a route keeps from the shore where there is room. */
 export const STAND_OFF_M = 200;
@@ -65,9 +65,10 @@ export function getPortal(mesh: WaterMesh, halfedge: number, ends: readonly Grid
   };
 }
 
-/** A way over open water before smoothing: the halfedges through which it leaves each triangle. */
+/** A way over open water before smoothing. */
 export interface Corridor {
+  /** The halfedges through which it leaves each triangle. */
   halfedges: number[];
-  /** Where the search crossed each halfedge, from its start (0) to its end (1). */
-  fractions: number[];
+  /** The samples through which the search went. */
+  points: MeshPoint[];
 }

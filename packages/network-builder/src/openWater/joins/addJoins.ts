@@ -14,6 +14,7 @@ import {
 import { BoxIndex } from '../BoxIndex';
 import type { WallPlanner } from '../walls/WallPlanner';
 import { listSites, listWaterEdges, type WaterEdge } from '../waterEdges';
+import { listLockBypasses } from './listLockBypasses';
 import { selectStretches, type WaterStretch } from './selectStretches';
 import { type Split, splitEdges } from './splitEdges';
 
@@ -137,7 +138,11 @@ export function addJoins(
 
   const pointsByNode = new Map<number, MeshPoint | null>(listShoreEnds(mesh, graph, edges, degrees, plan));
   const splits: Split[] = [];
-  const obstacles = { sites: plan.openSites, dams: new BoxIndex(plan.openDams, point => [point]) };
+  const obstacles = {
+    sites: plan.openSites,
+    dams: new BoxIndex(plan.openDams, line => line.points),
+    lockBypasses: listLockBypasses(mesh, graph, edges),
+  };
   for (const stretch of selectStretches(graph, edges, degrees, obstacles)) {
     const { edge } = stretch;
     for (const { node, offsetM } of stretch.nodes) {

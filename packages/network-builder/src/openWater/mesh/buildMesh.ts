@@ -1,5 +1,5 @@
-import { getTileBox, unprojectFromGrid, type WritableMesh } from '@keelway/router/format';
-import { difference, FillRule, type Path64, union } from 'clipper2-ts';
+import { getTileBox, getUnitsPerMeter, unprojectFromGrid, type WritableMesh } from '@keelway/router/format';
+import { difference, FillRule, type Path64, ramerDouglasPeucker, union } from 'clipper2-ts';
 
 import { BuildError, getErrorMessage } from '../../BuildError';
 import { connectMesh } from './connectMesh';
@@ -8,16 +8,45 @@ import type { TiledRings } from './TiledRings';
 import { type TileMesh, triangulateTile } from './triangulate';
 
 const MAX_ATTEMPT_COUNT = 8;
+/** A tile with more vertices is simplified, which bounds the mesh of a surveyed coastline. */
+const MAX_EXACT_VERTEX_COUNT = 100_000;
+const SIMPLIFICATION_M = 5;
 
 export interface MeshSource {
   sea: TiledRings;
   lakes: TiledRings;
   exclusions: TiledRings;
+  /** Obstacles that are too thin to be simplified. */
+  walls: TiledRings;
 }
 
-function getOutline({ sea, lakes, exclusions }: MeshSource, tileKey: number): Path64[] {
+/** Keeps the vertices on tile borders, which the neighbouring tiles share. */
+function simplifyRing(ring: Path64, tolerance: number): Path64 {
+  const fixedIndexes = ring.flatMap((point, index) =>
+    index === 0 || index === ring.length >> 1 || isOnTileBorder(point) ? index : [],
+  );
+  const closedRing = [...ring, ring[0]];
+  const simplified = fixedIndexes.flatMap((start, position) => {
+    const end = fixedIndexes[position + 1] ?? ring.length;
+    return ramerDouglasPeucker(closedRing.slice(start, end + 1), tolerance).slice(0, -1);
+  });
+  // A rock that is smaller than the tolerance must not vanish.
+  return simplified.length < 4 ? ring : simplified;
+}
+
+function getOutline({ sea, lakes, exclusions, walls }: MeshSource, tileKey: number): Path64[] {
   const water = [...sea.getPaths(tileKey), ...lakes.getPaths(tileKey)];
-  return difference(water, exclusions.getPaths(tileKey), FillRule.Positive);
+  const wallPaths = walls.getPaths(tileKey);
+  if (water.reduce((count, ring) => count + ring.length, 0) <= MAX_EXACT_VERTEX_COUNT) {
+    return difference(water, [...exclusions.getPaths(tileKey), ...wallPaths], FillRule.Positive);
+  }
+  const tolerance = SIMPLIFICATION_M * getUnitsPerMeter(getTileBox(tileKey).minY);
+  const outline = difference(water, exclusions.getPaths(tileKey), FillRule.Positive);
+  return difference(
+    outline.map(ring => simplifyRing(ring, tolerance)),
+    wallPaths,
+    FillRule.Positive,
+  );
 }
 
 /** Moves each vertex by up to `attempt` units, which separates edges that rounding made touch or cross. */

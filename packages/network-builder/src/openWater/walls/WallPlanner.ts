@@ -15,7 +15,7 @@ import { GridLine } from '../GridLine';
 import { projectLine } from '../shapes';
 import { listSites, listWaterEdges, type Site, type WaterEdge } from '../waterEdges';
 import { Chord } from './Chord';
-import { findChord, findShortestChord, listWallLines, MAX_BRIDGE_ARM_M, type Wall } from './wall';
+import { findChord, findShortestChord, hasOpenEnd, listWallLines, MAX_BRIDGE_ARM_M, type Wall } from './wall';
 
 const MAX_LOCK_CHORD_M = 500;
 const MAX_DAM_ARM_M = 1000;
@@ -39,9 +39,9 @@ function listLines(geometry: Barrier['geometry']): GridLine[] {
 export class WallPlanner {
   readonly walls: Wall[] = [];
   readonly spans: WallSpan[] = [];
-  /** The structures and dam points in water that is too wide to close. */
+  /** The structures and dams in water that is too wide to close. */
   readonly openSites: Site[] = [];
-  readonly openDams: GridPoint[] = [];
+  readonly openDams: GridLine[] = [];
   readonly edges: BoxIndex<WaterEdge>;
   private readonly overheadWalls: BoxIndex<Wall>;
   private readonly barrierLines: BoxIndex<GridLine>;
@@ -73,14 +73,16 @@ export class WallPlanner {
     return this.barrierLines.findNear([point], radiusM).some(line => line.findNearest(point).gapM <= radiusM);
   }
 
-  private addMappedLines(geometry: Barrier['geometry'], structure: StructureModel | null): void {
+  private addMappedLines(geometry: Barrier['geometry'], structure: StructureModel | null): GridLine[] {
     const lines = listLines(geometry).flatMap(line => listWallLines(this.mesh, line));
     this.walls.push(...lines.map(line => ({ line, structure })));
+    return lines;
   }
 
   private addBarrier({ geometry, kind }: Barrier): void {
     if (geometry.type !== 'Point') {
-      this.addMappedLines(geometry, null);
+      const lines = this.addMappedLines(geometry, null);
+      this.openDams.push(...lines.filter(line => kind === 'dam' && hasOpenEnd(this.mesh, line)));
       return;
     }
     const origin = kind === 'dam' ? locatePoint(this.mesh, projectLine([geometry.coordinates])[0]) : null;
@@ -88,7 +90,7 @@ export class WallPlanner {
     if (line !== null) {
       this.walls.push({ line, structure: null });
     } else if (origin !== null) {
-      this.openDams.push(origin);
+      this.openDams.push(GridLine.fromPoints([origin]));
     }
   }
 

@@ -65,3 +65,12 @@ export function listWallLines(mesh: WaterMesh, line: GridLine): GridLine[] {
     return GridLine.fromPoints([...before, ...part.points, ...after]);
   });
 }
+
+/** Whether a boat could get round an end of the wall along `line`. */
+export function hasOpenEnd(mesh: WaterMesh, line: GridLine): boolean {
+  const ends = [
+    [line.getPoint(0), line.getPoint(1)],
+    [line.getPoint(line.lengthM), line.getPoint(line.lengthM - 1)],
+  ];
+  return ends.some(([end, inner]) => locatePoint(mesh, moveTowards(end, inner, -2 * WALL_HALF_WIDTH_M)) !== null);
+}

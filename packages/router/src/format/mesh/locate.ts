@@ -17,7 +17,7 @@ export const MIN_SHORE_DISTANCE_M = 2;
 /** Keeps a point off its triangle's edges, where rounding could put it in the neighbour. */
 const INSET_FRACTION = 1e-7;
 
-export interface NearestWater {
+interface NearestWater {
   point: MeshPoint;
   gapM: number;
 }

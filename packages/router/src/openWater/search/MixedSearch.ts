@@ -112,13 +112,20 @@ export class MixedSearch {
     const kind = this.vertices.kinds[vertex];
     const subject = this.vertices.subjects[vertex];
     if (kind === SAMPLE) {
-      const triangle = subject >> 2;
-      const isBeyond = labels.passages[vertex] === triangle;
-      this.crossTriangle(labels, vertex, isBeyond ? this.space.mesh.getTwin(subject) >> 2 : triangle);
+      this.leaveSample(labels, vertex, subject);
     } else if (kind === NODE) {
       this.leaveNode(labels, vertex, subject);
     } else {
       this.leavePoint(labels, vertex, this.vertices.points[subject]);
+    }
+  }
+
+  /** A shortest path never turns back at a portal, but a rowing boat does, to follow the shore of a bay. */
+  private leaveSample(labels: Labels, vertex: number, halfedge: number): void {
+    const passage = labels.passages[vertex];
+    this.crossTriangle(labels, vertex, (passage === halfedge >> 2 ? this.space.mesh.getTwin(halfedge) : halfedge) >> 2);
+    if (this.query.isRowing) {
+      this.crossTriangle(labels, vertex, passage);
     }
   }
 

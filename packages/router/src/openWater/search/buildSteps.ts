@@ -1,5 +1,6 @@
 import type { LatLng } from '@keelway/domain/geo';
 
+import { insetPoint } from '../../format/mesh/locate';
 import { COORDINATE_SCALE } from '../../format/waterwayLayout';
 import type { Link } from '../../search/links';
 import { createArcStep, type Step } from '../../search/steps';
@@ -16,16 +17,18 @@ function getNodePosition({ waterways }: SearchSpace, node: number): LatLng {
 
 /** `hops` lead from one point over open water to another. */
 function buildCorridor({ mesh, vertices }: SearchSpace, hops: readonly Hop[]): Corridor {
-  const corridor: Corridor = { halfedges: [], fractions: [] };
-  hops.forEach(({ vertex, passage }, index) => {
-    if (vertices.kinds[vertex] === VertexKind.sample && hops[index + 1].passage !== passage) {
+  const samples = hops.slice(1, -1);
+  return {
+    halfedges: samples.flatMap(({ vertex, passage }, index) => {
       const halfedge = vertices.subjects[vertex];
-      const isExit = halfedge >> 2 === passage;
-      corridor.halfedges.push(isExit ? halfedge : mesh.getTwin(halfedge));
-      corridor.fractions.push(isExit ? vertices.fractions[vertex] : 1 - vertices.fractions[vertex]);
-    }
-  });
-  return corridor;
+      const staysInTriangle = hops[index + 2].passage === passage;
+      if (staysInTriangle) {
+        return [];
+      }
+      return halfedge >> 2 === passage ? halfedge : mesh.getTwin(halfedge);
+    }),
+    points: samples.map(({ vertex, passage }) => insetPoint(mesh, passage, vertices.getGridPoint(vertex))),
+  };
 }
 
 function buildWaterSteps(space: SearchSpace, query: MixedQuery, hops: readonly Hop[]): Step[] {

@@ -10,7 +10,13 @@ import { MIN_SHORE_DISTANCE_M } from '../../format/mesh/locate';
 import { findNearestShore, listShoreEdges, type ShoreEdge } from '../../format/mesh/shore';
 import { reachPoint } from '../../format/mesh/trace';
 import type { MeshPoint, WaterMesh } from '../../format/mesh/WaterMesh';
-import { getDepartureDistanceM, getWaypointStandOffM, STAND_OFF_M, WAYPOINT_STAND_OFF_M } from '../portal';
+import {
+  getDepartureDistanceM,
+  getWaypointStandOffM,
+  SHELTER_DISTANCE_M,
+  STAND_OFF_M,
+  WAYPOINT_STAND_OFF_M,
+} from '../portal';
 
 /** In a narrow passage, a route is in the middle while it keeps this fraction of the half width. */
 const MIDDLE_FRACTION = 0.8;
@@ -19,6 +25,7 @@ const DEPARTURE_SLOPE = 0.4;
 const DEPARTURE_LENGTH_M = STAND_OFF_M / DEPARTURE_SLOPE;
 const SEARCH_RADIUS_M = 2 * WAYPOINT_STAND_OFF_M;
 const MAX_SHRINK_COUNT = 8;
+const EXPOSURE_STEP_M = 200;
 
 /** How well a point or the worst point of a leg keeps off the shore. */
 export interface Verdict {
@@ -53,6 +60,7 @@ export class StandOff {
     readonly mesh: WaterMesh,
     private readonly start: MeshPoint,
     private readonly end: MeshPoint,
+    private readonly needsShelter: boolean,
   ) {}
 
   assessWaypoint(point: MeshPoint): Verdict {
@@ -72,6 +80,25 @@ export class StandOff {
   /** Returns the least ratio of the legs of `path`; -1 if one crosses land. */
   getLeastRatio(path: readonly MeshPoint[]): number {
     return Math.min(...path.slice(1).map((point, index) => this.assessLeg(path[index], point)?.ratio ?? -1));
+  }
+
+  /** Returns the length of `path` that is out of shelter; 0 for a boat that needs none. */
+  getExposedM(path: readonly MeshPoint[]): number {
+    const legStarts = this.needsShelter ? path.slice(0, -1) : [];
+    return legStarts.reduce((sumM, from, index) => sumM + this.measureExposureM(from, path[index + 1]), 0);
+  }
+
+  private measureExposureM(from: MeshPoint, to: MeshPoint): number {
+    const edges = listShoreEdges(this.mesh, from, to, SHELTER_DISTANCE_M);
+    const lengthM = getGridDistanceM(from, to);
+    const stepCount = Math.ceil(lengthM / EXPOSURE_STEP_M);
+    let exposedM = 0;
+    for (let step = 0; step < stepCount; step += 1) {
+      const point = interpolatePoint(from, to, (step + 0.5) / stepCount);
+      const shore = findNearestShore(edges, point);
+      exposedM += shore === null || getGridDistanceM(shore, point) > SHELTER_DISTANCE_M ? lengthM / stepCount : 0;
+    }
+    return exposedM;
   }
 
   /** A straight leg is nearest to the shore abeam of one of its corners, or else at an end of the leg. */

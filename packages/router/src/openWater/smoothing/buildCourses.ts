@@ -3,7 +3,6 @@ import { traceSegment } from '../../format/mesh/trace';
 import type { MeshPoint, WaterMesh } from '../../format/mesh/WaterMesh';
 import type { OpenWaterStep } from '../../search/steps';
 import type { Corridor } from '../portal';
-import { listShelteredGates, pullTaut } from './funnel';
 import { keepOffShore } from './keepOffShore';
 import { dropWaypoints, mergeTurns } from './reduceWaypoints';
 import { StandOff } from './StandOff';
@@ -11,8 +10,6 @@ import { tightenPath } from './tighten';
 
 /** Over this distance, a rhumb line, a great circle and a straight line in degrees agree to within a metre. */
 const MAX_POINT_SPACING_M = 3000;
-/** How far a stage may move a rowing boat's path, which has to stay near the shore. */
-const MAX_SHELTERED_DEVIATION_M = 100;
 
 function createStep(mesh: WaterMesh, from: MeshPoint, to: MeshPoint, isRowing: boolean): OpenWaterStep {
   const gapCount = Math.max(1, Math.ceil(getGridDistanceM(from, to) / MAX_POINT_SPACING_M));
@@ -35,12 +32,10 @@ export function buildCourses(
   end: MeshPoint,
   isRowing: boolean,
 ): OpenWaterStep[] {
-  const standOff = new StandOff(mesh, start, end);
-  const maxDeviationM = isRowing ? MAX_SHELTERED_DEVIATION_M : Infinity;
-  const tautPath = isRowing
-    ? pullTaut(mesh, start, listShelteredGates(mesh, corridor, [start, end]), end)
-    : tightenPath(mesh, start, corridor.halfedges, end);
-  const safePath = keepOffShore(standOff, dropWaypoints(standOff, tautPath, maxDeviationM));
-  const path = mergeTurns(standOff, dropWaypoints(standOff, safePath, maxDeviationM), maxDeviationM);
+  const standOff = new StandOff(mesh, start, end, isRowing);
+  // The shortest way through a corridor would take a rowing boat out of shelter.
+  const roughPath = isRowing ? [start, ...corridor.points, end] : tightenPath(mesh, start, corridor.halfedges, end);
+  const safePath = keepOffShore(standOff, dropWaypoints(standOff, roughPath));
+  const path = mergeTurns(standOff, dropWaypoints(standOff, safePath));
   return path.slice(1).map((point, index) => createStep(mesh, path[index], point, isRowing));
 }

@@ -1,10 +1,4 @@
-import {
-  getClosestPoint,
-  getGridDistanceM,
-  getOrientation,
-  type GridPoint,
-  interpolatePoint,
-} from '../../format/mesh/grid';
+import { getGridDistanceM, getOrientation, type GridPoint, interpolatePoint } from '../../format/mesh/grid';
 import { reachPoints } from '../../format/mesh/trace';
 import type { MeshPoint } from '../../format/mesh/WaterMesh';
 import { listGreatCirclePoints } from './greatCircle';
@@ -16,43 +10,41 @@ const MAX_MERGE_DETOUR_FRACTION = 0.004;
 /** Turns that are farther apart stay apart, as the waypoints of a great circle must. */
 const MAX_MERGE_LEG_M = 10_000;
 
-function getDeviationM(from: GridPoint, to: GridPoint, point: GridPoint): number {
-  return getGridDistanceM(point, getClosestPoint(from, to, point));
-}
-
-/** The way from an earlier waypoint to the one at `index`, with both ends. */
+/** The way between two waypoints, with both of them. */
 interface Course {
-  index: number;
   points: MeshPoint[];
   ratio: number;
+  exposedM: number;
 }
 
-/**
- * Replaces each run of legs by the great circle between its ends, where that is as far from the shore as the run
- * and within `maxDeviationM` of its waypoints.
- */
-export function dropWaypoints(standOff: StandOff, path: readonly MeshPoint[], maxDeviationM: number): MeshPoint[] {
-  function findShortcut(fromIndex: number, index: number, minRatio: number): Course | null {
-    const [from, to] = [path[fromIndex], path[index]];
-    const isNear = path.slice(fromIndex + 1, index).every(point => getDeviationM(from, to, point) <= maxDeviationM);
-    const vias = isNear ? reachPoints(standOff.mesh, from, listGreatCirclePoints(from, to), to) : null;
+/** Replaces each run of legs by the great circle between its ends, where that is as safe and as sheltered. */
+export function dropWaypoints(standOff: StandOff, path: readonly MeshPoint[]): MeshPoint[] {
+  function findShortcut(replaced: readonly Course[], index: number): Course | null {
+    const [from, to] = [replaced[0].points[0], path[index]];
+    const vias = reachPoints(standOff.mesh, from, listGreatCirclePoints(from, to), to);
     if (vias === null || vias.some(via => standOff.assessWaypoint(via).ratio < 1)) {
       return null;
     }
     const points = [from, ...vias, to];
     const ratio = standOff.getLeastRatio(points);
-    return ratio > 0 && ratio >= minRatio ? { index, points, ratio } : null;
+    if (ratio <= 0 || replaced.every(course => course.ratio > ratio)) {
+      return null;
+    }
+    const exposedM = standOff.getExposedM(points);
+    return exposedM <= replaced.reduce((sumM, course) => sumM + course.exposedM, 0)
+      ? { points, ratio, exposedM }
+      : null;
   }
 
-  const courses: Course[] = [{ index: 0, points: [], ratio: 1 }];
+  const courses: Course[] = [];
   for (let index = 1; index < path.length; index += 1) {
     const points = path.slice(index - 1, index + 1);
-    const ratio = standOff.getLeastRatio(points);
-    let course: Course | null = findShortcut(index - 1, index, ratio) ?? { index, points, ratio };
+    const leg = { points, ratio: standOff.getLeastRatio(points), exposedM: standOff.getExposedM(points) };
+    const isCurved = listGreatCirclePoints(points[0], points[1]).length > 0;
+    let course: Course | null = (isCurved ? findShortcut([leg], index) : null) ?? leg;
     courses.push(course);
-    while (course !== null && courses.length > 2) {
-      const [origin, previous, latest] = courses.slice(-3);
-      course = findShortcut(origin.index, index, Math.min(previous.ratio, latest.ratio));
+    while (course !== null && courses.length > 1) {
+      course = findShortcut(courses.slice(-2), index);
       if (course !== null) {
         courses.splice(-2, 2, course);
       }
@@ -77,19 +69,19 @@ function findMergedCorner(from: GridPoint, first: GridPoint, second: GridPoint, 
   return isShort ? corner : null;
 }
 
-/** Replaces successive turns to the same side, as around a headland, by one turn at most `maxDeviationM` out. */
-export function mergeTurns(standOff: StandOff, path: readonly MeshPoint[], maxDeviationM: number): MeshPoint[] {
+/** Replaces successive turns to the same side, as around a headland, by one turn. */
+export function mergeTurns(standOff: StandOff, path: readonly MeshPoint[]): MeshPoint[] {
   const merged = [...path];
   for (let index = 0; index + 3 < merged.length;) {
     const turns = merged.slice(index, index + 4);
     const [from, first, second, to] = turns;
     const corner = findMergedCorner(from, first, second, to);
-    const isNear = corner !== null && getDeviationM(first, second, corner) <= maxDeviationM;
-    const [point] = (isNear ? reachPoints(standOff.mesh, from, [corner], to) : null) ?? [];
+    const [point] = (corner && reachPoints(standOff.mesh, from, [corner], to)) ?? [];
     const isSafe =
       point !== undefined &&
       standOff.assessWaypoint(point).ratio === 1 &&
-      standOff.getLeastRatio([from, point, to]) >= standOff.getLeastRatio(turns);
+      standOff.getLeastRatio([from, point, to]) >= standOff.getLeastRatio(turns) &&
+      standOff.getExposedM([from, point, to]) <= standOff.getExposedM(turns);
     if (isSafe) {
       merged.splice(index + 1, 2, point);
     } else {

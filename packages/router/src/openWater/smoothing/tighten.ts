@@ -4,7 +4,7 @@ import { getGridDistanceM, type GridPoint, interpolatePoint, unprojectFromGrid }
 import { type Trace, traceSegment } from '../../format/mesh/trace';
 import type { MeshPoint, WaterMesh } from '../../format/mesh/WaterMesh';
 import { getPortal } from '../portal';
-import { getGate, pullTaut } from './funnel';
+import { pullTaut } from './funnel';
 import { listGreatCirclePoints } from './greatCircle';
 
 const MAX_ROUND_COUNT = 6;
@@ -113,18 +113,11 @@ export function tightenPath(
   halfedges: readonly number[],
   end: MeshPoint,
 ): MeshPoint[] {
-  const pullCorridor = (corridor: readonly number[]): MeshPoint[] =>
-    pullTaut(
-      mesh,
-      start,
-      corridor.map(halfedge => getGate(mesh, halfedge, [start, end])),
-      end,
-    );
   const shortcuts = new Shortcuts(mesh, start, halfedges);
-  let path = pullCorridor(halfedges);
+  let path = pullTaut(mesh, start, halfedges, end);
   for (let round = 0; round < MAX_ROUND_COUNT && path.length > 2; round += 1) {
     const corridor = shortcuts.findCorridor(path);
-    const shorterPath = corridor === null ? path : pullCorridor(corridor);
+    const shorterPath = corridor === null ? path : pullTaut(mesh, start, corridor, end);
     if (measurePathM(shorterPath) > measurePathM(path) - MIN_GAIN_M) {
       break;
     }
