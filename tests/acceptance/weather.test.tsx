@@ -56,12 +56,13 @@ test("a gauge opens the weather at its position, and the map's centre is one tap
   await launchToMap();
   moveMap({ lat: 53.868, lon: 8.719 }, 16);
   await pressMarker(/^Pegel Cuxhaven/);
+  moveMap(WUERZBURG, 12);
 
   await pressButton('Weather & tides');
   await screen.findByRole('heading', { name: /^Pegel Cuxhaven/ });
   await pressButton('Show the map centre instead');
 
-  await waitFor(() => expect(screen.queryByRole('heading', { name: /^Pegel Cuxhaven/ })).toBeNull());
+  expect(await screen.findByText('No tide station nearby')).toBeOnTheScreen();
 });
 
 describe('after a restart without a connection', () => {
