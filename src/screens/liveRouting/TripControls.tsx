@@ -24,7 +24,6 @@ export function TripControls({ isSampleData, isFollowing, onFollow, onToggleNigh
   return (
     <View style={styles.area}>
       <View style={styles.startColumn}>
-        {' '}
         <IconButton
           variant="floating"
           icon={isNight ? 'white-balance-sunny' : 'weather-night'}

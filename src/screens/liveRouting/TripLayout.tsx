@@ -13,7 +13,7 @@ import { TripMap } from './TripMap';
 import { TripPanel } from './TripPanel';
 
 /** How far down the uncovered map the boat sits, so that most of the map shows what is ahead. */
-const BOAT_HEIGHT_FRACTION = { portrait: 0.85, wide: 0.68 };
+const BOAT_HEIGHT_FRACTION = { portrait: 0.76, wide: 0.6 };
 
 interface TripLayoutProps {
   trip: Trip;

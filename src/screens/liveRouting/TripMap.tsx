@@ -1,4 +1,4 @@
-import type { GuidanceRoute } from '@keelway/domain/guidance';
+import { getRouteProgress, type GuidanceRoute } from '@keelway/domain/guidance';
 import { memo, type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,6 +10,7 @@ import { StopMarkers } from '../../components/map/StopMarkers';
 import { PackLayer } from '../../components/offlinePack/PackLayer';
 import type { MapInsets } from '../../services/map';
 import { useServices } from '../../services/ServicesContext';
+import { useTripSettingsStore, useTripStore } from '../../stores/tripStore';
 import { useTheme } from '../../theme';
 import { BoatMarker, ManeuverArrow, NextStructureMarker } from './tripMarkers';
 import { useFollowingCamera } from './useFollowingCamera';
@@ -34,6 +35,11 @@ export const TripMap = memo(function TripMap({
   const { map } = useServices();
   const { sizes } = useTheme();
   const { mapRef, detailViewport, ...cameraProps } = useFollowingCamera(route, isFollowing);
+  // The chart's labels are part of its tiles and turn with them, so course up shows it only where its buoys matter.
+  const isNorthUp = useTripSettingsStore(settings => settings.isNorthUp);
+  const isOnOpenWater = useTripStore(
+    ({ trip }) => trip !== null && getRouteProgress(trip.route, trip.guidance).segment.kind === 'openWater',
+  );
   const { response } = route;
   const stops = useMemo(
     () => response.stops.map((stop, index) => (index === 0 ? null : { position: stop.requested })),
@@ -42,7 +48,7 @@ export const TripMap = memo(function TripMap({
   return (
     <MapViewportContext value={detailViewport}>
       <map.View {...cameraProps} ref={mapRef} insets={insets} accessibilityLabel={t('map.label')} onUserPan={onUserPan}>
-        <NauticalOverlay />
+        {(isNorthUp || isOnOpenWater) && <NauticalOverlay />}
         <PackLayer savedRouteId={savedRouteId} />
         <RouteLine response={response} width={sizes.routeWidthUnderway} />
         <RouteStructureMarkers response={response} />

@@ -1,5 +1,5 @@
 import { getBounds, getDistanceM, type LatLng, padBounds } from '@keelway/domain/geo';
-import { getRouteProgress, type GuidanceRoute } from '@keelway/domain/guidance';
+import { getRouteProgress, type GuidanceRoute, type LocationFix } from '@keelway/domain/guidance';
 import { type RefObject, useCallback, useEffect, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
@@ -34,6 +34,11 @@ function getInitialCamera(route: GuidanceRoute): MapCamera {
     zoom: trip ? getZoom(trip) : ZOOM_BY_WATER.waterway,
     headingDeg: useTripSettingsStore.getState().isNorthUp ? 0 : route.response.maneuvers[0].courseDeg,
   };
+}
+
+/** A moored boat keeps reporting its position, which must not keep the map animating. */
+function hasBoatMoved(fix?: LocationFix | null, previousFix?: LocationFix | null): boolean {
+  return fix?.position.lat !== previousFix?.position.lat || fix?.position.lon !== previousFix?.position.lon;
 }
 
 function createViewport(center: LatLng, zoom: number, radiusPoints: number): MapViewport {
@@ -89,7 +94,7 @@ export function useFollowingCamera(route: GuidanceRoute, isFollowing: boolean): 
     }
     followBoat(getTrip());
     return useTripStore.subscribe(({ trip }, previous) => {
-      if (trip?.guidance.fix !== previous.trip?.guidance.fix) {
+      if (hasBoatMoved(trip?.guidance.fix, previous.trip?.guidance.fix)) {
         followBoat(trip);
       }
     });
