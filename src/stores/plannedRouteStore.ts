@@ -12,8 +12,10 @@ export interface PlanningBoat {
 
 export interface PlannedRoute extends RouteContent {
   boat: PlanningBoat;
-  /** The saved route that holds exactly this content, if any. */
+  /** The saved route that this was opened from or saved as, if any. */
   savedRouteId?: string;
+  /** The departure was changed afterwards, so the saved route has other times. */
+  isRetimed?: boolean;
 }
 
 /** The route that the RouteResult screen shows. */

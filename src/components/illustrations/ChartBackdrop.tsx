@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
+import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import { darkPalette } from '../../theme/palettes/dark';
 
 const { map } = darkPalette;
 
 const SEA = 'M215 -10C222 22 246 30 262 48C280 68 304 58 322 74C342 92 366 78 400 96V-10Z';
-const RIVER = 'M290 50C282 84 300 100 286 126C272 152 236 150 232 184C228 216 262 226 268 252C272 274 256 296 262 330';
+const RIVER =
+  'M290 50C282 84 300 100 286 126C272 152 236 150 232 184C228 216 262 226 268 252C272 274 256 296 262 330S300 420 270 500S240 640 280 800';
 const CANAL = 'M286 126C312 132 338 128 348 150C358 172 346 196 356 216C364 236 336 252 318 268L266 286';
 const BROOKS =
   'M232 184C206 178 190 196 164 190S120 160 92 168M356 216L400 226M268 252C240 262 226 286 196 292M240 26C214 50 180 44 160 70S110 92 84 84';
@@ -17,14 +18,13 @@ const ROUTE = 'M288 84C290 100 294 112 286 126C312 132 338 128 348 150C358 172 3
 export function ChartBackdrop(): ReactElement {
   return (
     <Svg
-      style={StyleSheet.absoluteFill}
+      style={styles.backdrop}
       width="100%"
       height="100%"
       viewBox="0 0 390 310"
-      preserveAspectRatio="xMaxYMid slice"
+      preserveAspectRatio="xMaxYMin meet"
       aria-hidden
     >
-      <Rect width={390} height={310} fill={darkPalette.background} />
       <G fill="none" strokeLinecap="round" strokeLinejoin="round">
         {[72, 48, 24].map(strokeWidth => (
           <Path key={strokeWidth} d={SEA} stroke={map.waterOffshore} strokeWidth={strokeWidth} opacity={0.16} />
@@ -48,3 +48,5 @@ export function ChartBackdrop(): ReactElement {
     </Svg>
   );
 }
+
+const styles = StyleSheet.create({ backdrop: { ...StyleSheet.absoluteFill, backgroundColor: darkPalette.background } });

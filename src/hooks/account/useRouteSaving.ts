@@ -35,7 +35,7 @@ export function useRouteSaving(route: PlannedRoute): UseMutationResult<void, Err
       );
       await client.applyChange('routes', routes => [savedRoute, ...routes.filter(other => other.id !== id)]);
       if (usePlannedRouteStore.getState().route === route) {
-        setPlannedRoute({ ...route, savedRouteId: id });
+        setPlannedRoute({ ...route, savedRouteId: id, isRetimed: false });
       }
     },
     onSuccess() {

@@ -18,7 +18,8 @@ export function SaveRouteButton({ route, style }: { route: PlannedRoute; style?:
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [isNaming, setIsNaming] = useState(false);
-  const isSaved = useAccountData('routes').data?.some(({ id }) => id === route.savedRouteId) ?? false;
+  const savedRoutes = useAccountData('routes').data ?? [];
+  const isSaved = !route.isRetimed && savedRoutes.some(({ id }) => id === route.savedRouteId);
   const saving = useRouteSaving(route);
   const askForName = useAccountGate(() => {
     saving.reset();

@@ -67,7 +67,7 @@ export function useRouteEditing(route: PlannedRoute): RouteEditing {
       if (retimed.needsNewRoute || pendingPlan) {
         recalculate({ departureMs });
       } else {
-        setPlannedRoute({ ...route, response: retimed.route });
+        setPlannedRoute({ ...route, response: retimed.route, isRetimed: true });
       }
     },
     changeBoat() {

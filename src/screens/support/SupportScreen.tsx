@@ -47,7 +47,7 @@ export function SupportScreen({ navigation }: StackScreenProps<'Support'>): Reac
   const { api, firestore } = useServices().backend;
   const account = useAccount();
   const client = useAccountClient();
-  const { control, handleSubmit, setValue } = useForm({
+  const { control, handleSubmit, setValue } = useForm<z.input<typeof supportFormSchema>, unknown, SupportRequest>({
     resolver: zodResolver(supportFormSchema),
     defaultValues: { category: 'question', message: '', replyEmail: '' },
   });
