@@ -4,7 +4,7 @@ import { MS_PER_HOUR } from '@keelway/domain/time';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
-import { launchApp, launchToMap, longPressMap, moveMap, pressButton } from './support';
+import { addresses, launchApp, launchToMap, longPressMap, moveMap, pressButton } from './support';
 
 const LUEBECK = { lat: 53.872, lon: 10.688 };
 const KIEL_CANAL_AT_HOLTENAU = { lat: 54.3655, lon: 10.148 };
@@ -35,6 +35,13 @@ async function openPlace(name: string) {
 async function waitUntilStored(key: string, text: string) {
   await waitFor(async () => expect(await AsyncStorage.getItem(key)).toContain(text));
 }
+
+// The emulator starts a process for each concurrent call, which on a busy machine outlasts the app's request timeout.
+// A map view makes up to four `pois` calls at once; these preflight requests start their processes.
+beforeAll(async () => {
+  const functionNames = ['pois', 'pois', 'pois', 'pois', 'createTileToken', 'reverseGeocode', 'weather'];
+  await Promise.all(functionNames.map(name => fetch(`${addresses.functionsUrl}/${name}`, { method: 'OPTIONS' })));
+}, 120_000);
 
 describe('locate', () => {
   const denyLocation = services => services.location.setPermission('blocked');
