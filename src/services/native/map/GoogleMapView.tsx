@@ -1,20 +1,13 @@
-import { type ReactElement, useImperativeHandle, useMemo, useRef } from 'react';
+import { type ReactElement, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import MapView, { type Camera, PROVIDER_GOOGLE } from 'react-native-maps';
+import MapView, { PROVIDER_GOOGLE } from 'react-native-maps';
 
 import { useTheme } from '../../../theme';
-import type { MapCamera, MapViewProps } from '../../map';
+import type { MapViewProps } from '../../map';
 import { fromNativeLatLng, toNativeLatLng } from './coordinates';
+import { MapLoadContext } from './MapLoadContext';
 import { createMapStyle } from './mapStyle';
-
-/** Omits absent fields, because the native side tests for a key and then reads its value. */
-function toNativeCamera({ center, zoom, headingDeg }: Partial<MapCamera>): Partial<Camera> {
-  return {
-    ...(center && { center: toNativeLatLng(center) }),
-    ...(zoom !== undefined && { zoom }),
-    ...(headingDeg !== undefined && { heading: headingDeg }),
-  };
-}
+import { useCameraAnimation } from './useCameraAnimation';
 
 export function GoogleMapView({
   ref,
@@ -31,19 +24,19 @@ export function GoogleMapView({
   const { colors } = useTheme();
   const mapRef = useRef<MapView>(null);
   const mapStyle = useMemo(() => createMapStyle(colors.map), [colors.map]);
+  const [loadCount, setLoadCount] = useState(0);
+  const moveCamera = useCameraAnimation(mapRef, insets, loadCount);
 
-  useImperativeHandle(
-    ref,
-    () => ({ moveCamera: (camera, duration) => mapRef.current?.animateCamera(toNativeCamera(camera), { duration }) }),
-    [],
-  );
+  useImperativeHandle(ref, () => ({ moveCamera }), [moveCamera]);
 
   async function reportViewport(): Promise<void> {
     const map = mapRef.current;
-    if (!map) {
+    // Both calls reject once the native view is gone, as when the screen closes while the camera moves.
+    const state = map && (await Promise.all([map.getCamera(), map.getMapBoundaries()]).catch(() => null));
+    if (!state) {
       return;
     }
-    const [camera, { northEast, southWest }] = await Promise.all([map.getCamera(), map.getMapBoundaries()]);
+    const [camera, { northEast, southWest }] = state;
     const crossesAntimeridian = southWest.longitude > northEast.longitude;
     onViewportChange({
       center: fromNativeLatLng(camera.center),
@@ -81,6 +74,7 @@ export function GoogleMapView({
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       onMapReady={() => {
+        setLoadCount(count => count + 1);
         onReady();
         void reportViewport();
       }}
@@ -89,7 +83,7 @@ export function GoogleMapView({
       onLongPress={({ nativeEvent }) => onLongPress?.(fromNativeLatLng(nativeEvent.coordinate))}
       onPanDrag={onUserPan}
     >
-      {children}
+      <MapLoadContext value={loadCount}>{children}</MapLoadContext>
     </MapView>
   );
 }

@@ -1,12 +1,13 @@
 import { getCumulativeDistancesM } from '@keelway/domain/geo';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useContext, useEffect, useRef, useState } from 'react';
 import { PixelRatio, Platform, View } from 'react-native';
-import { Marker, Polygon, Polyline, UrlTile } from 'react-native-maps';
+import { type MapMarker, Marker, Polygon, Polyline, UrlTile } from 'react-native-maps';
 
 import { useMapViewport } from '../../../components/map/MapViewportContext';
 import { getMetersPerPoint } from '../../../utils/mapCamera';
 import type { MapMarkerProps, MapPolygonProps, MapPolylineProps, MapTileLayerProps, MapViewport } from '../../map';
 import { fromNativeLatLng, toNativeLatLng } from './coordinates';
+import { MapLoadContext } from './MapLoadContext';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 /** How long a marker's view is rasterised after it changes; tracking it for ever costs a redraw on every frame. */
@@ -24,13 +25,19 @@ export function GoogleMarker({
   onDragEnd,
   children,
 }: MapMarkerProps): ReactElement {
+  const markerRef = useRef<MapMarker>(null);
   const [rasterizedChildren, setRasterizedChildren] = useState<typeof children>(null);
   useEffect(() => {
-    const timer = setTimeout(() => setRasterizedChildren(children), VIEW_TRACKING_MS);
+    const timer = setTimeout(() => {
+      // Android's view tracking misses a change that keeps the view's size, such as a new colour.
+      markerRef.current?.redraw();
+      setRasterizedChildren(children);
+    }, VIEW_TRACKING_MS);
     return () => clearTimeout(timer);
   }, [children]);
   return (
     <Marker
+      ref={markerRef}
       coordinate={toNativeLatLng(position)}
       anchor={anchor}
       rotation={rotationDeg}
@@ -61,10 +68,16 @@ function getDashPattern({ dash, points }: MapPolylineProps, viewport: MapViewpor
   return dash.map(length => length * metersPerPoint);
 }
 
+/** After a reload of the map, Android restores each line and polygon with its first props, so they need a new key. */
+function useShapeKey(): number {
+  return useContext(MapLoadContext);
+}
+
 export function GooglePolyline(props: MapPolylineProps): ReactElement {
   const { points, color, width, dash, zIndex } = props;
   return (
     <Polyline
+      key={useShapeKey()}
       coordinates={points.map(toNativeLatLng)}
       strokeColor={color}
       strokeWidth={width}
@@ -85,6 +98,7 @@ export function GooglePolygon({
 }: MapPolygonProps): ReactElement {
   return (
     <Polygon
+      key={useShapeKey()}
       coordinates={outerRing.map(toNativeLatLng)}
       holes={holes.map(hole => hole.map(toNativeLatLng))}
       fillColor={fillColor}
