@@ -1,7 +1,9 @@
 import type { LatLng } from '@keelway/domain/geo';
-import { useEffect, useState } from 'react';
+import type { LocationFix } from '@keelway/domain/guidance';
+import { useEffect, useEffectEvent, useState } from 'react';
 
-import type { DeviceLocation } from './useDeviceLocation';
+import { useServices } from '../services/ServicesContext';
+import { useLocationPermission } from './useLocationPermission';
 
 interface LocateAction {
   locate(): Promise<void>;
@@ -11,20 +13,21 @@ interface LocateAction {
   closePrompt(): void;
 }
 
-/** `locate` asks for the permission, and calls `onLocate` once as soon as a position is known. */
-export function useLocateAction(
-  { fix, requestAccess }: DeviceLocation,
-  onLocate: (position: LatLng) => void,
-): LocateAction {
+/** `locate` asks for the permission, and calls `onLocate` once as soon as the current position is known. */
+export function useLocateAction(onLocate: (position: LatLng) => void): LocateAction {
+  const { location } = useServices();
+  const { requestAccess } = useLocationPermission();
   const [isWaitingForFix, setIsWaitingForFix] = useState(false);
   const [isPromptOpen, setIsPromptOpen] = useState(false);
 
-  useEffect(() => {
-    if (isWaitingForFix && fix) {
-      setIsWaitingForFix(false);
-      onLocate(fix.position);
-    }
-  }, [isWaitingForFix, fix, onLocate]);
+  const handleFix = useEffectEvent(({ position }: LocationFix) => {
+    setIsWaitingForFix(false);
+    onLocate(position);
+  });
+  useEffect(
+    () => (isWaitingForFix ? location.watchPosition(fix => handleFix(fix)) : undefined),
+    [location, isWaitingForFix],
+  );
 
   return {
     async locate() {

@@ -11,7 +11,7 @@ function setPermission(permission: LocationPermission): void {
   usePermissionStore.setState({ permission });
 }
 
-export interface LocationAccess {
+interface LocationAccess {
   /** Null until the system has answered. */
   permission: LocationPermission | null;
   /** Asks for the permission where the system allows it, and resolves to whether it is granted. */

@@ -10,7 +10,10 @@ export interface LocationService {
   /** Shows the system prompt for precise foreground location where the system allows it. */
   requestPermission(): Promise<LocationPermission>;
   openSettings(): Promise<void>;
-  /** Reports fixes while the app is in the foreground. Needs the permission. Returns the function that stops it. */
+  /**
+   * Reports the latest fix if it is current, and each new one while the app is in the foreground. Needs the permission.
+   * Returns the function that stops it.
+   */
   watchPosition(listener: FixListener): () => void;
   /**
    * Like `watchPosition`, but continues in the background. On iOS it asks for background location;

@@ -2,22 +2,22 @@ import type { LatLng } from '@keelway/domain/geo';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { DeviceLocation } from '../../hooks/useDeviceLocation';
 import { useLocateAction } from '../../hooks/useLocateAction';
+import { useLocationPermission } from '../../hooks/useLocationPermission';
 import { IconButton } from '../IconButton';
 import { LocationSettingsDialog } from '../LocationSettingsDialog';
 
 interface LocateButtonProps {
-  deviceLocation: DeviceLocation;
   /** Called once for each press, as soon as a position is known. */
   onLocate: (position: LatLng) => void;
 }
 
 /** Without the permission the button is greyed out, and a press leads to the system settings. */
-export function LocateButton({ deviceLocation, onLocate }: LocateButtonProps): ReactElement {
+export function LocateButton({ onLocate }: LocateButtonProps): ReactElement {
   const { t } = useTranslation();
-  const { locate, isWaitingForFix, isPromptOpen, closePrompt } = useLocateAction(deviceLocation, onLocate);
-  const isRefused = deviceLocation.permission === 'denied' || deviceLocation.permission === 'blocked';
+  const { locate, isWaitingForFix, isPromptOpen, closePrompt } = useLocateAction(onLocate);
+  const { permission } = useLocationPermission();
+  const isRefused = permission === 'denied' || permission === 'blocked';
   const activeIcon = isWaitingForFix ? 'crosshairs-question' : 'crosshairs-gps';
   return (
     <>

@@ -9,17 +9,16 @@ import { type ReactElement, useCallback, useEffect, useRef, useState } from 'rea
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../components/IconButton';
+import { DevicePositionMarker } from '../../components/map/DevicePositionMarker';
 import { LocateButton } from '../../components/map/LocateButton';
 import { MapControlRow } from '../../components/map/MapControlRow';
 import { MapCredits } from '../../components/map/MapCredits';
 import { type MapHandle, MapScaffold } from '../../components/map/MapScaffold';
 import { NauticalOverlay } from '../../components/map/NauticalOverlay';
-import { PositionMarker } from '../../components/map/PositionMarker';
 import { StopMarkers } from '../../components/map/StopMarkers';
 import { useAreaPois } from '../../hooks/queries/useAreaPois';
 import { useStopNaming } from '../../hooks/queries/usePositionDescription';
 import { useBackHandler } from '../../hooks/useBackHandler';
-import { useDeviceLocation } from '../../hooks/useDeviceLocation';
 import type { TabScreenProps } from '../../navigation/types';
 import type { MapViewport } from '../../services/map';
 import { useServices } from '../../services/ServicesContext';
@@ -50,7 +49,6 @@ export function MapScreen({ route }: TabScreenProps<'Map'>): ReactElement {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const mapRef = useRef<MapHandle>(null);
-  const deviceLocation = useDeviceLocation();
   const { stops, refusal } = usePlannerStore();
   const [initialCamera] = useState(() => selectMapCamera(useMapCameraStore.getState()));
   const [viewport, setViewport] = useState<MapViewport | null>(null);
@@ -141,7 +139,6 @@ export function MapScreen({ route }: TabScreenProps<'Map'>): ReactElement {
             !hasTallPanel &&
             panel.kind !== 'layers' && (
               <LocateButton
-                deviceLocation={deviceLocation}
                 onLocate={center => mapRef.current?.moveCamera({ center, zoom: Math.max(zoom, LOCATE_ZOOM) })}
               />
             )
@@ -172,7 +169,7 @@ export function MapScreen({ route }: TabScreenProps<'Map'>): ReactElement {
         onMove={(stopIndex, position) => setStop(stopIndex, { name: null, position })}
       />
       {selectedPlace && <PlacePin place={selectedPlace} />}
-      {deviceLocation.fix && <PositionMarker fix={deviceLocation.fix} />}
+      <DevicePositionMarker />
     </MapScaffold>
   );
 }

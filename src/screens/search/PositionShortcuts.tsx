@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { LocationSettingsDialog } from '../../components/LocationSettingsDialog';
-import { useDeviceLocation } from '../../hooks/useDeviceLocation';
 import { useLocateAction } from '../../hooks/useLocateAction';
 
 interface PositionShortcutsProps {
@@ -16,7 +15,7 @@ interface PositionShortcutsProps {
 /** The ways to choose a position without typing. */
 export function PositionShortcuts({ onLocate, onChooseOnMap }: PositionShortcutsProps): ReactElement {
   const { t } = useTranslation();
-  const { locate, isWaitingForFix, isPromptOpen, closePrompt } = useLocateAction(useDeviceLocation(), onLocate);
+  const { locate, isWaitingForFix, isPromptOpen, closePrompt } = useLocateAction(onLocate);
   return (
     <>
       <RowGroup>

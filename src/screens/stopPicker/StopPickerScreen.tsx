@@ -3,16 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { BackButton } from '../../components/map/BackButton';
+import { DevicePositionMarker } from '../../components/map/DevicePositionMarker';
 import { LocateButton } from '../../components/map/LocateButton';
 import { MapControlRow } from '../../components/map/MapControlRow';
 import { MapCredits } from '../../components/map/MapCredits';
 import { type MapHandle, MapScaffold } from '../../components/map/MapScaffold';
 import { NauticalOverlay } from '../../components/map/NauticalOverlay';
 import { Pin } from '../../components/map/Pin';
-import { PositionMarker } from '../../components/map/PositionMarker';
 import { StopMarkers } from '../../components/map/StopMarkers';
 import { SheetHeader } from '../../components/SheetHeader';
-import { useDeviceLocation } from '../../hooks/useDeviceLocation';
 import { useFormat } from '../../hooks/useFormat';
 import type { StackScreenProps } from '../../navigation/types';
 import type { MapCamera } from '../../services/map';
@@ -36,7 +35,6 @@ export function StopPickerScreen({ navigation, route }: StackScreenProps<'StopPi
   const { formatCoordinates } = useFormat();
   const { target } = route.params;
   const mapRef = useRef<MapHandle>(null);
-  const deviceLocation = useDeviceLocation();
   const { stops, refusal } = usePlannerStore();
   const [initialCamera] = useState(() => getInitialCamera(target));
   const [center, setCenter] = useState(initialCamera.center);
@@ -61,10 +59,7 @@ export function StopPickerScreen({ navigation, route }: StackScreenProps<'StopPi
           isBottomAligned
           start={<MapCredits />}
           end={
-            <LocateButton
-              deviceLocation={deviceLocation}
-              onLocate={position => mapRef.current?.moveCamera({ center: position, zoom: CLOSE_ZOOM })}
-            />
+            <LocateButton onLocate={position => mapRef.current?.moveCamera({ center: position, zoom: CLOSE_ZOOM })} />
           }
         />
       }
@@ -81,7 +76,7 @@ export function StopPickerScreen({ navigation, route }: StackScreenProps<'StopPi
     >
       <NauticalOverlay />
       <StopMarkers stops={stops} invalidStopIndex={refusal?.context.stopIndex} />
-      {deviceLocation.fix && <PositionMarker fix={deviceLocation.fix} />}
+      <DevicePositionMarker />
     </MapScaffold>
   );
 }

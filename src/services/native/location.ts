@@ -1,4 +1,4 @@
-import type { LocationFix } from '@keelway/domain/guidance';
+import { type LocationFix, SIGNAL_TIMEOUT_MS } from '@keelway/domain/guidance';
 import Geolocation, { type GeolocationOptions, type GeolocationResponse } from '@react-native-community/geolocation';
 import { AppState, Platform } from 'react-native';
 import {
@@ -65,6 +65,7 @@ export function createNativeLocation(): LocationService {
   const backgroundListeners = new Set<FixListener>();
   // All listeners share one native watch, because the library reuses the ids of concurrent watches.
   let watchId: number | null = null;
+  let lastFix: LocationFix | null = null;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   // `check` answers "denied" before the first request and, on Android, after any refusal.
   let lastRefusal: LocationPermission = 'undetermined';
@@ -79,6 +80,7 @@ export function createNativeLocation(): LocationService {
 
   function emitFix(response: GeolocationResponse): void {
     const fix = convertToFix(response);
+    lastFix = fix;
     [...backgroundListeners, ...foregroundListeners].forEach(listener => listener(fix));
   }
 
@@ -121,8 +123,11 @@ export function createNativeLocation(): LocationService {
     };
   }
 
-  // A restart on return to the foreground also resumes updates that iOS paused while the boat lay still.
-  AppState.addEventListener('change', state => (state === 'active' ? restartWatch() : updateWatch()));
+  // A restart resumes updates that iOS paused while the boat lay still. Android starts a watch asynchronously, and
+  // never stops one that is cleared while it starts, as would happen when the permission prompt closes.
+  AppState.addEventListener('change', state =>
+    state === 'active' && Platform.OS === 'ios' ? restartWatch() : updateWatch(),
+  );
 
   return {
     async getPermission() {
@@ -135,7 +140,12 @@ export function createNativeLocation(): LocationService {
       return permission;
     },
     openSettings: () => openSettings('application'),
-    watchPosition: listener => addListener(foregroundListeners, listener),
+    watchPosition(listener) {
+      if (lastFix && Date.now() - lastFix.timestampMs < SIGNAL_TIMEOUT_MS) {
+        listener(lastFix);
+      }
+      return addListener(foregroundListeners, listener);
+    },
     trackPosition(listener) {
       if (Platform.OS === 'ios') {
         Geolocation.requestAuthorization();

@@ -19,8 +19,8 @@ function changeAppState(state) {
   jest.mocked(AppState.addEventListener).mock.lastCall[1](state);
 }
 
-function emitPosition(coords) {
-  jest.mocked(Geolocation.watchPosition).mock.lastCall[0]({ coords, timestamp: 1000 });
+function emitPosition(coords, timestamp = 1000) {
+  jest.mocked(Geolocation.watchPosition).mock.lastCall[0]({ coords, timestamp });
 }
 
 function setPromptResult(status) {
@@ -90,6 +90,20 @@ describe('fixes', () => {
   });
 });
 
+describe('a new watch', () => {
+  it.each([
+    { ageMs: 2000, expectedCount: 1 },
+    { ageMs: 60_000, expectedCount: 0 },
+  ])('gets $expectedCount fixes at once when the latest is $ageMs ms old', ({ ageMs, expectedCount }) => {
+    const location = createNativeLocation();
+    location.watchPosition(jest.fn());
+    emitPosition(COORDS, Date.now() - ageMs);
+    const listener = jest.fn();
+    location.watchPosition(listener);
+    expect(listener).toHaveBeenCalledTimes(expectedCount);
+  });
+});
+
 describe('the native watch', () => {
   it('is shared by all listeners', () => {
     const location = createNativeLocation();
@@ -113,6 +127,16 @@ describe('the native watch', () => {
   it('stops when the trip ends', () => {
     createNativeLocation().trackPosition(jest.fn())();
     expect(Geolocation.clearWatch).toHaveBeenCalledWith(1000);
+  });
+
+  it.each([
+    { os: 'ios', expectedCount: 2 },
+    { os: 'android', expectedCount: 1 },
+  ])('has started $expectedCount times on $os when the app becomes active again', ({ os, expectedCount }) => {
+    Platform.OS = os;
+    createNativeLocation().trackPosition(jest.fn());
+    changeAppState('active');
+    expect(Geolocation.watchPosition).toHaveBeenCalledTimes(expectedCount);
   });
 
   it('restarts on Android after an error', () => {
