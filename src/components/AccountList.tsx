@@ -1,8 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { createStyles } from '../theme';
 import { CachedCopyBadge } from './CachedCopyBadge';
 import { ErrorState } from './EmptyState';
@@ -33,19 +34,14 @@ export function AccountList<Item extends { id: string }>({
   footer,
 }: AccountListProps<Item>): ReactElement {
   const styles = useStyles();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  function refresh(): void {
-    setIsRefreshing(true);
-    void query.refetch().finally(() => setIsRefreshing(false));
-  }
+  const { refreshing, onRefresh } = usePullToRefresh(query.refetch);
 
   function renderPlaceholder(): ReactNode {
     if (items || !query.isEnabled) {
       return emptyState;
     }
     return query.isError ? (
-      <ErrorState title={errorTitle} error={query.error} onRetry={refresh} isRetrying={isRefreshing} />
+      <ErrorState title={errorTitle} error={query.error} onRetry={onRefresh} isRetrying={refreshing} />
     ) : (
       [0, 1, 2].map(index => <SkeletonCard key={index} />)
     );
@@ -70,8 +66,8 @@ export function AccountList<Item extends { id: string }>({
       ListFooterComponentStyle={styles.footer}
       contentContainerStyle={styles.content}
       maintainVisibleContentPosition={{ disabled: true }}
-      refreshing={isRefreshing}
-      onRefresh={refresh}
+      refreshing={refreshing}
+      onRefresh={onRefresh}
     />
   );
 }

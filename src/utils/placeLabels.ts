@@ -29,6 +29,11 @@ export function joinLabels(labels: readonly (string | null | undefined)[]): stri
   return labels.filter(Boolean).join(' · ');
 }
 
+/** Map data separates channels with semicolons. */
+export function formatVhfChannels(vhf: string): string {
+  return vhf.split(/\s*;\s*/).join(', ');
+}
+
 export function getPlaceKey({ kind, name, position, poiId }: Place): string {
   return JSON.stringify([kind, name, position.lat, position.lon, poiId]);
 }

@@ -8,6 +8,7 @@ import type { Format } from '../hooks/useFormat';
 import type { Trip } from '../stores/tripStore';
 import { getFindingName } from './findingText';
 import { formatRouteTime } from './guidanceText';
+import { formatVhfChannels } from './placeLabels';
 
 export interface StructureText {
   name: string;
@@ -65,7 +66,7 @@ export function describeStructure(t: TFunction, format: Format, trip: Trip, stru
     passageTexts[structure.passage],
     describeFit(t, format, structure, trip.plan.boat.airDraftM),
     timing && describeHours(t, format, trip, timing),
-    structure.vhf && t('live.structure.vhf', { channel: structure.vhf.replaceAll(';', ', ') }),
+    structure.vhf && t('live.structure.vhf', { channel: formatVhfChannels(structure.vhf) }),
   ];
   return {
     name: getFindingName(t, structure.name, structure.kind),

@@ -12,7 +12,7 @@ import { useCurrentTimeMs } from '../../hooks/useCurrentTimeMs';
 import { useFormat } from '../../hooks/useFormat';
 import { usePagedItems } from '../../hooks/usePagedItems';
 import { isServicePoi } from '../../utils/packChart';
-import { getPlaceTitle, joinLabels } from '../../utils/placeLabels';
+import { formatVhfChannels, getPlaceTitle, joinLabels } from '../../utils/placeLabels';
 import { Button } from '../Button';
 import { RowGroup, Section } from '../Card';
 import { ListRow } from '../ListRow';
@@ -131,7 +131,11 @@ function PackPois({
             key={id}
             leading={<PlaceSymbol kind={type} />}
             title={getPlaceTitle(t, { kind: type, name })}
-            subtitle={joinLabels([t(`placeKinds.${type}`), vhf && t('live.structure.vhf', { channel: vhf }), phone])}
+            subtitle={joinLabels([
+              t(`placeKinds.${type}`),
+              vhf && t('live.structure.vhf', { channel: formatVhfChannels(vhf) }),
+              phone,
+            ])}
             value={format.formatRoutePosition(distanceKm)}
             onPress={() => onShowPosition({ lat, lon })}
           />

@@ -68,6 +68,8 @@ export function NewsScreen(): ReactElement {
         keyExtractor={item => item.notice.id}
         renderItem={({ item }) => <NewsRow {...item} isOnPlannedRoute={isOnPlannedRoute(item.notice)} nowMs={nowMs} />}
         contentContainerStyle={styles.list}
+        // By default, FlashList inserts newer notices above the visible area.
+        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           <Column style={styles.header}>
             <CachedCopyBadge query={query} />

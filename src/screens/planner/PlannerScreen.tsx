@@ -1,9 +1,8 @@
-import { type ReactElement, useLayoutEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { Card, Section } from '../../components/Card';
-import { IconButton } from '../../components/IconButton';
 import { BoatThumbnail } from '../../components/illustrations/BoatDrawing';
 import { ListRow } from '../../components/ListRow';
 import { RouteErrorBanner } from '../../components/RouteErrorBanner';
@@ -13,6 +12,7 @@ import { useActiveBoat } from '../../hooks/useActiveBoat';
 import { useFormat } from '../../hooks/useFormat';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { StackScreenProps } from '../../navigation/types';
+import { useHeaderAction } from '../../navigation/useHeaderAction';
 import { clearStops, usePlannerStore } from '../../stores/plannerStore';
 import { describeBoat, getBoatName } from '../../utils/boatLabels';
 import { DepartureCard } from './DepartureCard';
@@ -28,14 +28,7 @@ export function PlannerScreen({ navigation }: StackScreenProps<'Planner'>): Reac
   const { calculate, isCalculating, error, canRetry } = usePlannerCalculation();
   const hasStops = stops.some(stop => stop !== null);
 
-  useLayoutEffect(() => {
-    navigation.setOptions({
-      headerRight: () =>
-        hasStops && (
-          <IconButton variant="header" icon="broom" accessibilityLabel={t('planner.clear')} onPress={clearStops} />
-        ),
-    });
-  }, [navigation, hasStops, t]);
+  useHeaderAction(hasStops ? { icon: 'broom', label: t('planner.clear'), onPress: clearStops } : null);
 
   const footer = (
     <>

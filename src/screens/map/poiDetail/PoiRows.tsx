@@ -13,6 +13,7 @@ import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useServices } from '../../../services/ServicesContext';
 import { createStyles } from '../../../theme';
 import { SheetRows } from '../SheetRows';
+import { formatVhfChannels } from '../../../utils/placeLabels';
 
 const WEB_SCHEME_PATTERN = /^https?:\/\//i;
 
@@ -62,7 +63,7 @@ export function PoiRows({ poi }: { poi: Poi }): ReactElement {
         <ListRow
           icon="radio-handheld"
           title={t('poi.vhf')}
-          trailing={<Text variant="bodyStrong">{vhf.split(/\s*;\s*/).join(', ')}</Text>}
+          trailing={<Text variant="bodyStrong">{formatVhfChannels(vhf)}</Text>}
         />
       )}
       <ListRow

@@ -6,6 +6,7 @@ import type { TFunction } from 'i18next';
 import type { IconName } from '../../../components/Icon';
 import type { Format } from '../../../hooks/useFormat';
 import type { Tone } from '../../../theme';
+import { formatVhfChannels } from '../../../utils/placeLabels';
 
 /** Such as "Opens · 1.5 m closed · VHF 18". */
 export function describeStructure(t: TFunction, format: Format, structure: RouteStructure): string {
@@ -23,7 +24,7 @@ export function describeStructure(t: TFunction, format: Format, structure: Route
     }
   }
   if (vhf !== null && passage !== 'under') {
-    parts.push(t('trip.timeline.vhf', { channel: vhf.replaceAll(';', ', ') }));
+    parts.push(t('trip.timeline.vhf', { channel: formatVhfChannels(vhf) }));
   }
   return parts.join(' · ');
 }
