@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { showToast } from '../../components/ToastHost';
 import { useEntitlement } from '../../hooks/account/useEntitlement';
+import { usePlannedBoatStatus } from '../../hooks/account/usePlannedBoatStatus';
 import { useRouteCalculation } from '../../hooks/queries/useRouteCalculation';
 import { useActiveBoat } from '../../hooks/useActiveBoat';
 import { useLocationPermission } from '../../hooks/useLocationPermission';
@@ -40,7 +41,9 @@ export function useTripStart(route: PlannedRoute): { start: () => Promise<void>;
   const { t } = useTranslation();
   const { clock, haptics } = useServices();
   const { requestAccess } = useLocationPermission();
-  const boat = useActiveBoat();
+  const activeBoat = useActiveBoat();
+  // Until the account's boats have loaded, the active boat is a preset that the user has not chosen.
+  const boat = usePlannedBoatStatus(route.boat).status === 'unchecked' ? route.boat : activeBoat;
   const calculation = useRouteCalculation();
   const { savedRouteId } = route;
   const names = { boat: getBoatName(t, boat) };
