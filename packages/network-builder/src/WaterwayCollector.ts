@@ -6,25 +6,31 @@ import { clipPolyline } from 'lineclip';
 
 import { applyTypicalFlow } from './flow/typicalFlow';
 import { getAreaRings, getCenter, listPaths } from './geometry/positions';
+import { NO_LIMITS } from './graph/restrictions';
 import { SegmentGraph } from './graph/SegmentGraph';
 import { isClosedLine, type SimpleGeometry } from './input/sourceFeature';
 import type { LockFeature, LockFeatures } from './structures/chambers';
 import type { OverheadFeature } from './structures/overheads';
+import { isProhibitedArea, readBoatAccess, readExplicitAccess } from './tags/access';
 import { isAreaOutline, readLineAttributes, readVerticalLimits } from './tags/lineTags';
 import { isLock, isLockNegated, readLockTags } from './tags/lockTags';
-import { isSeamarkBridge, readBridgeTags, readCableTags } from './tags/overheadTags';
+import { isSeamarkBridge, readBridgeTags, readCableTags, readPipelineTags } from './tags/overheadTags';
 import type { TagReader } from './tags/TagReader';
 
 function readLockFeature(reader: TagReader, geometry: SimpleGeometry): LockFeature {
   const isGate = reader.hasKeyword('waterway', 'lock_gate');
   // The `name` of a plain gate, such as "Upper gate", is not that of the lock.
   const tags = { ...readLockTags(reader), ...(isGate && !isLock(reader) && { featureName: null }) };
-  return { geometry, tags, limits: readVerticalLimits(reader), isGate };
+  // The `access` of a gate is that of the walkway on top of it.
+  const { motorboat, canoe } = isGate ? readBoatAccess(reader) : readExplicitAccess(reader);
+  const access = { deniesMotorboats: motorboat === 'denied', deniesCanoes: canoe === 'denied' };
+  return { geometry, tags, limits: { ...NO_LIMITS, ...readVerticalLimits(reader), ...access }, isGate };
 }
 
-function isLockArea(reader: TagReader): boolean {
+/** Returns whether the tags describe a lock, provided that the feature is a point or an area. */
+function isLockSite(reader: TagReader): boolean {
   const isLockBasin = reader.hasKeyword('water', 'lock') || reader.hasKeyword('waterway', 'lock');
-  return (isLockBasin && !isLockNegated(reader)) || (isLock(reader) && reader.hasKeyword('natural', 'water'));
+  return isLock(reader) || (isLockBasin && !isLockNegated(reader));
 }
 
 /** Keeps, from the stream of features, the lines and everything that stands on or across them. */
@@ -34,6 +40,8 @@ export class WaterwayCollector {
   readonly overheads: OverheadFeature[] = [];
   /** Weirs, dams and waterfalls. */
   readonly barriers: SimpleGeometry[] = [];
+  /** The rings of each area that no boat may enter. */
+  readonly prohibitedAreas: Position[][][] = [];
   /** By the longitude of their first position. */
   private readonly overheadsByLongitude = new Map<number, OverheadFeature[]>();
 
@@ -41,10 +49,14 @@ export class WaterwayCollector {
 
   addFeature(reader: TagReader, geometry: SimpleGeometry): void {
     const isLine = geometry.type === 'LineString' && this.addLine(reader, geometry);
-    this.addLock(reader, geometry);
+    this.addLock(reader, geometry, isLine);
     this.addOverhead(reader, geometry, isLine);
     if (reader.hasKeyword('waterway', 'weir', 'dam', 'waterfall')) {
       this.barriers.push(geometry);
+    }
+    const prohibitedRings = isProhibitedArea(reader) ? getAreaRings(geometry) : null;
+    if (prohibitedRings) {
+      this.prohibitedAreas.push(prohibitedRings);
     }
   }
 
@@ -68,19 +80,19 @@ export class WaterwayCollector {
     );
   }
 
-  private addLock(reader: TagReader, geometry: SimpleGeometry): void {
+  private addLock(reader: TagReader, geometry: SimpleGeometry, isLine: boolean): void {
     if (reader.hasKeyword('waterway', 'lock_gate') && !isLockNegated(reader)) {
       this.locks.gates.push(readLockFeature(reader, geometry));
     }
-    if (geometry.type === 'Point' && (isLock(reader) || isLockArea(reader))) {
+    if (geometry.type === 'Point' && isLockSite(reader)) {
       this.locks.points.push(readLockFeature(reader, geometry));
-    } else if (isLockArea(reader) && getAreaRings(geometry)) {
+    } else if (!isLine && isLockSite(reader) && getAreaRings(geometry)) {
       this.locks.areas.push(readLockFeature(reader, geometry));
     }
   }
 
   private addOverhead(reader: TagReader, geometry: SimpleGeometry, isLine: boolean): void {
-    const tags = readCableTags(reader) ?? readBridgeTags(reader);
+    const tags = readCableTags(reader) ?? readPipelineTags(reader) ?? readBridgeTags(reader);
     if (tags === null) {
       return;
     }

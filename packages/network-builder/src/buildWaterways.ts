@@ -3,6 +3,7 @@ import type { WaterwayModel } from '@keelway/router/format';
 import { ChainIndex } from './graph/ChainIndex';
 import { buildChains } from './graph/chains';
 import { buildWaterwayModel } from './graph/edges';
+import { NO_LIMITS } from './graph/restrictions';
 import type { SimpleGeometry } from './input/sourceFeature';
 import { findCuts } from './structures/barriers';
 import { ChamberFinder } from './structures/chambers';
@@ -27,7 +28,8 @@ export interface WaterwayResult {
 }
 
 /** Joins the collected lines, attaches the structures to them, and cuts them at barriers. */
-export function buildWaterways({ graph, locks, overheads, barriers }: WaterwayCollector): WaterwayResult {
+export function buildWaterways(collector: WaterwayCollector): WaterwayResult {
+  const { graph, locks, overheads, barriers, prohibitedAreas } = collector;
   const chains = buildChains(graph);
   const index = new ChainIndex(chains);
   const { chambers, lockRanges, restrictions, unattachedPointCount } = new ChamberFinder(index, chains, locks);
@@ -38,9 +40,16 @@ export function buildWaterways({ graph, locks, overheads, barriers }: WaterwayCo
     ...placedOverheads.placements,
     ...placeCovers(chains),
   ];
+  const prohibitions = prohibitedAreas
+    .flatMap(rings => index.findRangesInside(rings))
+    .map(range => ({ ...range, limits: { ...NO_LIMITS, deniesMotorboats: true, deniesCanoes: true } }));
   const lockGeometries = [...locks.gates, ...locks.areas].map(feature => feature.geometry);
   return {
-    graph: buildWaterwayModel(chains, { placements, restrictions, cuts: cutsByBarrier.flat() }),
+    graph: buildWaterwayModel(chains, {
+      placements,
+      restrictions: [...restrictions, ...prohibitions],
+      cuts: cutsByBarrier.flat(),
+    }),
     barriers: [
       ...barriers.map((geometry): Barrier => ({ geometry, kind: 'dam' })),
       ...lockGeometries.map((geometry): Barrier => ({ geometry, kind: 'lock' })),

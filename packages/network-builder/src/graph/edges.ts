@@ -3,8 +3,6 @@ import { isDeepStrictEqual } from 'node:util';
 import { slicePolyline } from '@keelway/domain/geo';
 import type { EdgeFacts, EdgeModel, StructureModel, WaterwayModel } from '@keelway/router/format';
 
-import type { VerticalLimits } from '../tags/lineTags';
-import { getLeast } from '../tags/quantities';
 import { ChainItems } from './ChainItems';
 import {
   type Chain,
@@ -16,15 +14,11 @@ import {
   listCoincidentLocations,
   OFFSET_TOLERANCE_M,
 } from './chains';
+import { restrictFacts, type Restriction } from './restrictions';
 
 /** A range that `structure` occupies. A structure may have several. */
 export interface Placement extends ChainRange {
   structure: StructureModel;
-}
-
-/** A range with limits in addition to those of its line, such as the sill of a lock point. */
-export interface Restriction extends ChainRange {
-  limits: VerticalLimits;
 }
 
 export interface ChainFeatures {
@@ -39,14 +33,6 @@ interface Piece {
   endM: number;
   name: string | null;
   facts: EdgeFacts;
-}
-
-function restrictFacts(facts: EdgeFacts, { limits }: Restriction): EdgeFacts {
-  return {
-    ...facts,
-    maxDraftM: getLeast(facts.maxDraftM, limits.maxDraftM),
-    clearanceM: getLeast(facts.clearanceM, limits.clearanceM),
-  };
 }
 
 /** Splits a chain at its cuts and wherever its name or facts change, and leaves out its culverts. */

@@ -11,17 +11,16 @@ import {
   listCoincidentLocations,
   OFFSET_TOLERANCE_M,
 } from '../graph/chains';
-import type { Restriction } from '../graph/edges';
+import { type LocalLimits, NO_LIMITS, type Restriction } from '../graph/restrictions';
 import { convertToLatLng, getAreaRings, listPaths } from '../geometry/positions';
 import type { SimpleGeometry } from '../input/sourceFeature';
-import type { VerticalLimits } from '../tags/lineTags';
 import { isDistinctLock, type LockTags, mergeLockTags } from '../tags/lockTags';
 
 /** A lock point, lock area or gate. */
 export interface LockFeature {
   geometry: SimpleGeometry;
   tags: LockTags;
-  limits: VerticalLimits;
+  limits: LocalLimits;
   isGate: boolean;
 }
 
@@ -67,8 +66,9 @@ export class ChamberFinder {
     features: LockFeatures,
   ) {
     chains.forEach(chain => this.addLockLines(chain));
-    features.points.forEach(point => this.addLockPoint(point));
+    features.points.filter(point => !point.isGate).forEach(point => this.addLockPoint(point));
     features.areas.forEach(area => this.addLockArea(area));
+    features.points.filter(point => point.isGate).forEach(point => this.addLockPoint(point));
     this.addGatePairs(features.gates);
   }
 
@@ -94,10 +94,10 @@ export class ChamberFinder {
       this.unattachedPointCount += 1;
       return;
     }
+    this.restrictLocation(location, limits);
     const existing = this.findChamberAt(location) ?? (isGate ? this.takeUnpairedGate(location, tags) : undefined);
     if (existing) {
       existing.tags = mergeLockTags(existing.tags, tags);
-      this.addRestriction(isPoint(existing) ? createRangeAround(location, GATE_TOLERANCE_M) : existing, limits);
       return;
     }
     const chamber = { ...createRangeAround(location, 0), tags };
@@ -105,7 +105,6 @@ export class ChamberFinder {
     if (isGate) {
       this.unpairedGates.add(chamber);
     }
-    this.addRestriction(createRangeAround(location, GATE_TOLERANCE_M), limits);
     // On a junction, the surroundings of the point include the first metres of the weir stream.
     this.lockRanges.push(createRangeAround(location, isOnBranch(location) ? 0 : ATTACHMENT_RADIUS_M));
   }
@@ -126,15 +125,17 @@ export class ChamberFinder {
     for (const range of rings ? this.index.findRangesInside(rings) : []) {
       if (this.addOutline(range, tags)) {
         this.lockRanges.push(range);
-        this.addRestriction(range, limits);
+        this.restrictions.push({ ...range, limits });
       }
     }
   }
 
   private addGatePairs(gates: LockFeature[]): void {
     const freeGates = new ChainItems<ChainLocation & { tags: LockTags }>();
-    for (const { geometry, tags } of gates) {
+    const pairedTags = new Set<LockTags>();
+    for (const { geometry, tags, limits } of gates) {
       for (const location of this.locateGate(geometry)) {
+        this.restrictLocation(location, limits);
         const chamber = this.findChamberAt(location);
         if (chamber && !isPoint(chamber)) {
           chamber.tags = mergeLockTags(chamber.tags, tags);
@@ -155,8 +156,16 @@ export class ChamberFinder {
         if (isPair && this.addOutline(range, mergeLockTags(pair[0].tags, pair[1].tags))) {
           // A gate on a junction is also on the weir stream that leaves there, whose weir must still cut.
           this.lockRanges.push(...(pair.some(isOnBranch) ? [] : [range]));
+          pair.forEach(gate => pairedTags.add(gate.tags));
           index += 1;
         }
+      }
+    }
+
+    // A gate that bounds no chamber, such as a flood gate, still limits the width.
+    for (const { tags, chain, offsetM } of freeGates.listGroups().flat()) {
+      if (!pairedTags.has(tags)) {
+        this.restrictLocation({ chain, offsetM }, { ...NO_LIMITS, maxWidthM: tags.chamberWidthM });
       }
     }
   }
@@ -185,9 +194,9 @@ export class ChamberFinder {
     return true;
   }
 
-  private addRestriction({ chain, startM, endM }: ChainRange, limits: VerticalLimits): void {
-    if (limits.maxDraftM !== null || limits.clearanceM !== null) {
-      this.restrictions.push({ chain, startM, endM, limits });
+  private restrictLocation(location: ChainLocation, limits: LocalLimits): void {
+    for (const coincident of listCoincidentLocations(location)) {
+      this.restrictions.push({ ...createRangeAround(coincident, GATE_TOLERANCE_M), limits });
     }
   }
 

@@ -29,13 +29,29 @@ function resolveAccess(specific: Access | null, general: Access | null): Access 
   return specific === 'unknown' && general === 'denied' ? general : (specific ?? general);
 }
 
-/** Returns the tagged access for each boat class; null where no tag applies. */
-export function readExplicitAccess(reader: TagReader): { motorboat: Access | null; canoe: Access | null } {
-  const boat = resolveAccess(readAccessKey(reader, 'boat'), readAccessKey(reader, 'access'));
+/** The tagged access for each boat class; null where no tag applies. */
+interface ExplicitAccess {
+  motorboat: Access | null;
+  canoe: Access | null;
+}
+
+/** Reads only the keys that name boats, and falls back to `generalAccess`. */
+export function readBoatAccess(reader: TagReader, generalAccess: Access | null = null): ExplicitAccess {
+  const boat = resolveAccess(readAccessKey(reader, 'boat'), generalAccess);
   return {
     motorboat: resolveAccess(readAccessKey(reader, 'motorboat'), boat),
     canoe: resolveAccess(readAccessKey(reader, 'canoe'), boat),
   };
+}
+
+export function readExplicitAccess(reader: TagReader): ExplicitAccess {
+  return readBoatAccess(reader, readAccessKey(reader, 'access'));
+}
+
+export function isProhibitedArea(reader: TagReader): boolean {
+  return reader
+    .getKeywords('seamark:type')
+    .some(type => reader.hasKeyword(`seamark:${type}:restriction`, 'no_entry', 'entry_prohibited'));
 }
 
 /** Combines two sources for the same water: a prohibition wins, and an untagged source adds nothing. */

@@ -24,8 +24,6 @@ export interface LineAttributes {
   cover: Cover | null;
 }
 
-export type VerticalLimits = Pick<EdgeFacts, 'maxDraftM' | 'clearanceM'>;
-
 const NAVIGABLE_WATERWAYS = ['river', 'canal', 'fairway', 'tidal_channel', 'link', 'flowline'];
 /** `waterway` values that are obstacles, outlines or facilities, whatever their access tags say. */
 const NON_LINE_WATERWAYS = [
@@ -51,7 +49,7 @@ function getStrongerFlow(first: number | null, second: number | null): number | 
   return first === null || Math.abs(second ?? 0) > Math.abs(first) ? second : first;
 }
 
-export function readVerticalLimits(reader: TagReader): VerticalLimits {
+export function readVerticalLimits(reader: TagReader): Pick<EdgeFacts, 'maxDraftM' | 'clearanceM'> {
   return {
     maxDraftM: reader.getLeastLengthM('maxdraft', 'maxdraught', 'draft', 'depth'),
     clearanceM: reader.getLeastLengthM(...HEIGHT_KEYS),
@@ -72,23 +70,30 @@ function isCulvert(reader: TagReader): boolean {
   return reader.hasKeyword('tunnel', ...FLOODED_TUNNELS) && !isBoatAllowed && !isLock(reader);
 }
 
+/** Returns whether the tags say only that this is a lock. With `highway`, it is the path across one. */
+function isUntypedLock(reader: TagReader): boolean {
+  const hasLineType = reader.hasKey('waterway') || reader.hasKey('highway');
+  return reader.hasKeyword('waterway', 'lock') || (isLock(reader) && !hasLineType);
+}
+
 /** Returns whether a closed line with these tags is the outline of an area and not a ring canal. */
 export function isAreaOutline(reader: TagReader): boolean {
   return (
     reader.hasKeyword('area', 'yes') ||
     reader.hasKeyword('natural', 'water') ||
     reader.hasKeyword('seamark:type', 'fairway') ||
-    reader.hasKeyword('waterway', 'dock', 'lock')
+    reader.hasKeyword('waterway', 'dock') ||
+    isUntypedLock(reader)
   );
 }
 
 /** Returns null if the tags do not describe a line of the network. */
 export function readLineAttributes(reader: TagReader): LineAttributes | null {
-  if (!reader.hasKey('waterway') || reader.hasKeyword('waterway', ...NON_LINE_WATERWAYS)) {
+  const isNavigableType = reader.hasKeyword('waterway', ...NAVIGABLE_WATERWAYS) || isUntypedLock(reader);
+  if ((!isNavigableType && !reader.hasKey('waterway')) || reader.hasKeyword('waterway', ...NON_LINE_WATERWAYS)) {
     return null;
   }
   const access = readExplicitAccess(reader);
-  const isNavigableType = reader.hasKeyword('waterway', ...NAVIGABLE_WATERWAYS);
   if (!isNavigableType && access.motorboat !== 'allowed' && access.canoe !== 'allowed') {
     return null;
   }

@@ -17,6 +17,7 @@ export interface OverheadTags {
 
 const BRIDGE_PREFIX = 'seamark:bridge:';
 const SPAN_KEY_PATTERN = /^seamark:bridge:(\d+):/;
+const SPAN_HOURS_KEY_PATTERN = /^seamark:bridge:(\d+:)?opening_hours$/;
 const LIFT_CATEGORIES = ['lift', 'lifting'];
 const OPENING_CATEGORIES = [
   ...['opening', 'movable', 'swing', 'bascule', 'drawbridge', 'draw', 'pontoon'],
@@ -68,7 +69,14 @@ function readSpan(reader: TagReader, prefixes: string[], movableType: Span['type
   }
   // Only a lift span has an unknown open height, so one that does not parse is stored as a lift span's.
   const hasUnparsedOpenHeight = limitedOpenKeys.length > 0 && openClearanceM === null;
-  return { type: movableType === 'lift' || hasUnparsedOpenHeight ? 'lift' : type, clearanceM, openClearanceM, widthM };
+  return { type: hasUnparsedOpenHeight ? 'lift' : type, clearanceM, openClearanceM, widthM };
+}
+
+/** Applies the fact that the bridge lifts. Unless a span says that it is the one, each opening span may be. */
+function markLiftSpans(spans: Span[]): Span[] {
+  return spans.some(span => span.type === 'lift')
+    ? spans
+    : spans.map(span => (span.type === 'opening' ? { ...span, type: 'lift' } : span));
 }
 
 function readSpans(reader: TagReader): Span[] {
@@ -77,10 +85,12 @@ function readSpans(reader: TagReader): Span[] {
   const hasUnnumberedSpan = keys.some(key => /^seamark:bridge:(category|clearance_)/.test(key));
   const hasFirstSpan = hasUnnumberedSpan || spanNumbers.size === 0 || spanNumbers.has('1');
   spanNumbers.delete('1');
-  return [
-    ...(hasFirstSpan ? [readSpan(reader, [BRIDGE_PREFIX, `${BRIDGE_PREFIX}1:`], readMovableType(reader))] : []),
+  const movableType = readMovableType(reader);
+  const spans = [
+    ...(hasFirstSpan ? [readSpan(reader, [BRIDGE_PREFIX, `${BRIDGE_PREFIX}1:`], movableType)] : []),
     ...[...spanNumbers].map(spanNumber => readSpan(reader, [`${BRIDGE_PREFIX}${spanNumber}:`], null)),
   ];
+  return movableType === 'lift' ? markLiftSpans(spans) : spans;
 }
 
 export function isSeamarkBridge(reader: TagReader): boolean {
@@ -99,28 +109,28 @@ export function readBridgeTags(reader: TagReader): OverheadTags | null {
   const reference =
     reader.getText('bridge:ref', 'bridge_ref') ?? (isSeamarkBridge(reader) ? reader.getText('ref') : null);
   const spans = readSpans(reader);
+  const spanHoursKeys = Object.keys(reader.tags).filter(key => SPAN_HOURS_KEY_PATTERN.test(key));
   return {
     kind: 'bridge',
     name: name ?? reference,
     spans,
-    hours: reader.getText(`${BRIDGE_PREFIX}opening_hours`, 'opening_hours'),
+    hours: reader.getText(...spanHoursKeys, 'opening_hours'),
     vhf: reader.getText('vhf'),
     isSeamark: isSeamarkBridge(reader) || Object.keys(reader.tags).some(key => key.startsWith(BRIDGE_PREFIX)),
     hasCategory: spans.length > 1 || spans[0].type !== 'fixed' || reader.hasKey(`${BRIDGE_PREFIX}category`),
   };
 }
 
-/** Returns null if the tags do not describe an overhead cable. */
-export function readCableTags(reader: TagReader): OverheadTags | null {
-  if (!reader.hasKeyword('seamark:type', 'cable_overhead')) {
+function readFixedOverhead(reader: TagReader, seamarkType: string, kind: OverheadTags['kind']): OverheadTags | null {
+  if (!reader.hasKeyword('seamark:type', seamarkType)) {
     return null;
   }
   const clearanceM = reader.getLeastLengthM(
-    'seamark:cable_overhead:vertical_clearance_safe',
-    'seamark:cable_overhead:vertical_clearance',
+    `seamark:${seamarkType}:vertical_clearance_safe`,
+    `seamark:${seamarkType}:vertical_clearance`,
   );
   return {
-    kind: 'cable',
+    kind,
     name: reader.getText('seamark:name', 'name'),
     spans: [{ type: 'fixed', clearanceM, openClearanceM: null, widthM: null }],
     hours: null,
@@ -128,6 +138,16 @@ export function readCableTags(reader: TagReader): OverheadTags | null {
     isSeamark: true,
     hasCategory: true,
   };
+}
+
+/** Returns null if the tags do not describe an overhead cable. */
+export function readCableTags(reader: TagReader): OverheadTags | null {
+  return readFixedOverhead(reader, 'cable_overhead', 'cable');
+}
+
+/** Returns an overhead pipeline as a fixed bridge; null if the tags do not describe one. */
+export function readPipelineTags(reader: TagReader): OverheadTags | null {
+  return readFixedOverhead(reader, 'pipeline_overhead', 'bridge');
 }
 
 function mergeSpanTypes(first: OverheadTags, second: OverheadTags, spanIndex: number): Span['type'] {
@@ -143,10 +163,11 @@ export function mergeOverheadTags(first: OverheadTags, second: OverheadTags): Ov
     openClearanceM: getLeast(span.openClearanceM, second.spans[index].openClearanceM),
     widthM: getLeast(span.widthM, second.spans[index].widthM),
   });
+  const firstSpans = second.spans.some(span => span.type === 'lift') ? markLiftSpans(first.spans) : first.spans;
   return {
     ...first,
     name: first.name ?? second.name,
-    spans: first.spans.length === second.spans.length ? first.spans.map(mergeSpan) : first.spans,
+    spans: first.spans.length === second.spans.length ? first.spans.map(mergeSpan) : firstSpans,
     hours: first.hours ?? second.hours,
     vhf: first.vhf ?? second.vhf,
     hasCategory: first.hasCategory || second.hasCategory,

@@ -91,3 +91,16 @@ test('a line is clipped to the bounds', async () => {
   const { report } = await buildFeatures([createLine(CANAL, 0, 1000)], { bounds: { west, south, east, north } });
   expect(report.lengthKm).toBeCloseTo(0.5, 2);
 });
+
+describe('a line through an area with no entry', () => {
+  const restriction = { 'seamark:type': 'restricted_area', 'seamark:restricted_area:restriction': 'no_entry' };
+  const features = [createLine(CANAL, 0, 1000), createArea(restriction, 600, 700)];
+
+  test('is closed inside the area', async () => {
+    expect((await routeThrough(features)).warnings).toMatchObject([{ code: 'CLOSED' }]);
+  });
+
+  test('is open outside the area', async () => {
+    expect((await routeThrough(features, { to: 590 })).navigability).toBe('passable');
+  });
+});

@@ -69,6 +69,14 @@ test.each([
   ['a single gate', 0, [THROUGH_LINE, ...createGates(500)]],
   ['two gates 800 m apart', 0, [THROUGH_LINE, ...createGates(100, 900)]],
   ['a water=lock area', 1, [THROUGH_LINE, createArea(BASIN, 480, 520)]],
+  ['a lock=yes line without a waterway tag', 1, createChambers({ lock: 'yes', waterway: undefined, boat: undefined })],
+  ['a waterway=lock line', 1, createChambers({ waterway: 'lock', boat: undefined })],
+  [
+    'an area whose gates both have lock=yes',
+    1,
+    [THROUGH_LINE, createArea(BASIN, 400, 600), ...[400, 600].map(x => createPoint({ ...GATE, lock: 'yes' }, x))],
+  ],
+  ['a lock=yes area', 1, [THROUGH_LINE, createArea({ lock: 'yes' }, 480, 520)]],
   ['a waterway=lock area', 1, [THROUGH_LINE, createArea({ waterway: 'lock' }, 480, 520)]],
   [
     'an area with its outline and gates',
@@ -113,6 +121,31 @@ test('a gate narrows its lock', async () => {
 test('the draft limit of a lock point applies', async () => {
   const { warnings } = await routeThrough([THROUGH_LINE, createPoint({ lock: 'yes', maxdraft: '1.1' }, 500)]);
   expect(warnings).toMatchObject([{ code: 'DRAFT', available: 1.1 }]);
+});
+
+test.each([
+  ['a single gate', []],
+  ['a third gate', createGates(440, 470)],
+])('the width of %s applies', async (_, otherGates) => {
+  const features = [THROUGH_LINE, ...otherGates, createPoint({ ...GATE, maxwidth: '2.5' }, 500)];
+  expect((await routeThrough(features)).warnings).toMatchObject([{ code: 'BEAM', available: 2.5 }]);
+});
+
+test('the height limit of a gate applies', async () => {
+  const features = [...createChambers(LOCK), createPoint({ ...GATE, maxheight: '2' }, 400)];
+  expect((await routeThrough(features)).warnings).toMatchObject([{ code: 'CLEARANCE', available: 2 }]);
+});
+
+test.each([
+  ['a lock point', createPoint({ lock: 'yes', boat: 'no' }, 500)],
+  ['a lock area', createArea({ ...BASIN, access: 'private' }, 480, 520)],
+  ['a gate', createPoint({ ...GATE, motorboat: 'no' }, 500)],
+])('%s that denies access is closed', async (_, feature) => {
+  expect((await routeThrough([THROUGH_LINE, feature])).warnings).toMatchObject([{ code: 'CLOSED' }]);
+});
+
+test('access=no on a gate does not apply to boats', async () => {
+  expect((await routeThrough([THROUGH_LINE, createPoint({ ...GATE, access: 'no' }, 500)])).warnings).toEqual([]);
 });
 
 test('parallel chambers of one name keep their own sizes', async () => {

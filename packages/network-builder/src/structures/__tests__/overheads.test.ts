@@ -187,3 +187,17 @@ describe('covered lines', () => {
     expect((await routeThrough(createCoveredCanal({ maxheight: 'default' }))).navigability).toBe('unverified');
   });
 });
+
+test('a lifting road over a seamark of two spans leaves the open height unknown', async () => {
+  const features = [
+    THROUGH_LINE,
+    createPoint({ ...FIXED, 'seamark:bridge:2:category': 'opening' }, 500),
+    createCrossingLine({ ...ROAD, bridge: 'movable', 'bridge:movable': 'lift' }, 500),
+  ];
+  expect((await routeThrough(features, { airDraftM: 12 })).navigability).toBe('unverified');
+});
+
+test('an overhead pipeline limits the height', async () => {
+  const tags = { 'seamark:type': 'pipeline_overhead', 'seamark:pipeline_overhead:vertical_clearance': '2' };
+  expect(await listStructures(createPoint(tags, 500))).toMatchObject([{ clearanceM: 2, fit: 'blocked' }]);
+});

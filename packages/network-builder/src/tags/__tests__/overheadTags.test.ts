@@ -27,6 +27,16 @@ test('bridge:movable=lift makes an opening span a lift span', () => {
   expect(readSpans({ category: 'opening' }, { 'bridge:movable': 'lift' })).toMatchObject([{ type: 'lift' }]);
 });
 
+test('bridge:movable=lift applies to an opening span that is not the first', () => {
+  const spans = readSpans({ category: 'fixed', '2:category': 'opening' }, { 'bridge:movable': 'lift' });
+  expect(spans).toMatchObject([{ type: 'fixed' }, { type: 'lift' }]);
+});
+
+test('the hours of a further span are the hours of the bridge', () => {
+  const tags = { 'seamark:type': 'bridge', 'seamark:bridge:2:opening_hours': '09:00-17:00' };
+  expect(readBridgeTags(createReader(tags)).hours).toBe('09:00-17:00');
+});
+
 test('a span has its closed height, open height and width', () => {
   expect(
     readSpans({ category: 'lifting', clearance_height_closed: '2', clearance_height_open: '9', clearance_width: '7' }),
