@@ -6,7 +6,7 @@ import Flatbush from 'flatbush';
 
 import type { EdgeFacts } from './model';
 import { RecordTable } from './recordTable';
-import { readSectionFile } from './sections';
+import { type LoadSectionRange, openSectionFile } from './sections';
 import {
   CHUNK_SEGMENT_COUNT,
   COORDINATE_SCALE,
@@ -15,6 +15,8 @@ import {
   WATERWAY_LAYOUT,
   type WaterwaySections,
 } from './waterwayLayout';
+
+const POINT_BYTE_LENGTH = 2 * Int32Array.BYTES_PER_ELEMENT;
 
 /** A run of consecutive points of one edge; both point indexes are inclusive. */
 export interface Chunk {
@@ -25,6 +27,7 @@ export interface Chunk {
 
 /** Read access to the line network. Searches read `sections` directly. */
 export class Waterways {
+  readonly sections: Omit<WaterwaySections, 'pointCoordinates'>;
   readonly nodeCount: number;
   readonly edgeCount: number;
   readonly factRecords: RecordTable<EdgeFacts>;
@@ -32,8 +35,15 @@ export class Waterways {
   private readonly detailRecords: RecordTable<StructureDetails>;
   private readonly texts: RecordTable<string | null>;
   private readonly chunkIndex: Flatbush | null;
+  private readonly pointCoordinates: Int32Array;
 
-  constructor(readonly sections: WaterwaySections) {
+  /** @param loadRange Reads part of `pointCoordinates` on first use; omit it when that section is complete. */
+  constructor(
+    sections: WaterwaySections,
+    private readonly loadRange?: LoadSectionRange,
+  ) {
+    this.sections = sections;
+    this.pointCoordinates = sections.pointCoordinates;
     this.nodeCount = sections.nodeComponents.length;
     this.edgeCount = sections.edgeLengthsM.length;
     this.factRecords = new RecordTable(sections.factRecords);
@@ -52,8 +62,15 @@ export class Waterways {
     return this.texts.getRecord(this.sections.edgeNames[edge]);
   }
 
+  /** Returns the lon, lat pairs of all points, of which only `firstPoint` to `lastPoint`, inclusive, may be read. */
+  loadCoordinates(firstPoint: number, lastPoint: number): Int32Array {
+    const pointCount = lastPoint - firstPoint + 1;
+    this.loadRange?.(this.pointCoordinates, firstPoint * POINT_BYTE_LENGTH, pointCount * POINT_BYTE_LENGTH);
+    return this.pointCoordinates;
+  }
+
   getPoint(point: number): LatLng {
-    const { pointCoordinates } = this.sections;
+    const pointCoordinates = this.loadCoordinates(point, point);
     return {
       lat: pointCoordinates[2 * point + 1] / COORDINATE_SCALE,
       lon: pointCoordinates[2 * point] / COORDINATE_SCALE,
@@ -93,6 +110,9 @@ export class Waterways {
   }
 }
 
+/** The points are more than half of the file, and a request needs few of them, so they are read on demand. */
 export function readWaterways(networkDirectory: string): Waterways {
-  return new Waterways(readSectionFile(path.join(networkDirectory, WATERWAY_FILE_NAME), WATERWAY_LAYOUT));
+  const filePath = path.join(networkDirectory, WATERWAY_FILE_NAME);
+  const { sections, loadRange } = openSectionFile(filePath, WATERWAY_LAYOUT, ['pointCoordinates']);
+  return new Waterways(sections, loadRange);
 }

@@ -1,6 +1,7 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 
 import { assertFormatVersion, NETWORK_FORMAT_VERSION } from './manifest';
+import { PAGE_BYTE_LENGTH, PagedFile } from './PagedFile';
 
 // A section container is a 4-byte header length, a JSON header, and typed arrays aligned to 8 bytes, little-endian.
 
@@ -85,4 +86,26 @@ export function writeSectionFile(filePath: string, sections: Record<string, Arra
 
 export function readSectionFile<Layout extends SectionLayout>(filePath: string, layout: Layout): Sections<Layout> {
   return decodeSections(readFileSync(filePath), layout, filePath);
+}
+
+/** Makes a range of `section` valid; `byteOffset` is relative to the section. */
+export type LoadSectionRange = (section: ArrayBufferView, byteOffset: number, byteLength: number) => void;
+
+/** Reads every section except those in `deferredNames`, whose content is zero until `loadRange` has covered it. */
+export function openSectionFile<Layout extends SectionLayout>(
+  filePath: string,
+  layout: Layout,
+  deferredNames: readonly (keyof Layout)[],
+): { sections: Sections<Layout>; loadRange: LoadSectionRange } {
+  const file = new PagedFile(filePath);
+  // The header is far shorter than a page.
+  file.loadRange(0, PAGE_BYTE_LENGTH);
+  const sections = decodeSections(file.bytes, layout, filePath);
+  for (const name of Object.keys(layout).filter(candidate => !deferredNames.includes(candidate))) {
+    file.loadRange(sections[name].byteOffset, sections[name].byteLength);
+  }
+  return {
+    sections,
+    loadRange: (section, byteOffset, byteLength) => file.loadRange(section.byteOffset + byteOffset, byteLength),
+  };
 }

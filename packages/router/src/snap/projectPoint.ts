@@ -18,8 +18,8 @@ export interface LinePosition extends EdgePosition {
 }
 
 /** Projects in a plane that touches the earth at `origin`, which is accurate within a few kilometres. */
-function projectOntoChunk({ sections }: Waterways, origin: LatLng, { edge, firstPoint, lastPoint }: Chunk): Projection {
-  const coordinates = sections.pointCoordinates;
+function projectOntoChunk(waterways: Waterways, origin: LatLng, { edge, firstPoint, lastPoint }: Chunk): Projection {
+  const coordinates = waterways.loadCoordinates(firstPoint, lastPoint);
   const northScale = METERS_PER_DEGREE / COORDINATE_SCALE;
   const eastScale = northScale * Math.cos(origin.lat * RADIANS_PER_DEGREE);
   const nearest = { edge, point: firstPoint, fraction: 0, gapM: Infinity };
@@ -62,8 +62,8 @@ export function projectPoint(waterways: Waterways, origin: LatLng, maxGapM: numb
 }
 
 /** Returns the length of the line segment from `point` to the next point. */
-export function getSegmentLengthM({ sections }: Waterways, point: number): number {
-  const coordinates = sections.pointCoordinates;
+export function getSegmentLengthM(waterways: Waterways, point: number): number {
+  const coordinates = waterways.loadCoordinates(point, point + 1);
   return getHaversineM(
     coordinates[2 * point + 1] / COORDINATE_SCALE,
     coordinates[2 * point] / COORDINATE_SCALE,

@@ -1,5 +1,9 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
 import { RecordTable, RecordTableWriter } from '../recordTable';
-import { decodeSections, encodeSections } from '../sections';
+import { decodeSections, encodeSections, openSectionFile, writeSectionFile } from '../sections';
 
 const LAYOUT = { flags: Uint8Array, lengthsM: Float64Array };
 const SECTIONS = { flags: Uint8Array.of(1, 2, 3), lengthsM: Float64Array.of(0.5, 1e9) };
@@ -22,6 +26,29 @@ describe('a section container', () => {
 
   test('without an expected section is refused', () => {
     expect(() => decodeSections(encodeSections({}), LAYOUT, 'test.bin')).toThrow('no section "flags"');
+  });
+});
+
+describe('a section file with a deferred section', () => {
+  const directory = mkdtempSync(path.join(tmpdir(), 'keelway-sections-'));
+  const filePath = path.join(directory, 'test.bin');
+  const lengthsM = Float64Array.from({ length: 50_000 }, (_, index) => index + 1);
+
+  beforeAll(() => writeSectionFile(filePath, { lengthsM, flags: SECTIONS.flags }));
+  afterAll(() => rmSync(directory, { recursive: true }));
+
+  test('has its other sections at once', () => {
+    expect(openSectionFile(filePath, LAYOUT, ['lengthsM']).sections.flags).toEqual(SECTIONS.flags);
+  });
+
+  test('does not read the deferred section', () => {
+    expect(openSectionFile(filePath, LAYOUT, ['lengthsM']).sections.lengthsM[25_000]).toBe(0);
+  });
+
+  test('loads a range that spans several pages', () => {
+    const { sections, loadRange } = openSectionFile(filePath, LAYOUT, ['lengthsM']);
+    loadRange(sections.lengthsM, 10_000 * 8, 20_000 * 8);
+    expect(sections.lengthsM.subarray(10_000, 30_000)).toEqual(lengthsM.subarray(10_000, 30_000));
   });
 });
 
