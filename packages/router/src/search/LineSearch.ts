@@ -1,6 +1,7 @@
 import { NO_NODE } from '../format/waterwayLayout';
 import type { Waterways } from '../format/Waterways';
 import type { SearchCosts } from './CostModel';
+import { DeadEndFilter } from './DeadEndFilter';
 import { Frontier, NO_ARC } from './Frontier';
 import { type EdgePosition, findDirectLeg, type Link, listLinks } from './links';
 import { createArcStep, type Leg, type LineStep } from './steps';
@@ -9,16 +10,14 @@ import { createArcStep, type Leg, type LineStep } from './steps';
 export class LineSearch {
   private readonly forward: Frontier;
   private readonly backward: Frontier;
-  /** A dead-end node may be entered while its element equals `searchId`. */
-  private readonly admittedSearchIds: Uint32Array;
-  private searchId = 0;
+  private readonly deadEnds: DeadEndFilter;
   private bestCost = Infinity;
   private meetingNode = NO_NODE;
 
   constructor(private readonly waterways: Waterways) {
     this.forward = new Frontier(waterways);
     this.backward = new Frontier(waterways);
-    this.admittedSearchIds = new Uint32Array(waterways.nodeCount);
+    this.deadEnds = new DeadEndFilter(waterways);
   }
 
   /** Returns the cheapest leg, or null if the positions are unconnected or one-way rules separate them. */
@@ -27,13 +26,13 @@ export class LineSearch {
     const directLeg = findDirectLeg(costs, from, to);
     const outboundLinks = listLinks(this.waterways, costs, from, 'outbound');
     const inboundLinks = listLinks(this.waterways, costs, to, 'inbound');
-    this.searchId += 1;
+    this.deadEnds.startSearch([...outboundLinks, ...inboundLinks]);
     this.bestCost = directLeg?.cost ?? Infinity;
     this.meetingNode = NO_NODE;
     forward.clear();
     backward.clear();
-    outboundLinks.forEach(link => this.seedFrontier(forward, backward, link));
-    inboundLinks.forEach(link => this.seedFrontier(backward, forward, link));
+    outboundLinks.forEach(({ node, cost }) => this.reachNode(forward, backward, node, cost, NO_ARC));
+    inboundLinks.forEach(({ node, cost }) => this.reachNode(backward, forward, node, cost, NO_ARC));
 
     while (forward.getMinCost() + backward.getMinCost() < this.bestCost) {
       if (forward.queue.length <= backward.queue.length) {
@@ -45,14 +44,6 @@ export class LineSearch {
     return this.meetingNode === NO_NODE ? directLeg : this.buildLeg(outboundLinks, inboundLinks);
   }
 
-  private seedFrontier(frontier: Frontier, opposite: Frontier, { node, cost }: Link): void {
-    const { nodeExits } = this.waterways.sections;
-    for (let treeNode = node; treeNode !== NO_NODE; treeNode = nodeExits[treeNode]) {
-      this.admittedSearchIds[treeNode] = this.searchId;
-    }
-    this.reachNode(frontier, opposite, node, cost, NO_ARC);
-  }
-
   private reachNode(frontier: Frontier, opposite: Frontier, node: number, cost: number, parentArc: number): void {
     if (frontier.relaxNode(node, cost, parentArc) && cost + opposite.costs[node] < this.bestCost) {
       this.bestCost = cost + opposite.costs[node];
@@ -62,7 +53,7 @@ export class LineSearch {
 
   /** `reversal` is 1 for the backward search, in which the boat travels each arc in reverse. */
   private settleNextNode(frontier: Frontier, opposite: Frontier, costs: SearchCosts, reversal: 0 | 1): void {
-    const { nodeArcStarts, nodeArcs, arcHeads, nodeExits } = this.waterways.sections;
+    const { nodeArcStarts, nodeArcs, arcHeads } = this.waterways.sections;
     const cost = frontier.getMinCost();
     const node = frontier.queue.pop();
     if (node === undefined || cost > frontier.costs[node]) {
@@ -71,8 +62,7 @@ export class LineSearch {
     for (let slot = nodeArcStarts[node]; slot < nodeArcStarts[node + 1]; slot += 1) {
       const arc = nodeArcs[slot];
       const head = arcHeads[arc];
-      const isAdmitted = nodeExits[head] === NO_NODE || this.admittedSearchIds[head] === this.searchId;
-      if (isAdmitted && frontier.costs[head] > cost) {
+      if (this.deadEnds.admitsNode(head) && frontier.costs[head] > cost) {
         this.reachNode(frontier, opposite, head, cost + costs.getArcCost(arc ^ reversal), arc);
       }
     }

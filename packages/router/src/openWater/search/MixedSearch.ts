@@ -48,6 +48,7 @@ export class MixedSearch {
   run(): SearchResult {
     const { forward, backward } = this.space;
     const maxVertexCount = Math.min(this.limits.maxVertexCount, MAX_VERTEX_COUNT - VERTEX_RESERVE);
+    this.space.deadEnds.startSearch([...this.query.from.links, ...this.query.to.links]);
     this.seed(forward, this.query.from);
     this.seed(backward, this.query.to);
     let isComplete = true;
@@ -142,9 +143,12 @@ export class MixedSearch {
   private leaveNode(labels: Labels, vertex: number, node: number): void {
     const { nodeArcStarts, nodeArcs, arcHeads } = this.space.waterways.sections;
     for (let slot = nodeArcStarts[node]; slot < nodeArcStarts[node + 1]; slot += 1) {
-      const arc = nodeArcs[slot] ^ labels.reversal;
-      const head = this.vertices.getNodeVertex(arcHeads[nodeArcs[slot]]);
-      this.relax(labels, head, labels.costs[vertex] + this.query.lineCosts.getArcCost(arc), vertex, arc);
+      const head = arcHeads[nodeArcs[slot]];
+      if (this.space.deadEnds.admitsNode(head)) {
+        const arc = nodeArcs[slot] ^ labels.reversal;
+        const cost = labels.costs[vertex] + this.query.lineCosts.getArcCost(arc);
+        this.relax(labels, this.vertices.getNodeVertex(head), cost, vertex, arc);
+      }
     }
     const join = this.space.joins.joinsByNode.get(node);
     if (join !== undefined) {

@@ -2,6 +2,7 @@ import FlatQueue from 'flatqueue';
 
 import type { WaterMesh } from '../../format/mesh/WaterMesh';
 import type { Waterways } from '../../format/Waterways';
+import { DeadEndFilter } from '../../search/DeadEndFilter';
 import type { JoinIndex } from '../JoinIndex';
 import { MAX_VERTEX_COUNT, Vertices } from './Vertices';
 
@@ -21,6 +22,7 @@ export class Labels {
 /** The state that searches share; its arrays are too large to allocate for each. */
 export class SearchSpace {
   readonly vertices: Vertices;
+  readonly deadEnds: DeadEndFilter;
   readonly forward = new Labels(0);
   readonly backward = new Labels(1);
   readonly potentials = new Float64Array(MAX_VERTEX_COUNT);
@@ -31,5 +33,6 @@ export class SearchSpace {
     readonly joins: JoinIndex,
   ) {
     this.vertices = new Vertices(mesh, waterways);
+    this.deadEnds = new DeadEndFilter(waterways, joins.joinsByNode.keys());
   }
 }
