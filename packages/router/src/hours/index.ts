@@ -15,7 +15,8 @@ import {
 
 /** Hours are evaluated and cached in blocks of this length, counted from the epoch. */
 const BLOCK_LENGTH_MS = 4 * MS_PER_DAY;
-const MAX_CACHED_PARSER_COUNT = 300;
+/** A parser holds about 60 kB and takes milliseconds to create; the Netherlands alone have 500 distinct texts. */
+const MAX_CACHED_PARSER_COUNT = 1000;
 const MAX_CACHED_BLOCK_COUNT = 20_000;
 
 const HOLIDAY_PATTERN = /\b[PS]H\b|holiday|feiertag/i;
