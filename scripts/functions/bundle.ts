@@ -9,13 +9,18 @@ import { PROJECT_ROOT } from '../projectRoot';
 /** Bundles live under functions/, so that Node resolves their external packages as that workspace does. */
 export const BUNDLE_ROOT = path.join(PROJECT_ROOT, 'functions/build');
 
-/** Installed on deployment instead of bundled: the runtime loads them itself, or they hold binary files. */
+/**
+ * Installed on deployment instead of bundled: the runtime loads them itself, they hold binary files, or they are large
+ * and few functions use them, while every cold start parses the whole bundle.
+ */
 const EXTERNAL_PACKAGES = [
   'firebase-admin',
   'firebase-functions',
   '@resvg/resvg-js',
   '@neaps/tide-database',
   '@expo-google-fonts/inter',
+  'axios',
+  'nodemailer',
 ] as const;
 
 /** The format is CommonJS because the function names are the keys of an object, not static exports. */

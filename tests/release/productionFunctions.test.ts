@@ -43,7 +43,7 @@ test('the directory loads on its own and exports every function', () => {
 });
 
 test('the packages that are loaded lazily are installed', () => {
-  const names = ['firebase-admin/firestore', '@resvg/resvg-js', '@neaps/tide-database'];
+  const names = ['firebase-admin/firestore', '@resvg/resvg-js', '@neaps/tide-database', 'axios', 'nodemailer'];
   expect(evaluateInBuild(`Promise.all(${JSON.stringify(names)}.map(name => import(name).then(() => name)))`)).toEqual(
     names,
   );
