@@ -5,7 +5,7 @@ import { buildChains } from './graph/chains';
 import { buildWaterwayModel } from './graph/edges';
 import { NO_LIMITS } from './graph/restrictions';
 import type { SimpleGeometry } from './input/sourceFeature';
-import { findCuts } from './structures/barriers';
+import { findCuts, listCulvertEnds } from './structures/barriers';
 import { ChamberFinder } from './structures/chambers';
 import { placeCovers } from './structures/covers';
 import { placeLocks } from './structures/locks';
@@ -14,8 +14,8 @@ import type { WaterwayCollector } from './WaterwayCollector';
 
 export interface Barrier {
   geometry: SimpleGeometry;
-  /** `dam` is a weir, dam or waterfall; `lock` is a lock gate or lock area. */
-  kind: 'dam' | 'lock';
+  /** `dam` is a weir, dam or waterfall; `lock` is a lock gate or lock area; `culvert` is one end of a culvert. */
+  kind: 'dam' | 'lock' | 'culvert';
 }
 
 export interface WaterwayResult {
@@ -53,6 +53,7 @@ export function buildWaterways(collector: WaterwayCollector): WaterwayResult {
     barriers: [
       ...barriers.map((geometry): Barrier => ({ geometry, kind: 'dam' })),
       ...lockGeometries.map((geometry): Barrier => ({ geometry, kind: 'lock' })),
+      ...listCulvertEnds(chains).map((geometry): Barrier => ({ geometry, kind: 'culvert' })),
     ],
     overheads: placedOverheads.overheads,
     unattachedLockCount: unattachedPointCount,

@@ -3,7 +3,7 @@ import { getGridDistanceM, type GridBox, type GridPoint, projectBoundsToGrid } f
 import { pointInPolygon, PointInPolygonResult } from 'clipper2-ts';
 import type { Position } from 'geojson';
 
-import { intersectsBounds, listPaths } from '../geometry/positions';
+import { getAreaRings, intersectsBounds, listPaths } from '../geometry/positions';
 import type { SimpleGeometry } from '../input/sourceFeature';
 import type { TagReader } from '../tags/TagReader';
 import { type ClosedLake, listClosures } from './access';
@@ -29,11 +29,13 @@ function getMeanWidthM(ring: GridPoint[]): number {
 /** Gathers the water and the obstacles in it from the source features, cut to the bounds and into tiles. */
 export class OpenWaterCollector {
   readonly closedLakes: ClosedLake[] = [];
+  readonly tidalLakeShores: GridPoint[][] = [];
   private readonly box: GridBox;
   private readonly source: MeshSource = {
     sea: new TiledRings(),
     lakes: new TiledRings(),
-    exclusions: new TiledRings(),
+    land: new TiledRings(),
+    hazards: new TiledRings(),
     walls: new TiledRings(),
   };
   private readonly largeIslands: GridPoint[][][] = [];
@@ -53,15 +55,16 @@ export class OpenWaterCollector {
 
   /** Ignores a feature that is neither open water nor an obstacle. */
   addFeature(reader: TagReader, geometry: SimpleGeometry): void {
-    if (geometry.type === 'Polygon') {
-      this.addArea(reader, geometry.coordinates);
+    const rings = getAreaRings(geometry);
+    if (rings !== null) {
+      this.addArea(reader, rings);
       return;
     }
     const [positions] = listPaths(geometry);
     if (isBreakwater(reader)) {
-      this.addObstacle(bufferLine(projectLine(positions), BREAKWATER_HALF_WIDTH_M));
+      this.addLand(bufferLine(projectLine(positions), BREAKWATER_HALF_WIDTH_M));
     } else if (isDangerousHazard(reader) || (geometry.type === 'Point' && reader.hasKeyword('place', 'islet'))) {
-      this.addObstacle(bufferLine(projectLine(positions), HAZARD_RADIUS_M));
+      this.addRings(this.source.hazards, bufferLine(projectLine(positions), HAZARD_RADIUS_M));
     }
   }
 
@@ -80,7 +83,7 @@ export class OpenWaterCollector {
         .findNear(shore)
         .some(lake => lake.areaM2 < areaM2 && pointInPolygon(lake.point, shore) === PointInPolygonResult.IsInside);
       if (!hasLake) {
-        this.addObstacle(island);
+        this.addLand(island);
       }
     }
     return this.source;
@@ -88,8 +91,10 @@ export class OpenWaterCollector {
 
   private addArea(reader: TagReader, coordinates: Position[][]): void {
     const waterClass = classifyWaterArea(reader);
-    if (isBreakwater(reader) || isDangerousHazard(reader) || isExcludedArea(reader)) {
-      this.addObstacle(projectPolygon(coordinates));
+    if (isBreakwater(reader)) {
+      this.addLand(projectPolygon(coordinates));
+    } else if (isDangerousHazard(reader) || isExcludedArea(reader)) {
+      this.addRings(this.source.hazards, projectPolygon(coordinates));
     } else if (reader.hasKeyword('place', 'islet', 'island')) {
       this.addIsland(projectPolygon(coordinates));
     } else if (waterClass !== null) {
@@ -97,6 +102,7 @@ export class OpenWaterCollector {
       if (waterClass === 'open' || getMeanWidthM(rings[0]) >= MIN_UNCLASSIFIED_WIDTH_M) {
         this.addRings(this.source.lakes, rings);
         this.closedLakes.push(...listClosures(reader, rings[0]));
+        this.tidalLakeShores.push(...(reader.hasKeyword('tidal', 'yes') ? [rings[0]] : []));
         this.lakeSamples.push({ point: rings[0][0], areaM2: getRingAreaM2(rings[0]) });
       }
     }
@@ -104,14 +110,14 @@ export class OpenWaterCollector {
 
   private addIsland(rings: GridPoint[][]): void {
     if (getRingAreaM2(rings[0]) < LARGE_ISLAND_AREA_M2) {
-      this.addObstacle(rings);
+      this.addLand(rings);
     } else {
       this.largeIslands.push(rings);
     }
   }
 
-  private addObstacle(rings: readonly GridPoint[][]): void {
-    this.addRings(this.source.exclusions, rings);
+  private addLand(rings: readonly GridPoint[][]): void {
+    this.addRings(this.source.land, rings);
   }
 
   private addRings(layer: TiledRings, rings: readonly GridPoint[][]): void {

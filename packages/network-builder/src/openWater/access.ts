@@ -1,9 +1,8 @@
-import { getGridBox, type GridPoint, type WritableMesh } from '@keelway/router/format';
-import { pointInPolygon, PointInPolygonResult } from 'clipper2-ts';
+import type { GridPoint, WritableMesh } from '@keelway/router/format';
 
 import { readExplicitAccess } from '../tags/access';
 import type { TagReader } from '../tags/TagReader';
-import { roundPoint } from './shapes';
+import { listTrianglesInside } from './shapes';
 
 /** A lake that is closed to rowing boats, or to all other boats. */
 export interface ClosedLake {
@@ -21,10 +20,6 @@ export function listClosures(reader: TagReader, shore: GridPoint[]): ClosedLake[
 
 export function markClosedLakes(mesh: WritableMesh, lakes: readonly ClosedLake[]): void {
   for (const { shore, isRowing } of lakes) {
-    for (const triangle of mesh.findTriangles(getGridBox(shore))) {
-      if (pointInPolygon(roundPoint(mesh.getCentroid(triangle)), shore) === PointInPolygonResult.IsInside) {
-        mesh.denyAccess(triangle, isRowing);
-      }
-    }
+    listTrianglesInside(mesh, shore).forEach(triangle => mesh.denyAccess(triangle, isRowing));
   }
 }

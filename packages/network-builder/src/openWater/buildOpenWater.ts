@@ -6,8 +6,9 @@ import { markClosedLakes } from './access';
 import { addJoins } from './joins/addJoins';
 import { buildMesh } from './mesh/buildMesh';
 import { markTrunk } from './mesh/markTrunk';
+import { TiledRings } from './mesh/TiledRings';
 import type { OpenWaterCollector } from './OpenWaterCollector';
-import { bufferLine } from './shapes';
+import { bufferLine, listTrianglesInside } from './shapes';
 import { markTidalEdges, markTidalWater, type TideStation } from './tides';
 import { addCrossings } from './walls/addCrossings';
 import { MAX_BRIDGE_ARM_M, WALL_HALF_WIDTH_M } from './walls/wall';
@@ -45,12 +46,17 @@ export function buildOpenWater(
   const draftMesh = buildMesh(source, draftTileKeys, fraction =>
     onProgress?.('Finding structures over water', fraction),
   );
-  const plan = new WallPlanner(draftMesh, waterways.graph, waterways.barriers, waterways.overheads);
+  const hasHazards = source.hazards.listTileKeys().length > 0;
+  const shoreMesh = hasHazards ? buildMesh({ ...source, hazards: new TiledRings() }, draftTileKeys) : draftMesh;
+  const plan = new WallPlanner(draftMesh, shoreMesh, waterways);
   const graphWithCrossings = addCrossings(draftMesh, waterways.graph, plan);
   plan.walls.forEach(wall => collector.addWall(bufferLine(wall.line.points, WALL_HALF_WIDTH_M)));
 
   const mesh = buildMesh(source, tileKeys, fraction => onProgress?.('Triangulating open water', fraction));
   markTidalWater(mesh, source.sea, tideStations);
+  collector.tidalLakeShores
+    .flatMap(shore => listTrianglesInside(mesh, shore))
+    .forEach(triangle => mesh.markTidal(triangle));
   markClosedLakes(mesh, collector.closedLakes);
   onProgress?.('Joining lines to open water', 0);
   const { graph, joins } = addJoins(mesh, graphWithCrossings, plan);

@@ -1,5 +1,5 @@
-import { getUnitsPerMeter, type GridPoint, projectToGrid } from '@keelway/router/format';
-import { EndType, inflatePaths, JoinType } from 'clipper2-ts';
+import { getGridBox, getUnitsPerMeter, type GridPoint, projectToGrid, type WaterMesh } from '@keelway/router/format';
+import { EndType, inflatePaths, JoinType, pointInPolygon, PointInPolygonResult } from 'clipper2-ts';
 import type { Position } from 'geojson';
 
 /** A GeoJSON edge is straight in degrees; up to this length it is also straight on the grid, to within 0.2 m. */
@@ -50,4 +50,11 @@ export function getRingAreaM2(ring: GridPoint[]): number {
 export function bufferLine(points: readonly GridPoint[], distanceM: number): GridPoint[][] {
   const distance = distanceM * getUnitsPerMeter(points[0].y);
   return inflatePaths([points.map(roundPoint)], distance, JoinType.Square, EndType.Square);
+}
+
+/** Returns the triangles whose centroid is inside `ring`. */
+export function listTrianglesInside(mesh: WaterMesh, ring: GridPoint[]): number[] {
+  return mesh
+    .findTriangles(getGridBox(ring))
+    .filter(triangle => pointInPolygon(roundPoint(mesh.getCentroid(triangle)), ring) === PointInPolygonResult.IsInside);
 }

@@ -60,3 +60,12 @@ export function listSites(graph: WaterwayModel, edges: readonly WaterEdge[]): Si
     }),
   );
 }
+
+export function countDegrees({ nodeCount, edges }: WaterwayModel): Uint32Array {
+  const degrees = new Uint32Array(nodeCount);
+  for (const { fromNode, toNode } of edges) {
+    degrees[fromNode] += 1;
+    degrees[toNode] += 1;
+  }
+  return degrees;
+}

@@ -1,5 +1,6 @@
 import { BOAT_LIMITS } from '@keelway/domain/boat';
 
+import { isProhibitedArea } from '../tags/access';
 import type { TagReader } from '../tags/TagReader';
 
 const HAZARD_TYPES = ['rock', 'wreck', 'obstruction'];
@@ -36,8 +37,5 @@ export function isDangerousHazard(reader: TagReader): boolean {
 }
 
 export function isExcludedArea(reader: TagReader): boolean {
-  const isProhibited = reader
-    .getKeywords('seamark:type')
-    .some(type => reader.hasKeyword(`seamark:${type}:restriction`, 'no_entry', 'entry_prohibited'));
-  return isProhibited || reader.hasKeyword('wetland', 'tidalflat');
+  return isProhibitedArea(reader) || reader.hasKeyword('wetland', 'tidalflat');
 }

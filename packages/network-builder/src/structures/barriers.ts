@@ -1,10 +1,14 @@
+import type { Point } from 'geojson';
+
 import { convertToLatLng, getAreaRings, listPaths } from '../geometry/positions';
 import type { ChainIndex } from '../graph/ChainIndex';
 import { ChainItems } from '../graph/ChainItems';
 import {
+  type Chain,
   type ChainLocation,
   type ChainRange,
   getDeflectionDeg,
+  getLocationPoint,
   getRangeDistanceM,
   listCoincidentLocations,
   OFFSET_TOLERANCE_M,
@@ -67,4 +71,14 @@ export function findCuts(index: ChainIndex, barriers: SimpleGeometry[], lockRang
     const isInLock = (location: ChainLocation): boolean => isInRange(locks, location) || isInRange(passages, location);
     return locateBarrier(index, geometry).flatMap(location => selectCuts(location, isInLock));
   });
+}
+
+export function listCulvertEnds(chains: readonly Chain[]): Point[] {
+  return chains.flatMap(chain =>
+    chain.stretches
+      .filter(stretch => stretch.attributes.isBarrier)
+      .flatMap(({ startM, endM }) => [startM, endM])
+      .map(offsetM => getLocationPoint({ chain, offsetM }))
+      .map(({ lat, lon }): Point => ({ type: 'Point', coordinates: [lon, lat] })),
+  );
 }

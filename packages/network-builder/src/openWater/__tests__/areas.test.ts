@@ -1,7 +1,7 @@
 import { PRESET_BOATS } from '@keelway/domain/boat';
 import { getTileBox } from '@keelway/router/format';
 
-import { createLine, createPoint } from '../../__tests__/fixtures';
+import { createLine, createOutline, createPoint } from '../../__tests__/fixtures';
 import { triangulateTile } from '../mesh/triangulate';
 import { getShoreGap } from './planarGeometry';
 import {
@@ -116,4 +116,14 @@ test('a tile whose triangles do not match its outline fails instead of getting l
   const { minX, minY } = getTileBox(8000);
   const square = (min, max) => listCorners(min, min, max, max).map(([x, y]) => ({ x: minX + x, y: minY + y }));
   expect(() => triangulateTile(8000, [square(100, 900), square(300, 600)])).toThrow(/the triangles cover/);
+});
+
+test('an islet that is given as a closed line is avoided', async () => {
+  const islet = createOutline(createPolygon({ place: 'islet' }, OBSTACLE));
+  expect((await routeOverWater([OPEN_LAKE, islet], ACROSS)).distanceKm).toBeGreaterThan(4.05);
+});
+
+test('a lagoon with tidal=yes raises TIDE', async () => {
+  const lagoon = { ...OPEN_LAKE, properties: { natural: 'water', water: 'lagoon', tidal: 'yes' } };
+  expect(listWarningCodes(await routeOverWater([lagoon], ACROSS))).toEqual(['TIDE']);
 });

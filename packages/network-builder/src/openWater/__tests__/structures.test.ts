@@ -214,3 +214,26 @@ describe('bridges and cables over a strait', () => {
     expect(route).toMatchObject({ structures: [], warnings: [], detour: { obstacles: [{ code: 'CLEARANCE' }] } });
   });
 });
+
+test.each([
+  ['rock', createPoint({ 'seamark:type': 'rock' }, [0, -400])],
+  ['shoal', createRectangle({ natural: 'shoal' }, -100, -500, 100, -300)],
+])('the chord of a bridge continues across a %s', async (_, hazard) => {
+  const features = [STRAIT, createLine(FAIRWAY, -4000, 0, 4000), createPoint(createBridgeTags(5), 0), hazard];
+  expect(listWarningCodes(await routeOverWater(features, THROUGH))).toEqual(['CLEARANCE']);
+});
+
+test.each([
+  ['on the shore', -5000],
+  ['40 m into the lake', -4960],
+  ['500 m into the lake', -4500],
+])('a bridge on the last vertex of a canal, %s, is passed once', async (_, endM) => {
+  const features = [STRAIT, createLine(CANAL, -8000, endM), createPoint(createBridgeTags(20), endM)];
+  expect((await routeOverWater(features, [-8000, 0])).structures).toMatchObject([{ clearanceM: 20 }]);
+});
+
+test('a canal does not join a lake through a culvert', async () => {
+  const culvert = createLine({ waterway: 'canal', tunnel: 'culvert' }, -5020, -4990);
+  const features = [STRAIT, createLine(CANAL, -8000, -5020), culvert];
+  await expect(routeOverWater(features, [-8000, 0])).rejects.toMatchObject(NO_ROUTE);
+});

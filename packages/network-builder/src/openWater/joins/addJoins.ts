@@ -13,7 +13,7 @@ import {
 
 import { BoxIndex } from '../BoxIndex';
 import type { WallPlanner } from '../walls/WallPlanner';
-import { listSites, listWaterEdges, type WaterEdge } from '../waterEdges';
+import { countDegrees, listSites, listWaterEdges, type WaterEdge } from '../waterEdges';
 import { listLockBypasses } from './listLockBypasses';
 import { selectStretches, type WaterStretch } from './selectStretches';
 import { type Split, splitEdges } from './splitEdges';
@@ -56,15 +56,6 @@ function listInnerOffsetsM(mesh: WaterMesh, { edge, startM, endM }: WaterStretch
     offsetM = gapCount <= 1 ? lastM : offsetM + (lastM - offsetM) / gapCount;
   }
   return offsetsM;
-}
-
-function countDegrees({ nodeCount, edges }: WaterwayModel): Uint32Array {
-  const degrees = new Uint32Array(nodeCount);
-  for (const { fromNode, toNode } of edges) {
-    degrees[fromNode] += 1;
-    degrees[toNode] += 1;
-  }
-  return degrees;
 }
 
 /** Between a span and its wall, a boat that left the line would have crossed the wall without passing the span. */

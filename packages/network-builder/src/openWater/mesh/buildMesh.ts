@@ -15,7 +15,9 @@ const SIMPLIFICATION_M = 5;
 export interface MeshSource {
   sea: TiledRings;
   lakes: TiledRings;
-  exclusions: TiledRings;
+  land: TiledRings;
+  /** Rocks, wrecks, shoals, tidal flats and prohibited areas: no route enters them, but they are no shore. */
+  hazards: TiledRings;
   /** Obstacles that are too thin to be simplified. */
   walls: TiledRings;
 }
@@ -34,14 +36,15 @@ function simplifyRing(ring: Path64, tolerance: number): Path64 {
   return simplified.length < 4 ? ring : simplified;
 }
 
-function getOutline({ sea, lakes, exclusions, walls }: MeshSource, tileKey: number): Path64[] {
+function getOutline({ sea, lakes, land, hazards, walls }: MeshSource, tileKey: number): Path64[] {
   const water = [...sea.getPaths(tileKey), ...lakes.getPaths(tileKey)];
+  const exclusions = [...land.getPaths(tileKey), ...hazards.getPaths(tileKey)];
   const wallPaths = walls.getPaths(tileKey);
   if (water.reduce((count, ring) => count + ring.length, 0) <= MAX_EXACT_VERTEX_COUNT) {
-    return difference(water, [...exclusions.getPaths(tileKey), ...wallPaths], FillRule.Positive);
+    return difference(water, [...exclusions, ...wallPaths], FillRule.Positive);
   }
   const tolerance = SIMPLIFICATION_M * getUnitsPerMeter(getTileBox(tileKey).minY);
-  const outline = difference(water, exclusions.getPaths(tileKey), FillRule.Positive);
+  const outline = difference(water, exclusions, FillRule.Positive);
   return difference(
     outline.map(ring => simplifyRing(ring, tolerance)),
     wallPaths,

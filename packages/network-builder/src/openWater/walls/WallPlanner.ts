@@ -4,21 +4,29 @@ import {
   type MeshPoint,
   type StructureModel,
   type WaterMesh,
-  type WaterwayModel,
 } from '@keelway/router/format';
 
-import type { Barrier } from '../../buildWaterways';
+import type { Barrier, WaterwayResult } from '../../buildWaterways';
 import { convertToLatLng, listPaths } from '../../geometry/positions';
-import type { Overhead } from '../../structures/overheads';
 import { BoxIndex } from '../BoxIndex';
 import { GridLine } from '../GridLine';
 import { projectLine } from '../shapes';
-import { listSites, listWaterEdges, type Site, type WaterEdge } from '../waterEdges';
+import { countDegrees, listSites, listWaterEdges, type Site, type WaterEdge } from '../waterEdges';
 import { Chord } from './Chord';
-import { findChord, findShortestChord, hasOpenEnd, listWallLines, MAX_BRIDGE_ARM_M, type Wall } from './wall';
+import {
+  findChord,
+  findShortestChord,
+  hasOpenEnd,
+  listWallLines,
+  MAX_BRIDGE_ARM_M,
+  type Wall,
+  WALL_HALF_WIDTH_M,
+} from './wall';
 
 const MAX_LOCK_CHORD_M = 500;
 const MAX_DAM_ARM_M = 1000;
+/** A bridge at the end of a line with less than this on open water spans only the mouth of that line. */
+const MAX_MOUTH_LENGTH_M = 80;
 /** A point this close to a mapped bridge line is a span of that bridge. */
 export const SPAN_RADIUS_M = 50;
 
@@ -35,6 +43,12 @@ function listLines(geometry: Barrier['geometry']): GridLine[] {
   return listPaths(geometry).map(path => new GridLine(path.map(convertToLatLng)));
 }
 
+/** Whether `edge` comes from the land and barely enters the water. */
+function isMouth({ line, stretches }: WaterEdge): boolean {
+  const waterLengthM = stretches.reduce((sum, { startM, endM }) => sum + endM - startM, 0);
+  return waterLengthM < Math.min(MAX_MOUTH_LENGTH_M, line.lengthM - WALL_HALF_WIDTH_M);
+}
+
 /** Finds the walls that keep open-water routes from bypassing dams, locks, bridges and cables. */
 export class WallPlanner {
   readonly walls: Wall[] = [];
@@ -47,28 +61,38 @@ export class WallPlanner {
   private readonly barrierLines: BoxIndex<GridLine>;
   private readonly chords: Chord[] = [];
 
+  /** `shoreMesh` is `mesh` with its hazards as water, because a bridge continues across a rock or a shoal. */
   constructor(
     private readonly mesh: WaterMesh,
-    graph: WaterwayModel,
-    barriers: readonly Barrier[],
-    overheads: readonly Overhead[],
+    private readonly shoreMesh: WaterMesh,
+    { graph, barriers, overheads }: WaterwayResult,
   ) {
-    const edges = listWaterEdges(mesh, graph, 0).filter(edge => edge.stretches.length > 0);
+    const edges = listWaterEdges(shoreMesh, graph, 0).filter(edge => edge.stretches.length > 0);
     this.edges = new BoxIndex(edges, edge => edge.line.points);
     overheads.forEach(({ geometry, structure }) => this.addMappedLines(geometry, structure));
     this.overheadWalls = new BoxIndex([...this.walls], wall => wall.line.points);
     barriers.forEach(barrier => this.addBarrier(barrier));
-    listSites(graph, edges).forEach(site => this.addSite(site));
+    const degrees = countDegrees(graph);
+    for (const site of listSites(graph, edges)) {
+      const { fromNode, toNode } = graph.edges[site.edge.edgeIndex];
+      const isAtDeadEnd = (node: number, offsetM: number): boolean =>
+        degrees[node] === 1 && Math.abs(site.offsetM - offsetM) <= 2 * WALL_HALF_WIDTH_M;
+      if (site.structure.limits.kind === 'lock' || site.structure.limits.kind === 'tunnel') {
+        this.addLockSite(site);
+      } else {
+        this.addSpanSite(site, isAtDeadEnd(fromNode, 0) || isAtDeadEnd(toNode, site.edge.line.lengthM));
+      }
+    }
     for (const { geometry, structure } of overheads) {
       if (geometry.type === 'Point' && structure.extents.length === 0) {
         this.addLonePoint(projectLine([geometry.coordinates])[0], structure);
       }
     }
-    const damLines = barriers.flatMap(({ geometry, kind }) => (kind === 'dam' ? listLines(geometry) : []));
+    const damLines = barriers.flatMap(({ geometry, kind }) => (kind === 'lock' ? [] : listLines(geometry)));
     this.barrierLines = new BoxIndex([...damLines, ...this.walls.map(wall => wall.line)], line => line.points);
   }
 
-  /** Whether a dam or a wall lies within `radiusM` of `point`. */
+  /** Whether a dam, a culvert or a wall lies within `radiusM` of `point`. */
   isNearBarrier(point: GridPoint, radiusM: number): boolean {
     return this.barrierLines.findNear([point], radiusM).some(line => line.findNearest(point).gapM <= radiusM);
   }
@@ -94,32 +118,35 @@ export class WallPlanner {
     }
   }
 
-  private addSite(site: Site): void {
+  private addLockSite(site: Site): void {
     const origin = locatePoint(this.mesh, site.point);
-    if (origin !== null && !this.closeSite(site, origin)) {
+    const line = origin && findChord(this.mesh, origin, site.edge.line.getAbeamPoint(site.offsetM), MAX_LOCK_CHORD_M);
+    if (line !== null && line.lengthM < MAX_LOCK_CHORD_M) {
+      this.walls.push({ line, structure: null });
+    } else if (origin !== null) {
       this.openSites.push(site);
     }
   }
 
-  /** Returns whether the site has a wall afterwards. */
-  private closeSite({ structure, edge, offsetM }: Site, origin: MeshPoint): boolean {
-    const heading = edge.line.getAbeamPoint(offsetM);
-    if (structure.limits.kind === 'lock' || structure.limits.kind === 'tunnel') {
-      const line = findChord(this.mesh, origin, heading, MAX_LOCK_CHORD_M);
-      const isClosed = line !== null && line.lengthM < MAX_LOCK_CHORD_M;
-      if (isClosed) {
-        this.walls.push({ line, structure: null });
-      }
-      return isClosed;
+  /** A line that ends at the span does not lead through its wall, so that span needs a crossing of its own. */
+  private addSpanSite(site: Site, isAtDeadEnd: boolean): void {
+    const { structure, edge, offsetM, point } = site;
+    const origin = locatePoint(this.shoreMesh, point);
+    if (origin === null) {
+      return;
     }
-    return this.addSpan(structure, origin, true, () => findChord(this.mesh, origin, heading, MAX_BRIDGE_ARM_M));
+    const findLine = (): GridLine | null =>
+      findChord(this.shoreMesh, origin, edge.line.getAbeamPoint(offsetM), MAX_BRIDGE_ARM_M);
+    if ((isAtDeadEnd && isMouth(edge)) || !this.addSpan(structure, origin, !isAtDeadEnd, findLine)) {
+      this.openSites.push(site);
+    }
   }
 
   /** A bridge or cable point with no line beneath it spans the narrowest water there. */
   private addLonePoint(point: GridPoint, structure: StructureModel): void {
-    const origin = locatePoint(this.mesh, point);
+    const origin = locatePoint(this.shoreMesh, point);
     if (origin !== null) {
-      this.addSpan(structure, origin, false, () => findShortestChord(this.mesh, origin, MAX_BRIDGE_ARM_M));
+      this.addSpan(structure, origin, false, () => findShortestChord(this.shoreMesh, origin, MAX_BRIDGE_ARM_M));
     }
   }
 
@@ -141,7 +168,7 @@ export class WallPlanner {
   }
 
   private addChord(line: GridLine | null, structure: StructureModel, origin: MeshPoint): Chord | null {
-    const chord = line && new Chord(this.mesh, line, structure, origin);
+    const chord = line && new Chord(this.shoreMesh, line, structure, origin);
     if (chord !== null) {
       this.walls.push(chord);
       this.chords.push(chord);
