@@ -15,6 +15,7 @@ import { type LocalLimits, NO_LIMITS, type Restriction } from '../graph/restrict
 import { convertToLatLng, getAreaRings, listPaths } from '../geometry/positions';
 import type { SimpleGeometry } from '../input/sourceFeature';
 import { isDistinctLock, type LockTags, mergeLockTags } from '../tags/lockTags';
+import { pairGatesAcrossJunctions } from './junctionGates';
 
 /** A lock point, lock area or gate. */
 export interface LockFeature {
@@ -32,6 +33,10 @@ export interface LockFeatures {
 
 /** The part of a lock that is on one chain. A lock point has `startM === endM`. */
 export interface Chamber extends ChainRange {
+  tags: LockTags;
+}
+
+interface LocatedGate extends ChainLocation {
   tags: LockTags;
 }
 
@@ -131,7 +136,7 @@ export class ChamberFinder {
   }
 
   private addGatePairs(gates: LockFeature[]): void {
-    const freeGates = new ChainItems<ChainLocation & { tags: LockTags }>();
+    const freeGates = new ChainItems<LocatedGate>();
     const pairedTags = new Set<LockTags>();
     for (const { geometry, tags, limits } of gates) {
       for (const location of this.locateGate(geometry)) {
@@ -162,12 +167,20 @@ export class ChamberFinder {
       }
     }
 
-    // A gate that bounds no chamber, such as a flood gate, still limits the width.
-    for (const { tags, chain, offsetM } of freeGates.listGroups().flat()) {
-      if (!pairedTags.has(tags)) {
-        this.restrictLocation({ chain, offsetM }, { ...NO_LIMITS, maxWidthM: tags.chamberWidthM });
+    const listUnpairedGates = (): LocatedGate[] =>
+      freeGates
+        .listGroups()
+        .flat()
+        .filter(gate => !pairedTags.has(gate.tags));
+    for (const { gate, range } of pairGatesAcrossJunctions(listUnpairedGates()).flat()) {
+      if (this.addOutline(range, gate.tags)) {
+        pairedTags.add(gate.tags);
       }
     }
+    // A gate that bounds no chamber, such as a flood gate, still limits the width.
+    listUnpairedGates().forEach(gate =>
+      this.restrictLocation(gate, { ...NO_LIMITS, maxWidthM: gate.tags.chamberWidthM }),
+    );
   }
 
   private locateGate(geometry: SimpleGeometry): ChainLocation[] {

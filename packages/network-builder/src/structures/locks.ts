@@ -11,9 +11,7 @@ import {
 import type { Placement } from '../graph/edges';
 import { isDistinctLock, mergeLockTags } from '../tags/lockTags';
 import type { Chamber } from './chambers';
-
-/** Chambers that meet at a junction continue each other if the course changes by less than this. */
-const MAX_DEFLECTION_DEG = 45;
+import { MAX_DEFLECTION_DEG } from './junctionGates';
 
 interface ChamberEnd {
   chamberIndex: number;

@@ -65,6 +65,11 @@ test.each([
     1,
     [THROUGH_LINE, ...[480, 520].map(x => createPoint({ ...GATE, lock: 'yes' }, x))],
   ],
+  [
+    'a pair of gates that a side channel joins',
+    1,
+    [createLine(CANAL, 0, 500, 1000), createLine(CANAL, 500, [500, 300]), ...createGates(480, 520)],
+  ],
   ['two pairs of gates', 2, [THROUGH_LINE, ...createGates(300, 330, 400, 430)]],
   ['a single gate', 0, [THROUGH_LINE, ...createGates(500)]],
   ['two gates 800 m apart', 0, [THROUGH_LINE, ...createGates(100, 900)]],
