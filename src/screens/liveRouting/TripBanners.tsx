@@ -2,10 +2,12 @@ import { isTackingExpected, skipNextVia } from '@keelway/domain/guidance';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Badge } from '../../components/Badge';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { OfflineBanner } from '../../components/OfflineBanner';
+import { Row } from '../../components/Stack';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLocationPermission } from '../../hooks/useLocationPermission';
 import { useServices } from '../../services/ServicesContext';
 import { type Trip, updateTrip } from '../../stores/tripStore';
@@ -18,6 +20,7 @@ export function TripBanners({ trip }: { trip: Trip }): ReactElement | null {
   const format = useFormat();
   const { location } = useServices();
   const { permission, requestAccess } = useLocationPermission();
+  const isOnline = useIsOnline();
   const styles = useStyles();
   const { route, guidance, plan, recalculation } = trip;
 
@@ -91,7 +94,12 @@ export function TripBanners({ trip }: { trip: Trip }): ReactElement | null {
       />
     );
   }
-  return <OfflineBanner style={styles.banner} />;
+  // Being offline can last the whole trip, so it must not cover the water ahead as a banner would.
+  return isOnline ? null : (
+    <Row>
+      <Badge tone="warning" icon="cloud-off-outline" label={t('common.offlineTitle')} />
+    </Row>
+  );
 }
 
 const useStyles = createStyles(({ colors, isDark, shadows, sizes }) => ({

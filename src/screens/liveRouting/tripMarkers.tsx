@@ -1,5 +1,5 @@
 import { getBearingDeg, METERS_PER_KM, slicePolyline } from '@keelway/domain/geo';
-import { getRouteProgress, type GuidanceRoute } from '@keelway/domain/guidance';
+import { getRouteProgress, type GuidanceRoute, OFF_ROUTE_DISTANCE_M } from '@keelway/domain/guidance';
 import type { ManeuverType } from '@keelway/domain/route';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,7 +28,9 @@ export function BoatMarker(): ReactElement | null {
   const fix = useTripStore(({ trip }) => trip?.guidance.fix);
   const isStale = useTripStore(({ trip }) => trip?.guidance.signal !== 'ok');
   const waterwayName = useTripStore(({ trip }) =>
-    trip?.guidance.offRouteSinceMs === null ? getRouteProgress(trip.route, trip.guidance).segment.name : null,
+    trip && trip.guidance.offsetM <= OFF_ROUTE_DISTANCE_M
+      ? getRouteProgress(trip.route, trip.guidance).segment.name
+      : null,
   );
   const label = useMemo(() => waterwayName && <MapLabel text={waterwayName} color="primaryText" />, [waterwayName]);
   if (!fix) {

@@ -5,6 +5,7 @@ import { RowGroup } from '../../components/Card';
 import { Dialog } from '../../components/Dialog';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
+import { Row } from '../../components/Stack';
 import { showToast } from '../../components/ToastHost';
 import { useFormat } from '../../hooks/useFormat';
 import { useServices } from '../../services/ServicesContext';
@@ -42,7 +43,7 @@ export function RouteMenuButtons({ route, editing }: RouteMenuButtonsProps): Rea
   }
 
   return (
-    <>
+    <Row gap="sm">
       <IconButton
         variant="floating"
         icon="pencil-outline"
@@ -79,6 +80,6 @@ export function RouteMenuButtons({ route, editing }: RouteMenuButtonsProps): Rea
           </RowGroup>
         </Dialog>
       )}
-    </>
+    </Row>
   );
 }
