@@ -45,11 +45,10 @@ export function getStepPosition(waterways: Waterways, step: Step, distanceM: num
 function appendLinePoints(waterways: Waterways, { edge, fromM, toM }: LineStep, points: LatLng[]): void {
   const from = findSegmentPosition(waterways, edge, fromM);
   const to = findSegmentPosition(waterways, edge, toM);
-  for (let point = from.point + 1; point <= to.point; point += 1) {
-    points.push(waterways.getPoint(point));
-  }
-  for (let point = from.point; point > to.point; point -= 1) {
-    points.push(waterways.getPoint(point));
+  if (from.point < to.point) {
+    waterways.appendPoints(from.point + 1, to.point, points);
+  } else if (from.point > to.point) {
+    waterways.appendPoints(from.point, to.point + 1, points);
   }
   points.push(to.position);
 }

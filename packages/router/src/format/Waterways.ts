@@ -25,9 +25,13 @@ export interface Chunk {
   lastPoint: number;
 }
 
+function toLatLng(coordinates: Int32Array, point: number): LatLng {
+  return { lat: coordinates[2 * point + 1] / COORDINATE_SCALE, lon: coordinates[2 * point] / COORDINATE_SCALE };
+}
+
 /** Read access to the line network. Searches read `sections` directly. */
 export class Waterways {
-  readonly sections: Omit<WaterwaySections, 'pointCoordinates'>;
+  readonly sections: Omit<WaterwaySections, 'pointCoordinates' | 'detailRecords'>;
   readonly nodeCount: number;
   readonly edgeCount: number;
   readonly factRecords: RecordTable<EdgeFacts>;
@@ -37,7 +41,7 @@ export class Waterways {
   private readonly chunkIndex: Flatbush | null;
   private readonly pointCoordinates: Int32Array;
 
-  /** @param loadRange Reads part of `pointCoordinates` on first use; omit it when that section is complete. */
+  /** @param loadRange Reads points and structure details on first use; omit it when `sections` is complete. */
   constructor(
     sections: WaterwaySections,
     private readonly loadRange?: LoadSectionRange,
@@ -48,7 +52,7 @@ export class Waterways {
     this.edgeCount = sections.edgeLengthsM.length;
     this.factRecords = new RecordTable(sections.factRecords);
     this.limitRecords = new RecordTable(sections.limitRecords);
-    this.detailRecords = new RecordTable(sections.detailRecords);
+    this.detailRecords = new RecordTable(sections.detailRecords, loadRange);
     this.texts = new RecordTable(sections.texts);
     const { buffer, byteOffset } = sections.chunkIndex;
     this.chunkIndex = this.edgeCount === 0 ? null : Flatbush.from(buffer, byteOffset);
@@ -70,19 +74,22 @@ export class Waterways {
   }
 
   getPoint(point: number): LatLng {
-    const pointCoordinates = this.loadCoordinates(point, point);
-    return {
-      lat: pointCoordinates[2 * point + 1] / COORDINATE_SCALE,
-      lon: pointCoordinates[2 * point] / COORDINATE_SCALE,
-    };
+    return toLatLng(this.loadCoordinates(point, point), point);
+  }
+
+  /** Appends the points from `startPoint` to `endPoint`, inclusive; they descend if `endPoint` is the lower. */
+  appendPoints(startPoint: number, endPoint: number, points: LatLng[]): void {
+    const coordinates = this.loadCoordinates(Math.min(startPoint, endPoint), Math.max(startPoint, endPoint));
+    const direction = endPoint < startPoint ? -1 : 1;
+    for (let point = startPoint; point !== endPoint + direction; point += direction) {
+      points.push(toLatLng(coordinates, point));
+    }
   }
 
   getEdgePoints(edge: number): LatLng[] {
     const { edgePointStarts } = this.sections;
-    const points = [];
-    for (let point = edgePointStarts[edge]; point < edgePointStarts[edge + 1]; point += 1) {
-      points.push(this.getPoint(point));
-    }
+    const points: LatLng[] = [];
+    this.appendPoints(edgePointStarts[edge], edgePointStarts[edge + 1] - 1, points);
     return points;
   }
 
@@ -110,9 +117,9 @@ export class Waterways {
   }
 }
 
-/** The points are more than half of the file, and a request needs few of them, so they are read on demand. */
+/** Points and structure details are two thirds of the file and a request needs few, so they are read on demand. */
 export function readWaterways(networkDirectory: string): Waterways {
   const filePath = path.join(networkDirectory, WATERWAY_FILE_NAME);
-  const { sections, loadRange } = openSectionFile(filePath, WATERWAY_LAYOUT, ['pointCoordinates']);
+  const { sections, loadRange } = openSectionFile(filePath, WATERWAY_LAYOUT, ['pointCoordinates', 'detailRecords']);
   return new Waterways(sections, loadRange);
 }

@@ -1,3 +1,5 @@
+import type { LoadSectionRange } from './sections';
+
 // A record table stores JSON values in one byte section: the record count, `count + 1` offsets, and UTF-8 text.
 
 const UINT32_BYTES = 4;
@@ -32,9 +34,13 @@ export class RecordTable<Value> {
   private readonly bytes: Buffer;
   private readonly records: (Value | undefined)[];
 
-  constructor(section: Uint8Array) {
+  /** @param loadRange Reads part of `section` on first use; omit it when the section is complete. */
+  constructor(
+    section: Uint8Array,
+    private readonly loadRange?: LoadSectionRange,
+  ) {
     this.bytes = Buffer.from(section.buffer, section.byteOffset, section.byteLength);
-    this.recordCount = this.bytes.readUInt32LE();
+    this.recordCount = this.readUint32(0);
     this.records = new Array(this.recordCount);
   }
 
@@ -44,8 +50,14 @@ export class RecordTable<Value> {
 
   /** Parses a record without retaining it, for tables too large to hold as objects. */
   parseRecord(index: number): Value {
-    const start = this.bytes.readUInt32LE((index + 1) * UINT32_BYTES);
-    const end = this.bytes.readUInt32LE((index + 2) * UINT32_BYTES);
+    const start = this.readUint32(index + 1);
+    const end = this.readUint32(index + 2);
+    this.loadRange?.(this.bytes, start, end - start);
     return JSON.parse(this.bytes.toString('utf8', start, end));
+  }
+
+  private readUint32(index: number): number {
+    this.loadRange?.(this.bytes, index * UINT32_BYTES, UINT32_BYTES);
+    return this.bytes.readUInt32LE(index * UINT32_BYTES);
   }
 }

@@ -43,7 +43,8 @@ const MIN_LEG_LENGTH_M = 0.5;
 export class OpenWater {
   readonly mesh: WaterMesh;
   readonly joins: JoinIndex;
-  private readonly space: SearchSpace;
+  /** Created on first use: reserving its arrays triggers a full garbage collection, and many legs need no search. */
+  private space?: SearchSpace;
   /** A request searches a leg again to explain a detour or to avoid a closure, and skips the stages that failed. */
   private readonly failedStages = new WeakMap<Snap, Set<object>>();
 
@@ -53,7 +54,6 @@ export class OpenWater {
   ) {
     this.mesh = mesh;
     this.joins = new JoinIndex(waterways, joins);
-    this.space = new SearchSpace(mesh, waterways, this.joins);
   }
 
   /** Returns the cheapest leg between snaps of one component; `lineLeg` is the cheapest that uses only lines. */
@@ -142,6 +142,7 @@ export class OpenWater {
     const stages = hasLinesNearby ? [LINE_STAGE, ...WATER_STAGES] : WATER_STAGES;
     const failedStages = this.failedStages.get(from) ?? new Set<object>();
     this.failedStages.set(from, failedStages);
+    this.space ??= new SearchSpace(this.mesh, this.waterways, this.joins);
     for (const stage of stages.filter(candidate => !failedStages.has(candidate))) {
       const { estimateFactor, ...limits } = stage;
       const estimatePerM = (query.waterCostPerM * estimateFactor) / OPEN_WATER_FACTOR;
