@@ -59,7 +59,9 @@ const appProject = {
 };
 
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 120_000,
+  // The emulators need the other cores.
+  maxWorkers: '50%',
   projects: [
     {
       ...nodeProject,

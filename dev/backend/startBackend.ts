@@ -11,6 +11,7 @@ import { type BackendAddresses, getBackendAddresses, LOOPBACK_HOST } from './add
 import { connectAdminApp, OFFLINE_ENVIRONMENT } from './admin';
 import { SEEDERS, SERVER_STARTERS } from './standIns';
 import { startEmulators } from './startEmulators';
+import { warmUpFunctions } from './warmUp';
 
 interface BackendOptions {
   profile: Profile;
@@ -61,5 +62,6 @@ export async function startBackend(
   for (const seed of SEEDERS) {
     await seed({ adminApp, addresses, ports });
   }
+  await warmUpFunctions(addresses);
   return { addresses, networkDirectory };
 }

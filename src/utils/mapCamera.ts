@@ -21,17 +21,19 @@ export function getWorldSize(zoom: number): number {
   return TILE_SIZE * 2 ** zoom;
 }
 
-/** Returns the north-up camera that fits `bounds` into an area of `size` points. */
-export function fitCamera(bounds: Bounds, size: Size): MapCamera {
+/** Returns the north-up camera that fits `bounds` into an area of `size` points, above its lowest `bottomMargin`. */
+export function fitCamera(bounds: Bounds, size: Size, bottomMargin = 0): MapCamera {
   const northWest = projectToMercator({ lat: bounds.north, lon: bounds.west });
   const southEast = projectToMercator({ lat: bounds.south, lon: bounds.east });
   const worldSize = Math.min(
     Math.max(1, size.width) / (southEast.x - northWest.x),
-    Math.max(1, size.height) / (southEast.y - northWest.y),
+    Math.max(1, size.height - bottomMargin) / (southEast.y - northWest.y),
   );
+  const zoom = Math.min(MAX_FIT_ZOOM, Math.log2(worldSize / TILE_SIZE));
+  const centerY = (northWest.y + southEast.y) / 2 + bottomMargin / 2 / getWorldSize(zoom);
   return {
-    center: unprojectFromMercator({ x: (northWest.x + southEast.x) / 2, y: (northWest.y + southEast.y) / 2 }),
-    zoom: Math.min(MAX_FIT_ZOOM, Math.log2(worldSize / TILE_SIZE)),
+    center: unprojectFromMercator({ x: (northWest.x + southEast.x) / 2, y: centerY }),
+    zoom,
     headingDeg: 0,
   };
 }

@@ -51,7 +51,7 @@ async function expectNoAisAndReadableRoute() {
 test('acceptance 11: after the subscription expires, the reopened app hides AIS and still opens saved routes', async () => {
   const { billing } = await showVessels([SAVED_ROUTE]);
   act(() => billing.setState('expired'));
-  await waitFor(() => expect(screen.queryByLabelText('NORDLICHT')).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText('NORDLICHT')).not.toBeOnTheScreen());
 
   await launchApp();
 
@@ -89,7 +89,7 @@ test('while the polls fail, a vessel turns stale after 3 minutes and goes after 
   expect(await screen.findByText('AIS last updated 3 min ago')).toBeOnTheScreen();
 
   services.clock.advance(7 * MS_PER_MINUTE);
-  await waitFor(() => expect(screen.queryByLabelText(/^NORDLICHT/)).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText(/^NORDLICHT/)).not.toBeOnTheScreen());
 });
 
 test('a vessel that arrives later appears with the next poll', async () => {

@@ -159,7 +159,7 @@ test('reversing the route turns the current round', async () => {
   await pressButton('Edit route');
   await pressButton('Reverse route');
 
-  await waitFor(() => expect(screen.queryByText('Strong current')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Strong current')).not.toBeOnTheScreen());
 });
 
 test('dragging a stop on the map calculates the route again', async () => {

@@ -1,3 +1,5 @@
+import './disableKeepAlive';
+
 import { adminFirestore } from './backend';
 
 export * from './accounts';

@@ -69,6 +69,7 @@ export function MapScaffold({
   const mapRef = useRef<MapViewHandle>(null);
   const [size, setSize] = useState<Size>(windowSize);
   const [sheetHeight, setSheetHeight] = useState(0);
+  const [bottomControlsHeight, setBottomControlsHeight] = useState(0);
   const [isReady, setIsReady] = useState(false);
   const [viewport, setViewport] = useState<MapViewport | null>(null);
 
@@ -92,11 +93,15 @@ export function MapScaffold({
 
   const fitWidth = size.width - insets.left - insets.right - 2 * FIT_MARGIN.x;
   const fitHeight = size.height - insets.top - insets.bottom - 2 * FIT_MARGIN.y;
+  const fitBottomMargin = Math.min(fitHeight / 3, Math.max(0, bottomControlsHeight - FIT_MARGIN.y));
   useEffect(() => {
     if (isReady && fittedBounds) {
-      mapRef.current?.moveCamera(fitCamera(fittedBounds, { width: fitWidth, height: fitHeight }), CAMERA_ANIMATION_MS);
+      mapRef.current?.moveCamera(
+        fitCamera(fittedBounds, { width: fitWidth, height: fitHeight }, fitBottomMargin),
+        CAMERA_ANIMATION_MS,
+      );
     }
-  }, [isReady, fittedBounds, fitWidth, fitHeight]);
+  }, [isReady, fittedBounds, fitWidth, fitHeight, fitBottomMargin]);
 
   return (
     // A hidden screen can report a height of 0, which the sheet does not accept as a snap point.
@@ -122,7 +127,12 @@ export function MapScaffold({
             {topControls}
             <OfflineBanner style={styles.offlineBanner} />
           </View>
-          <View style={styles.controlGroup}>{bottomControls}</View>
+          <View
+            style={styles.controlGroup}
+            onLayout={event => setBottomControlsHeight(event.nativeEvent.layout.height)}
+          >
+            {bottomControls}
+          </View>
         </View>
         {isWide ? (
           <SidePanel {...sheet} />

@@ -1,3 +1,5 @@
+import '../../support/disableKeepAlive';
+
 export * from './account';
 export * from './actions';
 export * from './faults';
