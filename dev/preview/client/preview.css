@@ -29,5 +29,5 @@ textarea {
 
 /* Gives the map its own render surface. Chromium's software compositor otherwise culls the wrong end of a covered canvas. */
 .maplibregl-map {
-  filter: opacity(1);
+  filter: opacity(0.999);
 }
