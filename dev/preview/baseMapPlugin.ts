@@ -1,26 +1,36 @@
 import { type Bounds, isWithinBounds, type LatLng } from '@keelway/domain/geo';
-import { readOpenWater, type WaterMesh } from '@keelway/router/format/mesh';
+import {
+  getOrientation,
+  projectBoundsToGrid,
+  readOpenWater,
+  unprojectFromGrid,
+  type WaterMesh,
+} from '@keelway/router/format/mesh';
 import { Places } from '@keelway/router/places';
 import type { Feature } from 'geojson';
 import type { Plugin } from 'vite';
 
-import { listWaterPolygons } from '../../functions/src/offlinePack/waterPolygons';
 import { growBounds } from '../../src/utils/mapCamera';
 
 /** The MapLibre zoom from which each kind of settlement is labelled. */
 const MIN_ZOOM_BY_KIND: Record<string, number> = { city: 3, town: 7.5, village: 10 };
+const MAX_TRIANGLE_COUNT = 60_000;
 const MAX_WATERWAY_COUNT = 30_000;
 
 function toLonLat({ lat, lon }: LatLng): number[] {
   return [lon, lat];
 }
 
-function listWaters(mesh: WaterMesh, bounds: Bounds): Feature[] {
-  return listWaterPolygons(mesh, bounds).map(rings => ({
-    type: 'Feature',
-    properties: { layer: 'water' },
-    geometry: { type: 'Polygon', coordinates: rings.map(ring => [...ring, ring[0]].map(toLonLat)) },
-  }));
+/** Returns the mesh's largest triangles in `bounds`. A view that has more of them shows the rest below one pixel. */
+function getWater(mesh: WaterMesh, bounds: Bounds): Feature {
+  const triangles = mesh
+    .findTriangles(projectBoundsToGrid(bounds))
+    .map(triangle => mesh.getCorners(triangle))
+    .map(corners => ({ corners, area: Math.abs(getOrientation(...corners)) }))
+    .sort((first, second) => second.area - first.area)
+    .slice(0, MAX_TRIANGLE_COUNT);
+  const coordinates = triangles.map(({ corners }) => [[...corners, corners[0]].map(unprojectFromGrid).map(toLonLat)]);
+  return { type: 'Feature', properties: { layer: 'water' }, geometry: { type: 'MultiPolygon', coordinates } };
 }
 
 function listWaterways(places: Places, bounds: Bounds): Feature[] {
@@ -58,7 +68,7 @@ export function createBaseMapPlugin(networkDirectory: string): Plugin {
         const [west, south, east, north] = (query.get('bounds') ?? '').split(',').map(Number);
         const bounds = growBounds({ west, south, east, north }, 0.5);
         const features = [
-          ...(mesh ? listWaters(mesh, bounds) : []),
+          ...(mesh ? [getWater(mesh, bounds)] : []),
           ...listWaterways(places, bounds),
           ...listTowns(places, bounds, Number(query.get('zoom'))),
         ];

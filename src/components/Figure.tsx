@@ -14,7 +14,7 @@ interface FigureProps {
 /** A number with a smaller unit. */
 export function Figure({ value, unit, variant = 'title', color }: FigureProps): ReactElement {
   return (
-    <Text variant={variant} color={color} isTabular>
+    <Text variant={variant} color={color} isTabular maxFontSizeMultiplier={variant === 'display' ? 1.3 : 2}>
       {value}
       {unit !== undefined && (
         <Text variant={variant === 'display' ? 'title' : 'subheadStrong'} color="textSecondary">

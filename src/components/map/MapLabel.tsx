@@ -25,6 +25,7 @@ export function MapLabel({ text, color = 'textSecondary', leading }: MapLabelPro
 
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
   label: {
+    maxWidth: '100%',
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xxs,
     borderRadius: radii.badge,

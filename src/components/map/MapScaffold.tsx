@@ -26,6 +26,7 @@ import { SidePanel } from './SidePanel';
 const CAMERA_ANIMATION_MS = 450;
 /** Room for the markers and labels at a fitted route's ends. */
 const FIT_MARGIN = { x: 56, y: 36 };
+const MIN_FIT_SIZE = 90;
 
 export interface MapHandle {
   moveCamera(camera: Partial<MapCamera>, durationMs?: number): void;
@@ -91,8 +92,8 @@ export function MapScaffold({
     [],
   );
 
-  const fitWidth = size.width - insets.left - insets.right - 2 * FIT_MARGIN.x;
-  const fitHeight = size.height - insets.top - insets.bottom - 2 * FIT_MARGIN.y;
+  const fitWidth = Math.max(MIN_FIT_SIZE, size.width - insets.left - insets.right - 2 * FIT_MARGIN.x);
+  const fitHeight = Math.max(MIN_FIT_SIZE, size.height - insets.top - insets.bottom - 2 * FIT_MARGIN.y);
   const fitBottomMargin = Math.min(fitHeight / 3, Math.max(0, bottomControlsHeight - FIT_MARGIN.y));
   useEffect(() => {
     if (isReady && fittedBounds) {

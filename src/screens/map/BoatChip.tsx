@@ -25,10 +25,10 @@ export function BoatChip(): ReactElement {
       style={styles.chip}
     >
       <Icon name={BOAT_ICONS[boat.profile.type]} size={20} color="primaryText" />
-      <Text variant="subheadStrong" numberOfLines={1} style={styles.text}>
+      <Text variant="subheadStrong" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.text}>
         {name}
       </Text>
-      <Text variant="subhead" color="textSecondary" numberOfLines={1} style={styles.text}>
+      <Text variant="subhead" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.text}>
         {height}
       </Text>
       <Icon name="chevron-down" size={20} color="textSecondary" />

@@ -22,6 +22,7 @@ import { fitCamera } from '../../utils/mapCamera';
 import { RouteActions } from './RouteActions';
 import { RouteDetails } from './RouteDetails';
 import { RouteMenuButtons } from './RouteMenuButtons';
+import { StartTripReason } from './StartTrip';
 import { CautionBadges } from './summary/CautionBadges';
 import { RouteHeader } from './summary/RouteHeader';
 import { RouteStatistics } from './summary/RouteStatistics';
@@ -87,6 +88,7 @@ function RouteResult({ route }: { route: PlannedRoute }): ReactElement {
               />
             )}
             <CautionBadges response={timedRoute.response} wind={wind.assessment} />
+            <StartTripReason route={route} />
           </>
         ),
         details: (

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Button, type ButtonProps } from '../../components/Button';
 import { Row } from '../../components/Stack';
@@ -8,6 +7,7 @@ import { Text } from '../../components/Text';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useServices } from '../../services/ServicesContext';
 import type { PlannedRoute } from '../../stores/plannedRouteStore';
+import { createStyles } from '../../theme';
 import { useStartObstacle, useTripStart } from './useTripStart';
 
 export function StartTripButton({ route, style }: { route: PlannedRoute } & Pick<ButtonProps, 'style'>): ReactElement {
@@ -31,14 +31,15 @@ export function StartTripButton({ route, style }: { route: PlannedRoute } & Pick
 export function StartTripReason({ route }: { route: PlannedRoute }): ReactElement | null {
   const { t } = useTranslation();
   const { location } = useServices();
+  const styles = useStyles();
   const navigation = useAppNavigation();
   const obstacle = useStartObstacle(route);
   if (obstacle === null) {
     return null;
   }
   return (
-    <Row gap="xs" style={styles.row}>
-      <Text variant="footnote" color="textSecondary" style={styles.shrinking}>
+    <Row isWrapping style={styles.row}>
+      <Text variant="footnote" color="textSecondary" style={styles.text}>
         {t(`live.unavailable.${obstacle}`)}
       </Text>
       {obstacle === 'premium' && (
@@ -46,14 +47,19 @@ export function StartTripReason({ route }: { route: PlannedRoute }): ReactElemen
           variant="text"
           label={t('live.unavailable.seePremium')}
           onPress={() => navigation.navigate('Premium')}
-          style={styles.shrinking}
+          style={styles.remedy}
         />
       )}
       {obstacle === 'location' && (
-        <Button variant="text" label={t('map.openSettings')} onPress={location.openSettings} style={styles.shrinking} />
+        <Button variant="text" label={t('map.openSettings')} onPress={location.openSettings} style={styles.remedy} />
       )}
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ row: { justifyContent: 'center' }, shrinking: { flexShrink: 1 } });
+// The text button's touch target is taller than its line, so the row gives that height back.
+const useStyles = createStyles(({ spacing }) => ({
+  row: { justifyContent: 'center' },
+  remedy: { marginVertical: -spacing.md },
+  text: { flexShrink: 1 },
+}));

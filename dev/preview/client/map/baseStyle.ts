@@ -78,7 +78,7 @@ export function createBaseStyle(colors: Palette['map']): StyleSpecification {
   return {
     version: 8,
     transition: { duration: 0 },
-    sources: { [SOURCE_ID]: { type: 'geojson', data: { type: 'FeatureCollection', features: [] } } },
+    sources: { [SOURCE_ID]: { type: 'geojson', tolerance: 0, data: { type: 'FeatureCollection', features: [] } } },
     layers: createLayers(colors),
   };
 }

@@ -64,7 +64,7 @@ export function RouteHeader({ route, stageCount, onClose }: RouteHeaderProps): R
     day === t('time.today') ? t('result.leaveAt', { time }) : `${day} ${time}`,
     ...(stageCount > 1 ? [t('trip.stages.dayCount', { count: stageCount })] : []),
   ];
-  return <SheetHeader title={title} subtitle={facts.join(' · ')} onClose={onClose} />;
+  return <SheetHeader title={title} subtitle={facts.join('\u00a0· ')} onClose={onClose} />;
 }
 
 const styles = StyleSheet.create({ title: { alignItems: 'baseline' } });
