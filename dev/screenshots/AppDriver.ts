@@ -78,7 +78,11 @@ export class AppDriver {
   /** Drags the map's sheet to its full height. */
   async expandSheet(): Promise<void> {
     await this.waitUntilSettled();
-    await this.page.getByRole('slider', { name: /handle/i }).filter({ visible: true }).last().hover();
+    await this.page
+      .getByRole('slider', { name: /handle/i })
+      .filter({ visible: true })
+      .last()
+      .hover();
     await this.page.mouse.down();
     await this.page.mouse.move(PHONE.width / 2, 0, { steps: 6 });
     await this.page.mouse.up();

@@ -21,16 +21,16 @@ export function getWorldSize(zoom: number): number {
   return TILE_SIZE * 2 ** zoom;
 }
 
-/** Returns the north-up camera that fits `bounds` into an area of `size` points, above its lowest `bottomMargin`. */
-export function fitCamera(bounds: Bounds, size: Size, bottomMargin = 0): MapCamera {
+/** Returns the north-up camera that fits `bounds` into an area of `size` points, between its `margins`. */
+export function fitCamera(bounds: Bounds, size: Size, margins = { top: 0, bottom: 0 }): MapCamera {
   const northWest = projectToMercator({ lat: bounds.north, lon: bounds.west });
   const southEast = projectToMercator({ lat: bounds.south, lon: bounds.east });
   const worldSize = Math.min(
     Math.max(1, size.width) / (southEast.x - northWest.x),
-    Math.max(1, size.height - bottomMargin) / (southEast.y - northWest.y),
+    Math.max(1, size.height - margins.top - margins.bottom) / (southEast.y - northWest.y),
   );
   const zoom = Math.min(MAX_FIT_ZOOM, Math.log2(worldSize / TILE_SIZE));
-  const centerY = (northWest.y + southEast.y) / 2 + bottomMargin / 2 / getWorldSize(zoom);
+  const centerY = (northWest.y + southEast.y) / 2 + (margins.bottom - margins.top) / 2 / getWorldSize(zoom);
   return {
     center: unprojectFromMercator({ x: (northWest.x + southEast.x) / 2, y: centerY }),
     zoom,

@@ -27,7 +27,10 @@ textarea {
   outline: none;
 }
 
-/* Gives the map its own render surface. Chromium's software compositor otherwise culls the wrong end of a covered canvas. */
-.maplibregl-map {
-  filter: opacity(0.999);
+/*
+ * Without a GPU, Chromium culls the wrong end of a partly covered WebGL canvas. It never culls one whose filter moves
+ * pixels, and this blur is too small to see.
+ */
+.maplibregl-canvas {
+  filter: blur(0.01px);
 }

@@ -94,15 +94,17 @@ export function MapScaffold({
 
   const fitWidth = Math.max(MIN_FIT_SIZE, size.width - insets.left - insets.right - 2 * FIT_MARGIN.x);
   const fitHeight = Math.max(MIN_FIT_SIZE, size.height - insets.top - insets.bottom - 2 * FIT_MARGIN.y);
+  // The route stays clear of the floating controls, unless that would leave it too little room.
+  const fitTopMargin = Math.min(fitHeight / 6, sizes.mapButton);
   const fitBottomMargin = Math.min(fitHeight / 3, Math.max(0, bottomControlsHeight - FIT_MARGIN.y));
   useEffect(() => {
     if (isReady && fittedBounds) {
       mapRef.current?.moveCamera(
-        fitCamera(fittedBounds, { width: fitWidth, height: fitHeight }, fitBottomMargin),
+        fitCamera(fittedBounds, { width: fitWidth, height: fitHeight }, { top: fitTopMargin, bottom: fitBottomMargin }),
         CAMERA_ANIMATION_MS,
       );
     }
-  }, [isReady, fittedBounds, fitWidth, fitHeight, fitBottomMargin]);
+  }, [isReady, fittedBounds, fitWidth, fitHeight, fitTopMargin, fitBottomMargin]);
 
   return (
     // A hidden screen can report a height of 0, which the sheet does not accept as a snap point.

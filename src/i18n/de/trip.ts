@@ -52,7 +52,7 @@ export const trip: Translation<typeof english> = {
       unknownHeights_other: '{{count}} unbekannter Höhen',
       furtherObstacles_one: 'Der direkte Weg hat {{count}} weiteres Hindernis.',
       furtherObstacles_other: 'Der direkte Weg hat {{count}} weitere Hindernisse.',
-      extraTime: 'Dieser Weg dauert {{duration}}.',
+      extraTime: 'Der Umweg kostet {{duration}}.',
     },
     heights: {
       title: 'Durchfahrtshöhen',

@@ -49,7 +49,7 @@ export const trip = {
       unknownHeights_other: '{{count}} unknown heights',
       furtherObstacles_one: 'The direct way has {{count}} more obstacle.',
       furtherObstacles_other: 'The direct way has {{count}} more obstacles.',
-      extraTime: 'This way takes {{duration}}.',
+      extraTime: 'The detour adds {{duration}}.',
     },
     heights: {
       title: 'Bridge heights',

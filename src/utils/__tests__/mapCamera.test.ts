@@ -10,7 +10,7 @@ test('an eighth of the world fits 256 points at zoom 3', () => {
 });
 
 test('a bottom margin moves the camera south', () => {
-  expect(fitCamera(BOUNDS, { width: 256, height: 400 }, 100).center.lat).toBeCloseTo(-8.75, 1);
+  expect(fitCamera(BOUNDS, { width: 256, height: 400 }, { top: 0, bottom: 100 }).center.lat).toBeCloseTo(-8.75, 1);
 });
 
 test('a single point is fitted at the closest zoom', () => {

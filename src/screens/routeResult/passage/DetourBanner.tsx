@@ -30,9 +30,8 @@ export function DetourBanner({ detour, onShowPosition }: DetourBannerProps): Rea
       : t(`trip.detour.codes.${obstacle.code}`);
   }
 
-  const extraDuration = extraMin === null ? null : `${format.formatSignedDuration(extraMin)} ${t('units.h')}`;
-  const cost =
-    extraKm > 0 || extraDuration === null ? `+${format.formatDistance(Math.max(0, extraKm)).text}` : extraDuration;
+  const extraDuration = extraMin !== null && extraMin >= 1 ? format.formatShortDuration(extraMin) : null;
+  const cost = `+${extraKm > 0 || extraDuration === null ? format.formatDistance(Math.max(0, extraKm)).text : extraDuration}`;
   const explanation = obstacle && describeWarning(t, format, obstacle, obstacle.structureKind);
   const sentences = [
     ...(explanation ? [`${explanation.title}. ${explanation.message}`] : []),

@@ -26,7 +26,7 @@ export function describeStructure(t: TFunction, format: Format, structure: Route
   if (vhf !== null && passage !== 'under') {
     parts.push(t('trip.timeline.vhf', { channel: formatVhfChannels(vhf) }));
   }
-  return parts.join(' · ');
+  return parts.join('\u00a0· ');
 }
 
 interface StatusBadge {
