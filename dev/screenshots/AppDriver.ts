@@ -43,6 +43,11 @@ export class AppDriver {
     await this.getControl(name).click();
   }
 
+  /** Selects the option whose label is exactly `name`. */
+  async choose(name: string): Promise<void> {
+    await this.page.getByRole('radio', { name, exact: true }).last().click();
+  }
+
   async fill(label: string, text: string): Promise<void> {
     await this.page.getByRole('textbox', { name: label }).last().fill(text);
   }

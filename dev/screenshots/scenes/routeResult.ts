@@ -49,10 +49,12 @@ export const scenes: Scene[] = [
       await app.capture('result-edit');
       await app.tap(app.t('common.close'));
       await app.expandSheet();
-      await app.tap(app.t('trip.tabs.wind'));
+      await app.choose(app.t('trip.tabs.wind'));
       await app.scrollToText(app.t('trip.wind.title'));
       await app.capture('result-wind');
-      await app.tap(app.t('trip.tabs.schedule'));
+      await app.scrollToText(app.t('trip.sailing.title'));
+      await app.capture('result-sailing');
+      await app.choose(app.t('trip.tabs.schedule'));
       await app.capture('result-schedule-free');
     },
   },
@@ -64,7 +66,8 @@ export const scenes: Scene[] = [
       await planRoute(app, kielToRendsburg.start, CUXHAVEN);
       await app.capture('result-canal-to-sea');
       await app.expandSheet();
-      await app.tap(app.t('trip.tabs.schedule'));
+      await app.choose(app.t('trip.tabs.schedule'));
+      await app.scrollToText(app.t('trip.departure.title'));
       await app.capture('result-departures');
       await app.tap(app.t('trip.stages.title'));
       await app.waitForText(app.t('trip.stages.day', { number: 1, name: '' }).trim());
