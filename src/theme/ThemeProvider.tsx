@@ -5,7 +5,7 @@ import { useSettingsStore } from '../stores/settingsStore';
 import { getLayout } from './layout';
 import { createTheme, type PaletteName, type Theme } from './theme';
 
-const ThemeContext = createContext<Theme>(createTheme('light', { isWide: false, textScale: 1 }));
+const ThemeContext = createContext<Theme>(createTheme('light', { isWide: false, isCompact: false, textScale: 1 }));
 
 interface ThemeProviderProps {
   /** Overrides the appearance setting for the children. */
@@ -17,11 +17,11 @@ export function ThemeProvider({ paletteName, children }: ThemeProviderProps): Re
   const appearance = useSettingsStore(settings => settings.appearance);
   const systemPaletteName = useColorScheme() === 'dark' ? 'dark' : 'light';
   const activePaletteName = paletteName ?? (appearance === 'auto' ? systemPaletteName : appearance);
-  const { width, height } = useWindowDimensions();
-  const { isWide, textScale } = getLayout(width, height);
+  const { width, height, fontScale } = useWindowDimensions();
+  const { isWide, isCompact, textScale } = getLayout(width, height, fontScale);
   const theme = useMemo(
-    () => createTheme(activePaletteName, { isWide, textScale }),
-    [activePaletteName, isWide, textScale],
+    () => createTheme(activePaletteName, { isWide, isCompact, textScale }),
+    [activePaletteName, isWide, isCompact, textScale],
   );
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }

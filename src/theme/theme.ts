@@ -15,6 +15,7 @@ export interface Theme {
   paletteName: PaletteName;
   isDark: boolean;
   isWide: boolean;
+  isCompact: boolean;
   colors: Palette;
   typography: Record<TextVariant, TextStyle>;
   spacing: typeof spacing;
@@ -35,11 +36,12 @@ function scaleTypography(textScale: number): Theme['typography'] {
   return Object.fromEntries(entries);
 }
 
-export function createTheme(paletteName: PaletteName, { isWide, textScale }: Layout): Theme {
+export function createTheme(paletteName: PaletteName, { isWide, isCompact, textScale }: Layout): Theme {
   return {
     paletteName,
     isDark: paletteName !== 'light',
     isWide,
+    isCompact,
     colors: PALETTES[paletteName],
     typography: scaleTypography(textScale),
     spacing,

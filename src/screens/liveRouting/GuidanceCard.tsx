@@ -48,7 +48,7 @@ interface GuidanceCardProps {
 export function GuidanceCard({ trip, progress, onShowStructures }: GuidanceCardProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { sizes } = useTheme();
+  const { isCompact, sizes } = useTheme();
   const styles = useStyles();
   const { icon, headline, unit, text } = getInstruction(t, format, trip, progress);
   const hasNextStructure =
@@ -56,10 +56,10 @@ export function GuidanceCard({ trip, progress, onShowStructures }: GuidanceCardP
   return (
     <View style={styles.card}>
       <Row accessible gap="lg" style={[styles.maneuver, !hasNextStructure && styles.lastSection]}>
-        <Icon name={icon} size={sizes.minTouchTargetUnderway} color="onHeader" />
+        <Icon name={icon} size={isCompact ? sizes.marker : sizes.minTouchTargetUnderway} color="onHeader" />
         <Column isFlexible style={trip.guidance.signal !== 'ok' && styles.stale}>
           <Text
-            variant={unit ? 'display' : 'largeTitle'}
+            variant={unit && !isCompact ? 'display' : 'largeTitle'}
             color="onHeader"
             isTabular
             maxFontSizeMultiplier={MAX_HEADLINE_SCALE}
@@ -71,7 +71,12 @@ export function GuidanceCard({ trip, progress, onShowStructures }: GuidanceCardP
               </Text>
             )}
           </Text>
-          <Text variant="headline" color="onHeader" numberOfLines={2}>
+          <Text
+            variant={isCompact ? 'subheadStrong' : 'headline'}
+            color="onHeader"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_HEADLINE_SCALE}
+          >
             {text}
           </Text>
         </Column>
@@ -85,7 +90,7 @@ export function GuidanceCard({ trip, progress, onShowStructures }: GuidanceCardP
   );
 }
 
-const useStyles = createStyles(({ colors, isDark, radii, shadows, spacing }) => ({
+const useStyles = createStyles(({ colors, isCompact, isDark, radii, shadows, spacing }) => ({
   card: {
     borderRadius: radii.card,
     borderWidth: isDark ? 1 : 0,
@@ -95,7 +100,7 @@ const useStyles = createStyles(({ colors, isDark, radii, shadows, spacing }) => 
   },
   maneuver: {
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    paddingVertical: isCompact ? spacing.sm : spacing.md,
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,
     backgroundColor: colors.header,

@@ -24,7 +24,7 @@ interface TripPanelProps {
 export function TripPanel({ trip, progress, onShowStructures, onEnd }: TripPanelProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { isWide, paletteName, spacing } = useTheme();
+  const { isCompact, isWide, paletteName, spacing } = useTheme();
   const styles = useStyles();
   const bottomInset = useSafeAreaInsets().bottom;
   const panelStyle = [styles.panel, isWide ? styles.card : { paddingBottom: Math.max(bottomInset, spacing.md) }];
@@ -53,9 +53,9 @@ export function TripPanel({ trip, progress, onShowStructures, onEnd }: TripPanel
   return (
     <View style={panelStyle}>
       <View testID="trip-figures" style={isStale && styles.stale}>
-        <StatisticRow statistics={statistics} variant="metric" />
+        <StatisticRow statistics={statistics} variant={isCompact ? 'title' : 'metric'} />
       </View>
-      <Row gap="sm" isWrapping>
+      <Row gap="sm">
         <Button
           variant="secondary"
           icon="format-list-bulleted"
@@ -75,10 +75,10 @@ export function TripPanel({ trip, progress, onShowStructures, onEnd }: TripPanel
   );
 }
 
-const useStyles = createStyles(({ colors, isDark, radii, shadows, sizes, spacing }) => ({
+const useStyles = createStyles(({ colors, isCompact, isDark, radii, shadows, sizes, spacing }) => ({
   panel: {
-    padding: spacing.lg,
-    gap: spacing.lg,
+    padding: isCompact ? spacing.md : spacing.lg,
+    gap: isCompact ? spacing.sm : spacing.lg,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     borderTopWidth: isDark ? 1 : 0,
@@ -88,7 +88,7 @@ const useStyles = createStyles(({ colors, isDark, radii, shadows, sizes, spacing
   },
   card: { padding: spacing.md, gap: spacing.md, borderRadius: radii.sheet, borderWidth: isDark ? 1 : 0 },
   button: { minHeight: sizes.minTouchTargetUnderway },
-  wideButton: { flexGrow: 2 },
+  wideButton: { flexGrow: 2, flexShrink: 1 },
   narrowButton: { flexGrow: 1 },
   stale: STALE_STYLE,
 }));
