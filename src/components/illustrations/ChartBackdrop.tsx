@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg, { Circle, G, Path } from 'react-native-svg';
+import Svg, { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
 import { darkPalette } from '../../theme/palettes/dark';
 
@@ -36,6 +36,13 @@ export function ChartBackdrop(): ReactElement {
         <Path d={ROUTE} stroke={map.routeCasing} strokeWidth={9} />
         <Path d={ROUTE} stroke={map.route} strokeWidth={4.5} />
       </G>
+      <Defs>
+        <LinearGradient id="topFade" x1={0} y1={0} x2={0} y2={1}>
+          <Stop offset={0} stopColor={darkPalette.background} />
+          <Stop offset={1} stopColor={darkPalette.background} stopOpacity={0} />
+        </LinearGradient>
+      </Defs>
+      <Rect width={400} height={60} fill="url(#topFade)" />
       <Circle cx={288} cy={84} r={7.5} fill={map.routeCasing} stroke={map.route} strokeWidth={4} />
       <Circle cx={318} cy={268} r={13} fill={darkPalette.text} stroke={map.routeCasing} strokeWidth={2} />
       <Path

@@ -60,8 +60,10 @@ export function ObstacleCard({ route, warning, onPress, onChangeBoat }: Obstacle
         <Text variant="footnote" color="textSecondary" style={styles.notes}>
           {notes.join(' ')}
         </Text>
-        <NoticeLink noticeId={warning.noticeId} />
-        <Button variant="text" label={t('result.changeBoat')} onPress={onChangeBoat} />
+        <Row isWrapping style={styles.actions}>
+          <NoticeLink noticeId={warning.noticeId} />
+          <Button variant="text" label={t('result.changeBoat')} onPress={onChangeBoat} />
+        </Row>
       </Row>
     </Card>
   );
@@ -72,5 +74,6 @@ const useStyles = createStyles(({ colors, spacing }) => ({
   titleRow: { alignItems: 'baseline' },
   flexibleText: { flex: 1 },
   footer: { paddingLeft: spacing.md, paddingRight: spacing.xs },
+  actions: { flexShrink: 1 },
   notes: { flexGrow: 1, flexBasis: 160, paddingVertical: spacing.xs },
 }));
