@@ -62,6 +62,8 @@ module.exports = {
   testTimeout: 120_000,
   // The emulators need the other cores.
   maxWorkers: '50%',
+  // Restarts a worker that has grown, and keeps the tests out of Jest's own process even when there is one worker.
+  workerIdleMemoryLimit: '1.5GB',
   projects: [
     {
       ...nodeProject,
