@@ -61,7 +61,7 @@ function compareSpanVerdicts(first: StructureVerdict, second: StructureVerdict):
   );
 }
 
-export function hasMovableSpan({ spans }: StructureLimits): boolean {
+export function hasMovableSpan({ spans }: Pick<StructureLimits, 'spans'>): boolean {
   return spans.some(span => span.type !== 'fixed');
 }
 
