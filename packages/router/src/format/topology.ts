@@ -1,10 +1,11 @@
+import { buildBlockSections } from './blocks';
 import { DisjointSets } from './DisjointSets';
 import type { WaterwayModel } from './model';
 import { NO_NODE, type WaterwaySections } from './waterwayLayout';
 
 export type Topology = Pick<
   WaterwaySections,
-  'nodeComponents' | 'nodeExits' | 'nodeArcStarts' | 'nodeArcs' | 'arcHeads'
+  'nodeComponents' | 'nodeExits' | 'nodeBlocks' | 'blockExits' | 'nodeArcStarts' | 'nodeArcs' | 'arcHeads'
 >;
 
 /** Returns the running totals of `counts`, starting with 0. */
@@ -59,5 +60,6 @@ export function buildTopology(model: WaterwayModel): Topology {
     nextSlots[tail] += 1;
   }
   const nodeExits = findDeadEndExits(nodeArcStarts, nodeArcs, arcHeads);
-  return { nodeComponents: labelComponents(model), nodeExits, nodeArcStarts, nodeArcs, arcHeads };
+  const adjacency = { nodeArcStarts, nodeArcs, arcHeads };
+  return { ...adjacency, ...buildBlockSections(adjacency), nodeComponents: labelComponents(model), nodeExits };
 }

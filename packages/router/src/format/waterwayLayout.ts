@@ -33,6 +33,10 @@ export const WATERWAY_LAYOUT = {
   nodeComponents: Uint32Array,
   /** In a dead-end tree, the neighbour that leads out of it; otherwise `NO_NODE`. */
   nodeExits: Int32Array,
+  /** The biconnected block of each node; a cut node belongs to the one nearest to the root of its component. */
+  nodeBlocks: Uint32Array,
+  /** The cut node through which each block is reached from the root; `NO_NODE` for the root. */
+  blockExits: Int32Array,
   nodeArcStarts: Uint32Array,
   /** The arcs that leave each node. */
   nodeArcs: Uint32Array,

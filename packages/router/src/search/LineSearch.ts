@@ -1,23 +1,23 @@
 import { NO_NODE } from '../format/waterwayLayout';
 import type { Waterways } from '../format/Waterways';
+import { BlockFilter } from './BlockFilter';
 import type { SearchCosts } from './CostModel';
-import { DeadEndFilter } from './DeadEndFilter';
 import { Frontier, NO_ARC } from './Frontier';
 import { type EdgePosition, findDirectLeg, type Link, listLinks } from './links';
 import { createArcStep, type Leg, type LineStep } from './steps';
 
-/** Bidirectional Dijkstra on the line network, which enters only the dead-end trees that hold an endpoint. */
+/** Bidirectional Dijkstra on the line network, which enters only the blocks that lead to an endpoint. */
 export class LineSearch {
   private readonly forward: Frontier;
   private readonly backward: Frontier;
-  private readonly deadEnds: DeadEndFilter;
+  private readonly blockFilter: BlockFilter;
   private bestCost = Infinity;
   private meetingNode = NO_NODE;
 
   constructor(private readonly waterways: Waterways) {
     this.forward = new Frontier(waterways);
     this.backward = new Frontier(waterways);
-    this.deadEnds = new DeadEndFilter(waterways);
+    this.blockFilter = new BlockFilter(waterways);
   }
 
   /** Returns the cheapest leg, or null if the positions are unconnected or one-way rules separate them. */
@@ -26,7 +26,7 @@ export class LineSearch {
     const directLeg = findDirectLeg(costs, from, to);
     const outboundLinks = listLinks(this.waterways, costs, from, 'outbound');
     const inboundLinks = listLinks(this.waterways, costs, to, 'inbound');
-    this.deadEnds.startSearch([...outboundLinks, ...inboundLinks]);
+    this.blockFilter.startSearch([...outboundLinks, ...inboundLinks]);
     this.bestCost = directLeg?.cost ?? Infinity;
     this.meetingNode = NO_NODE;
     forward.clear();
@@ -62,7 +62,7 @@ export class LineSearch {
     for (let slot = nodeArcStarts[node]; slot < nodeArcStarts[node + 1]; slot += 1) {
       const arc = nodeArcs[slot];
       const head = arcHeads[arc];
-      if (this.deadEnds.admitsNode(head) && frontier.costs[head] > cost) {
+      if (this.blockFilter.admitsNode(head) && frontier.costs[head] > cost) {
         this.reachNode(frontier, opposite, head, cost + costs.getArcCost(arc ^ reversal), arc);
       }
     }

@@ -48,7 +48,7 @@ export class MixedSearch {
   run(): SearchResult {
     const { forward, backward } = this.space;
     const maxVertexCount = Math.min(this.limits.maxVertexCount, MAX_VERTEX_COUNT - VERTEX_RESERVE);
-    this.space.deadEnds.startSearch([...this.query.from.links, ...this.query.to.links]);
+    this.space.blockFilter.startSearch([...this.query.from.links, ...this.query.to.links]);
     this.seed(forward, this.query.from);
     this.seed(backward, this.query.to);
     let isComplete = true;
@@ -144,7 +144,7 @@ export class MixedSearch {
     const { nodeArcStarts, nodeArcs, arcHeads } = this.space.waterways.sections;
     for (let slot = nodeArcStarts[node]; slot < nodeArcStarts[node + 1]; slot += 1) {
       const head = arcHeads[nodeArcs[slot]];
-      if (this.space.deadEnds.admitsNode(head)) {
+      if (this.space.blockFilter.admitsNode(head)) {
         const arc = nodeArcs[slot] ^ labels.reversal;
         const cost = labels.costs[vertex] + this.query.lineCosts.getArcCost(arc);
         this.relax(labels, this.vertices.getNodeVertex(head), cost, vertex, arc);

@@ -2,7 +2,7 @@ import FlatQueue from 'flatqueue';
 
 import type { WaterMesh } from '../../format/mesh/WaterMesh';
 import type { Waterways } from '../../format/Waterways';
-import { DeadEndFilter } from '../../search/DeadEndFilter';
+import { BlockFilter } from '../../search/BlockFilter';
 import type { JoinIndex } from '../JoinIndex';
 import { MAX_VERTEX_COUNT, Vertices } from './Vertices';
 
@@ -22,7 +22,7 @@ export class Labels {
 /** The state that searches share; its arrays are too large to allocate for each. */
 export class SearchSpace {
   readonly vertices: Vertices;
-  readonly deadEnds: DeadEndFilter;
+  readonly blockFilter: BlockFilter;
   readonly forward = new Labels(0);
   readonly backward = new Labels(1);
   readonly potentials = new Float64Array(MAX_VERTEX_COUNT);
@@ -33,6 +33,6 @@ export class SearchSpace {
     readonly joins: JoinIndex,
   ) {
     this.vertices = new Vertices(mesh, waterways);
-    this.deadEnds = new DeadEndFilter(waterways, joins.joinsByNode.keys());
+    this.blockFilter = new BlockFilter(waterways, joins.joinsByNode.keys());
   }
 }
