@@ -21,15 +21,15 @@ function appendDelta(codes: number[], delta: number): void {
   codes.push(bits + 63);
 }
 
-/** Equals the codec's `encode`, whose arrays and strings for each point were the largest cost of a long route. */
-export function encodePolyline(points: readonly LatLng[]): string {
+/** Encodes lat, lon, lat, lon, and so on. It equals the codec's `encode`, without an array and a string a point. */
+export function encodeCoordinates(coordinates: ArrayLike<number>): string {
   let encoded = '';
   let codes: number[] = [];
   let previousLat = 0;
   let previousLon = 0;
-  for (const point of points) {
-    const lat = toPolylineUnits(point.lat);
-    const lon = toPolylineUnits(point.lon);
+  for (let index = 0; index < coordinates.length; index += 2) {
+    const lat = toPolylineUnits(coordinates[index]);
+    const lon = toPolylineUnits(coordinates[index + 1]);
     appendDelta(codes, lat - previousLat);
     appendDelta(codes, lon - previousLon);
     previousLat = lat;
@@ -40,6 +40,12 @@ export function encodePolyline(points: readonly LatLng[]): string {
     }
   }
   return encoded + String.fromCharCode(...codes);
+}
+
+export function encodePolyline(points: readonly LatLng[]): string {
+  const coordinates: number[] = [];
+  points.forEach(({ lat, lon }) => coordinates.push(lat, lon));
+  return encodeCoordinates(coordinates);
 }
 
 export function decodePolyline(encoded: string): LatLng[] {

@@ -27,8 +27,10 @@ export function assessNotice(
     const isClosed = limitationCode === 'OBSTRU' || (limitationCode === 'NOSERV' && mustOperate);
     return { violations: isClosed ? [CLOSED_BY_NOTICE] : [], gaps: [], clearanceM: null };
   }
+  const violations: Violation[] = [];
+  checkDimension(violations, boat, dimension, valueM);
   return {
-    violations: checkDimension(boat, dimension, valueM),
+    violations,
     gaps: valueM === null ? ['noticeLimit'] : [],
     clearanceM: dimension === 'height' ? valueM : null,
   };

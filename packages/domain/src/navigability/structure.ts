@@ -1,7 +1,7 @@
 import type { BoatProfile } from '../boat';
 import type { RouteStructure } from '../route';
 import type { Span, StructureLimits } from './limits';
-import { checkDimension, getNavigability, type Verdict } from './verdict';
+import { checkDimension, exceedsLimit, getNavigability, type Verdict, type Violation } from './verdict';
 
 /** How one boat passes one structure. */
 export type StructureVerdict = Verdict &
@@ -9,12 +9,10 @@ export type StructureVerdict = Verdict &
 
 const UNKNOWN_SPAN: Span = { type: 'fixed', clearanceM: null, openClearanceM: null, widthM: null };
 
-// A search assesses thousands of structures, so these functions avoid spread syntax, which costs more than the rules.
-
 function assessLock({ chamberLengthM, chamberWidthM }: StructureLimits, boat: BoatProfile): StructureVerdict {
-  const violations = checkDimension(boat, 'width', chamberWidthM).concat(
-    checkDimension(boat, 'length', chamberLengthM),
-  );
+  const violations: Violation[] = [];
+  checkDimension(violations, boat, 'width', chamberWidthM);
+  checkDimension(violations, boat, 'length', chamberLengthM);
   const isSizeUnknown = chamberLengthM === null || chamberWidthM === null;
   return {
     violations,
@@ -31,10 +29,11 @@ function assessLock({ chamberLengthM, chamberWidthM }: StructureLimits, boat: Bo
 
 function assessSpan(span: Span, boat: BoatProfile, isBridgeMovable: boolean): StructureVerdict {
   const isSpanMovable = span.type !== 'fixed';
-  const mustOpen =
-    isSpanMovable && (span.clearanceM === null || checkDimension(boat, 'height', span.clearanceM).length > 0);
+  const mustOpen = isSpanMovable && (span.clearanceM === null || exceedsLimit(boat, 'height', span.clearanceM));
   const clearanceM = mustOpen ? span.openClearanceM : span.clearanceM;
-  const violations = checkDimension(boat, 'height', clearanceM).concat(checkDimension(boat, 'width', span.widthM));
+  const violations: Violation[] = [];
+  checkDimension(violations, boat, 'height', clearanceM);
+  checkDimension(violations, boat, 'width', span.widthM);
   const isHeightUnknown = clearanceM === null && span.type !== 'opening';
   return {
     violations,
@@ -70,8 +69,12 @@ export function assessStructure(limits: StructureLimits, boat: BoatProfile): Str
   if (limits.kind === 'lock') {
     return assessLock(limits, boat);
   }
+  const { spans } = limits;
   const isMovable = hasMovableSpan(limits);
-  return (limits.spans.length > 0 ? limits.spans : [UNKNOWN_SPAN])
-    .map(span => assessSpan(span, boat, isMovable))
-    .reduce((best, verdict) => (compareSpanVerdicts(verdict, best) < 0 ? verdict : best));
+  let best = assessSpan(spans.length > 0 ? spans[0] : UNKNOWN_SPAN, boat, isMovable);
+  for (let index = 1; index < spans.length; index += 1) {
+    const verdict = assessSpan(spans[index], boat, isMovable);
+    best = compareSpanVerdicts(verdict, best) < 0 ? verdict : best;
+  }
+  return best;
 }

@@ -19,37 +19,61 @@ export interface Verdict {
 
 export type Dimension = 'height' | 'depth' | 'width' | 'length';
 
-const DIMENSION_RULES = {
-  height: { code: 'CLEARANCE', boatField: 'airDraftM', marginM: SAFETY_MARGIN_M },
-  depth: { code: 'DRAFT', boatField: 'draftM', marginM: SAFETY_MARGIN_M },
-  width: { code: 'BEAM', boatField: 'beamM', marginM: 0 },
-  length: { code: 'BEAM', boatField: 'lengthM', marginM: 0 },
-} as const;
+const WARNING_CODES = { height: 'CLEARANCE', depth: 'DRAFT', width: 'BEAM', length: 'BEAM' } as const;
 
 export function toCentimeters(meters: number): number {
   return Math.round(meters * CENTIMETERS_PER_METER);
 }
 
+function getBoatSizeM(boat: BoatProfile, dimension: Dimension): number {
+  switch (dimension) {
+    case 'height':
+      return boat.airDraftM;
+    case 'depth':
+      return boat.draftM;
+    case 'width':
+      return boat.beamM;
+    case 'length':
+      return boat.lengthM;
+  }
+}
+
+function getMarginCm(dimension: Dimension): number {
+  return dimension === 'height' || dimension === 'depth' ? toCentimeters(SAFETY_MARGIN_M) : 0;
+}
+
+function getRequiredCm(boat: BoatProfile, dimension: Dimension): number {
+  return toCentimeters(getBoatSizeM(boat, dimension)) + getMarginCm(dimension);
+}
+
 /** Returns the room that the boat needs in one dimension, margin included, in whole centimetres as metres. */
 export function getRequiredM(boat: BoatProfile, dimension: Dimension): number {
-  const { boatField, marginM } = DIMENSION_RULES[dimension];
-  return (toCentimeters(boat[boatField]) + toCentimeters(marginM)) / CENTIMETERS_PER_METER;
+  return getRequiredCm(boat, dimension) / CENTIMETERS_PER_METER;
 }
 
 /** Returns the largest boat dimension that fits into `availableM`. */
 export function getLargestFitM(dimension: Dimension, availableM: number): number {
-  return (toCentimeters(availableM) - toCentimeters(DIMENSION_RULES[dimension].marginM)) / CENTIMETERS_PER_METER;
+  return (toCentimeters(availableM) - getMarginCm(dimension)) / CENTIMETERS_PER_METER;
 }
 
-/** Returns one violation if the boat exceeds `availableM`, and none if it fits or the value is unknown. */
-export function checkDimension(boat: BoatProfile, dimension: Dimension, availableM: number | null): Violation[] {
-  if (availableM === null) {
-    return [];
+export function exceedsLimit(boat: BoatProfile, dimension: Dimension, availableM: number): boolean {
+  return getRequiredCm(boat, dimension) > toCentimeters(availableM);
+}
+
+/**
+ * Adds a violation if the boat exceeds `availableM`, and none if it fits or the value is unknown. A search checks
+ * thousands of limits, and joining a returned array for each would cost more than the rules do.
+ */
+export function checkDimension(
+  violations: Violation[],
+  boat: BoatProfile,
+  dimension: Dimension,
+  availableM: number | null,
+): void {
+  if (availableM !== null && exceedsLimit(boat, dimension, availableM)) {
+    const required = getRequiredM(boat, dimension);
+    violations.push({ code: WARNING_CODES[dimension], reason: dimension, required, available: availableM });
   }
-  const required = getRequiredM(boat, dimension);
-  return toCentimeters(required) <= toCentimeters(availableM)
-    ? []
-    : [{ code: DIMENSION_RULES[dimension].code, reason: dimension, required, available: availableM }];
 }
 
 export function getNavigability(isBlocked: boolean, hasDataGap: boolean): Navigability {

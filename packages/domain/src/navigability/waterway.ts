@@ -19,14 +19,13 @@ export function assessWaterway(limits: WaterwayLimits, boat: BoatProfile): Verdi
   if (access === 'unknown') {
     gaps.push('access');
   }
-  return {
-    violations: [
-      ...checkDimension(boat, 'height', limits.clearanceM),
-      ...checkDimension(boat, 'depth', limits.maxDraftM),
-      ...checkDimension(boat, 'width', limits.maxWidthM),
-      ...checkDimension(boat, 'length', limits.maxLengthM),
-      ...(access === 'denied' ? [NO_ACCESS] : []),
-    ],
-    gaps,
-  };
+  const violations: Violation[] = [];
+  checkDimension(violations, boat, 'height', limits.clearanceM);
+  checkDimension(violations, boat, 'depth', limits.maxDraftM);
+  checkDimension(violations, boat, 'width', limits.maxWidthM);
+  checkDimension(violations, boat, 'length', limits.maxLengthM);
+  if (access === 'denied') {
+    violations.push(NO_ACCESS);
+  }
+  return { violations, gaps };
 }

@@ -1,5 +1,6 @@
 import { getCumulativeDistancesM, getPointAtDistance, type LatLng } from '@keelway/domain/geo';
 
+import { COORDINATE_SCALE } from '../format/waterwayLayout';
 import type { Waterways } from '../format/Waterways';
 import type { LineStep, Step } from '../search/steps';
 import { getSegmentLengthM, interpolateSegment } from '../snap/projectPoint';
@@ -42,26 +43,67 @@ export function getStepPosition(waterways: Waterways, step: Step, distanceM: num
   return findSegmentPosition(waterways, edge, offsetM).position;
 }
 
-function appendLinePoints(waterways: Waterways, { edge, fromM, toM }: LineStep, points: LatLng[]): void {
+/** Writes lat, lon pairs into an array that is allocated once; a long route has tens of thousands of points. */
+class GeometryWriter {
+  private readonly coordinates: Float64Array;
+  private length = 0;
+
+  constructor(
+    private readonly waterways: Waterways,
+    maxPointCount: number,
+  ) {
+    this.coordinates = new Float64Array(2 * maxPointCount);
+  }
+
+  addPosition({ lat, lon }: LatLng): void {
+    this.coordinates[this.length] = lat;
+    this.coordinates[this.length + 1] = lon;
+    this.length += 2;
+  }
+
+  /** Adds the stored points from `startPoint` to `endPoint`, inclusive; they descend if `endPoint` is the lower. */
+  addStoredPoints(startPoint: number, endPoint: number): void {
+    const stored = this.waterways.loadCoordinates(Math.min(startPoint, endPoint), Math.max(startPoint, endPoint));
+    const direction = endPoint < startPoint ? -1 : 1;
+    for (let point = startPoint; point !== endPoint + direction; point += direction) {
+      this.addPosition({ lat: stored[2 * point + 1] / COORDINATE_SCALE, lon: stored[2 * point] / COORDINATE_SCALE });
+    }
+  }
+
+  getCoordinates(): Float64Array {
+    return this.coordinates.subarray(0, this.length);
+  }
+}
+
+function getMaxPointCount({ sections: { edgePointStarts } }: Waterways, step: Step): number {
+  return step.kind === 'line' ? edgePointStarts[step.edge + 1] - edgePointStarts[step.edge] : step.points.length;
+}
+
+function writeLineStep(waterways: Waterways, { edge, fromM, toM }: LineStep, writer: GeometryWriter): void {
   const from = findSegmentPosition(waterways, edge, fromM);
   const to = findSegmentPosition(waterways, edge, toM);
   if (from.point < to.point) {
-    waterways.appendPoints(from.point + 1, to.point, points);
+    writer.addStoredPoints(from.point + 1, to.point);
   } else if (from.point > to.point) {
-    waterways.appendPoints(from.point, to.point + 1, points);
+    writer.addStoredPoints(from.point, to.point + 1);
   }
-  points.push(to.position);
+  writer.addPosition(to.position);
 }
 
-/** Returns the polyline from `start` along `steps`; it has at least two points. */
-export function buildGeometry(waterways: Waterways, start: LatLng, steps: readonly Step[]): LatLng[] {
-  const points = [start];
+/** Returns the polyline from `start` along `steps`, as lat, lon, lat, lon, and so on; it has at least two points. */
+export function buildGeometry(waterways: Waterways, start: LatLng, steps: readonly Step[]): Float64Array {
+  const maxPointCount = steps.reduce((count, step) => count + getMaxPointCount(waterways, step), 2);
+  const writer = new GeometryWriter(waterways, maxPointCount);
+  writer.addPosition(start);
   for (const step of steps) {
     if (step.kind === 'line') {
-      appendLinePoints(waterways, step, points);
+      writeLineStep(waterways, step, writer);
     } else {
-      points.push(...step.points.slice(1));
+      step.points.slice(1).forEach(point => writer.addPosition(point));
     }
   }
-  return points.length > 1 ? points : [start, start];
+  if (steps.length === 0) {
+    writer.addPosition(start);
+  }
+  return writer.getCoordinates();
 }

@@ -77,20 +77,10 @@ export class Waterways {
     return toLatLng(this.loadCoordinates(point, point), point);
   }
 
-  /** Appends the points from `startPoint` to `endPoint`, inclusive; they descend if `endPoint` is the lower. */
-  appendPoints(startPoint: number, endPoint: number, points: LatLng[]): void {
-    const coordinates = this.loadCoordinates(Math.min(startPoint, endPoint), Math.max(startPoint, endPoint));
-    const direction = endPoint < startPoint ? -1 : 1;
-    for (let point = startPoint; point !== endPoint + direction; point += direction) {
-      points.push(toLatLng(coordinates, point));
-    }
-  }
-
   getEdgePoints(edge: number): LatLng[] {
-    const { edgePointStarts } = this.sections;
-    const points: LatLng[] = [];
-    this.appendPoints(edgePointStarts[edge], edgePointStarts[edge + 1] - 1, points);
-    return points;
+    const [firstPoint, endPoint] = this.sections.edgePointStarts.subarray(edge);
+    const coordinates = this.loadCoordinates(firstPoint, endPoint - 1);
+    return Array.from({ length: endPoint - firstPoint }, (_, index) => toLatLng(coordinates, firstPoint + index));
   }
 
   getStructureLimits(structure: number): StructureLimits {

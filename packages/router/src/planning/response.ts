@@ -1,4 +1,4 @@
-import { encodePolyline, type LatLng } from '@keelway/domain/geo';
+import { encodeCoordinates, type LatLng } from '@keelway/domain/geo';
 import { getNavigability, getPassingDimensions } from '@keelway/domain/navigability';
 import type { DataGap, RouteResponse, RouteStop, RouteStructure, Warning } from '@keelway/domain/route';
 import type { Interval } from '@keelway/domain/time';
@@ -85,7 +85,7 @@ export function describeRoute(
   }));
   const heights = [...structures, ...draft.segments, ...timed.notices.map(({ verdict }) => verdict)];
   return {
-    encodedGeometry: encodePolyline(buildGeometry(track.waterways, track.path.snaps[0].position, steps)),
+    encodedGeometry: encodeCoordinates(buildGeometry(track.waterways, track.path.snaps[0].position, steps)),
     distanceKm: route.distanceKm,
     durationMin: getDurationMin(route),
     lockCount: structures.filter(({ passage }) => passage === 'lock').length,

@@ -33,7 +33,13 @@ export class LineSearch {
     backward.clear();
     outboundLinks.forEach(({ node, cost }) => this.reachNode(forward, backward, node, cost, NO_ARC));
     inboundLinks.forEach(({ node, cost }) => this.reachNode(backward, forward, node, cost, NO_ARC));
+    this.settleNodes(costs);
+    return this.meetingNode === NO_NODE ? directLeg : this.buildLeg(outboundLinks, inboundLinks);
+  }
 
+  /** Advances the smaller frontier until no path can be cheaper than the best one so far. */
+  private settleNodes(costs: SearchCosts): void {
+    const { forward, backward } = this;
     while (forward.getMinCost() + backward.getMinCost() < this.bestCost) {
       if (forward.queue.length <= backward.queue.length) {
         this.settleNextNode(forward, backward, costs, 0);
@@ -41,7 +47,6 @@ export class LineSearch {
         this.settleNextNode(backward, forward, costs, 1);
       }
     }
-    return this.meetingNode === NO_NODE ? directLeg : this.buildLeg(outboundLinks, inboundLinks);
   }
 
   private reachNode(frontier: Frontier, opposite: Frontier, node: number, cost: number, parentArc: number): void {

@@ -30,12 +30,13 @@ export function listLinks(
     { node: sections.arcHeads[2 * edge], endM: sections.edgeLengthsM[edge] },
   ];
   return edgeEnds
-    .map(({ node, endM }) => ({
-      node,
-      ...(direction === 'outbound'
-        ? createPartialLeg(costs, edge, offsetM, endM)
-        : createPartialLeg(costs, edge, endM, offsetM)),
-    }))
+    .map(({ node, endM }) => {
+      const { cost, steps } =
+        direction === 'outbound'
+          ? createPartialLeg(costs, edge, offsetM, endM)
+          : createPartialLeg(costs, edge, endM, offsetM);
+      return { node, cost, steps };
+    })
     .filter(link => link.cost < Infinity);
 }
 

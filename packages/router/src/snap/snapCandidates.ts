@@ -37,9 +37,11 @@ function listLineSnaps({ waterways, openWater }: Network, projections: readonly 
     const count = countsByComponent.get(lineComponent) ?? 0;
     countsByComponent.set(lineComponent, count + 1);
     const component = openWater?.joins.getLineComponent(lineComponent) ?? lineComponent;
-    return count < MAX_CANDIDATES_PER_COMPONENT
-      ? [{ ...locateProjection(waterways, projection), gapM: projection.gapM, component }]
-      : [];
+    if (count >= MAX_CANDIDATES_PER_COMPONENT) {
+      return [];
+    }
+    const { edge, offsetM, position } = locateProjection(waterways, projection);
+    return [{ edge, offsetM, position, gapM: projection.gapM, component }];
   });
 }
 
