@@ -1,7 +1,7 @@
 import path from 'node:path';
 
 import { buildCachedNetwork, DEV_COAST_FILE } from './buildCachedNetwork';
-import { writeSampleRegionSource, writeTownSource } from './generatedSources';
+import { writeCoastBarrierSource, writeSampleRegionSource, writeTownSource } from './generatedSources';
 
 /**
  * Returns the directory of the dev network: the dev coast, town names, and `sourceFiles` or else the sample region.
@@ -12,7 +12,7 @@ export function buildDevNetwork(sourceFiles: string[] = []): string {
   const inlandFiles = isCustom ? sourceFiles.map(file => path.resolve(file)) : [writeSampleRegionSource()];
   return buildCachedNetwork({
     name: isCustom ? 'dev-custom' : 'dev',
-    sourceFiles: [...inlandFiles, writeTownSource()],
+    sourceFiles: [...inlandFiles, writeCoastBarrierSource(), writeTownSource()],
     seaFile: DEV_COAST_FILE,
     builderOptions: ['--sample', '--credit', '© OpenStreetMap contributors', '--credit', 'GeoNames'],
   });

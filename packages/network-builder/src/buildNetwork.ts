@@ -4,8 +4,10 @@ import type { Bounds } from '@keelway/domain/geo';
 import { writeManifest, writeOpenWater, writePlaces, writeWaterways } from '@keelway/router/format';
 
 import { BuildError } from './BuildError';
-import { buildWaterways } from './buildWaterways';
+import { buildWaterways, type WaterwayResult } from './buildWaterways';
 import { intersectsBounds } from './geometry/positions';
+import { ChainIndex } from './graph/ChainIndex';
+import { buildChains } from './graph/chains';
 import { assertReadableSource, readSource } from './input/readSource';
 import type { FeatureHandler } from './input/sourceFeature';
 import { buildOpenWater, loadTideStations, OpenWaterCollector, type TideStation } from './openWater';
@@ -42,6 +44,13 @@ export interface BuildOptions {
   /** Replaces the tide database, which decides where the sea is tidal. */
   tideStations?: readonly TideStation[];
   onProgress?: ProgressHandler;
+}
+
+/** The chains are the largest data of the build, and are released when this returns. */
+function joinLines(waterwayCollector: WaterwayCollector, openWaterCollector: OpenWaterCollector): WaterwayResult {
+  const index = new ChainIndex(buildChains(waterwayCollector.graph));
+  openWaterCollector.resolveUnclassifiedAreas(index);
+  return buildWaterways(index, waterwayCollector);
 }
 
 /** Builds a network and replaces `outputDirectory` with it. After any failure, that directory is unchanged. */
@@ -94,7 +103,7 @@ export async function buildNetwork(options: BuildOptions): Promise<BuildReport> 
   }
 
   onProgress?.('Joining lines and structures', 0);
-  const waterways = buildWaterways(waterwayCollector);
+  const waterways = joinLines(waterwayCollector, openWaterCollector);
   const tideStations = options.tideStations ?? (seaPath === undefined ? [] : await loadTideStations());
   const openWater = buildOpenWater(openWaterCollector, waterways, tideStations, onProgress);
   const { graph } = openWater;

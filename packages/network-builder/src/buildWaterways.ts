@@ -1,15 +1,16 @@
 import type { WaterwayModel } from '@keelway/router/format';
 
-import { ChainIndex } from './graph/ChainIndex';
-import { buildChains } from './graph/chains';
+import type { ChainIndex } from './graph/ChainIndex';
 import { buildWaterwayModel } from './graph/edges';
 import { NO_LIMITS } from './graph/restrictions';
 import type { SimpleGeometry } from './input/sourceFeature';
 import { findCuts, listCulvertEnds } from './structures/barriers';
 import { ChamberFinder } from './structures/chambers';
 import { placeCovers } from './structures/covers';
+import { placeLimitSites } from './structures/limitSites';
 import { placeLocks } from './structures/locks';
-import { type Overhead, placeOverheads } from './structures/overheads';
+import type { OverheadFeature } from './structures/overheadFeature';
+import { type OverheadPoint, placeOverheads } from './structures/overheads';
 import type { WaterwayCollector } from './WaterwayCollector';
 
 export interface Barrier {
@@ -21,18 +22,19 @@ export interface Barrier {
 export interface WaterwayResult {
   graph: WaterwayModel;
   barriers: Barrier[];
-  overheads: Overhead[];
+  overheadPoints: OverheadPoint[];
+  /** The bridges and cables that are mapped as lines or outlines. */
+  overheadLines: OverheadFeature[];
   unattachedLockCount: number;
   /** The number of weirs, dams and waterfalls that cut a line. */
   barrierCount: number;
 }
 
-/** Joins the collected lines, attaches the structures to them, and cuts them at barriers. */
-export function buildWaterways(collector: WaterwayCollector): WaterwayResult {
-  const { graph, locks, overheads, barriers, prohibitedAreas } = collector;
-  const chains = buildChains(graph);
-  const index = new ChainIndex(chains);
-  const { chambers, lockRanges, restrictions, unattachedPointCount } = new ChamberFinder(index, chains, locks);
+/** Attaches the collected structures to the chains of `index`, and cuts those at barriers. */
+export function buildWaterways(index: ChainIndex, collector: WaterwayCollector): WaterwayResult {
+  const { locks, limitSites, overheads, barriers, prohibitedAreas } = collector;
+  const { chains } = index;
+  const { chambers, lockRanges, restrictions, unattachedPointCount } = new ChamberFinder(index, locks);
   const placedOverheads = placeOverheads(index, overheads);
   const cutsByBarrier = findCuts(index, barriers, lockRanges);
   const placements = [
@@ -47,7 +49,7 @@ export function buildWaterways(collector: WaterwayCollector): WaterwayResult {
   return {
     graph: buildWaterwayModel(chains, {
       placements,
-      restrictions: [...restrictions, ...prohibitions],
+      restrictions: [...restrictions, ...prohibitions, ...placeLimitSites(index, limitSites)],
       cuts: cutsByBarrier.flat(),
     }),
     barriers: [
@@ -55,7 +57,8 @@ export function buildWaterways(collector: WaterwayCollector): WaterwayResult {
       ...lockGeometries.map((geometry): Barrier => ({ geometry, kind: 'lock' })),
       ...listCulvertEnds(chains).map((geometry): Barrier => ({ geometry, kind: 'culvert' })),
     ],
-    overheads: placedOverheads.overheads,
+    overheadPoints: placedOverheads.points,
+    overheadLines: overheads.filter(feature => feature.shape !== 'point'),
     unattachedLockCount: unattachedPointCount,
     barrierCount: cutsByBarrier.filter(cuts => cuts.length > 0).length,
   };

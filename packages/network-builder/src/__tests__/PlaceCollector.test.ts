@@ -16,7 +16,7 @@ const FACILITY = 'seamark:small_craft_facility:category';
 function collectPlaces(...features) {
   const collector = new PlaceCollector();
   for (const { tags, geometry } of features.flatMap(feature => parseGeoJson(feature))) {
-    collector.addFeature(createReader(tags), geometry);
+    collector.addFeature(createReader(Object.fromEntries(tags)), geometry);
   }
   return collector.buildModel({ nodeCount: 0, edges: [], structures: [] });
 }

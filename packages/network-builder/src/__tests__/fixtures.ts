@@ -33,7 +33,7 @@ export function formatLines(features) {
 }
 
 export function createReader(tags, onUnparsedValue = () => {}) {
-  return new TagReader(tags, onUnparsedValue);
+  return new TagReader(new Map(Object.entries(tags)), onUnparsedValue);
 }
 
 /** Takes `[east, north]`, or a number for a point on the x axis. */

@@ -1,11 +1,15 @@
 import { type Bounds, getBounds, getCumulativeDistancesM, getPointAtDistance, type LatLng } from '@keelway/domain/geo';
-import type { Position } from 'geojson';
+import type { Point, Position } from 'geojson';
 import pointInPolygon from 'point-in-polygon-hao';
 
 import { isClosedLine, type SimpleGeometry } from '../input/sourceFeature';
 
 export function convertToLatLng([lon, lat]: Position): LatLng {
   return { lat, lon };
+}
+
+export function convertToPoint({ lat, lon }: LatLng): Point {
+  return { type: 'Point', coordinates: [lon, lat] };
 }
 
 /** Returns a point as a line of one position, a line as itself, and a polygon as its rings. */

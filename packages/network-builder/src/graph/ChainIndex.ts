@@ -2,8 +2,9 @@ import { type Bounds, getBounds, type LatLng, padBounds, projectOntoSegment } fr
 import Flatbush from 'flatbush';
 import type { Position } from 'geojson';
 
-import { convertToLatLng, getPathBounds, isInsideRings } from '../geometry/positions';
+import { convertToLatLng, getPathBounds, isInsideRings, listPaths } from '../geometry/positions';
 import { findIntersection } from '../geometry/segments';
+import type { SimpleGeometry } from '../input/sourceFeature';
 import { ChainItems } from './ChainItems';
 import {
   type Chain,
@@ -17,6 +18,8 @@ import {
 
 /** A bridge, cable or lock point attaches to the nearest line within this distance. */
 export const ATTACHMENT_RADIUS_M = 25;
+/** A weir, gate or sill this close to a line is on it. One farther away is taken to be in the bank. */
+export const ON_LINE_RADIUS_M = 2;
 
 /** The index has one box for each run of up to this many segments. */
 const CHUNK_SEGMENT_COUNT = 16;
@@ -38,7 +41,7 @@ export class ChainIndex {
   private readonly chunks: { chain: Chain; firstSegment: number }[] = [];
   private readonly tree: Flatbush | null = null;
 
-  constructor(chains: readonly Chain[]) {
+  constructor(readonly chains: readonly Chain[]) {
     for (const chain of chains) {
       for (let firstSegment = 0; firstSegment < chain.points.length - 1; firstSegment += CHUNK_SEGMENT_COUNT) {
         this.chunks.push({ chain, firstSegment });
@@ -91,11 +94,20 @@ export class ChainIndex {
     return crossings;
   }
 
+  /** Returns the nearest location within `radiusM` of a point, or the crossings of any other geometry. */
+  locateGeometry(geometry: SimpleGeometry, radiusM: number): ChainLocation[] {
+    if (geometry.type !== 'Point') {
+      return this.findCrossings(listPaths(geometry));
+    }
+    const location = this.findNearest(convertToLatLng(geometry.coordinates), radiusM);
+    return location === null ? [] : [location];
+  }
+
   /** Returns the parts of the chains that lie inside the polygon `rings`. */
   findRangesInside(rings: Position[][]): ChainRange[] {
     const chains = new Set<Chain>();
     this.visitSegments(getPathBounds(rings[0]), chain => chains.add(chain));
-    const crossings = new ChainItems(this.findCrossings(rings));
+    const crossings = new ChainItems(chains.size === 0 ? [] : this.findCrossings(rings));
     return [...chains].flatMap(chain => {
       const offsetsM = [0, ...crossings.getItems(chain).map(crossing => crossing.offsetM), chain.lengthM];
       offsetsM.sort((first, second) => first - second);

@@ -1,19 +1,16 @@
-import type { LatLng } from '@keelway/domain/geo';
 import type { Position } from 'geojson';
 
 import type { LineAttributes } from '../tags/lineTags';
 import { mergeAttributes, reverseAttributes } from './attributes';
 import { PairTable } from './PairTable';
-
-/** Positions that are equal at OpenStreetMap's precision of 1e-7 degrees are one vertex. */
-const VERTEX_SCALE = 1e7;
+import { VertexTable } from './VertexTable';
 
 /**
  * The waterway lines as straight segments between shared vertices. A segment that several lines draw, as in
  * overlapping extracts, is stored once.
  */
 export class SegmentGraph {
-  private readonly vertices = new PairTable();
+  readonly vertices = new VertexTable();
   /** Each segment is the pair of its lower and its higher vertex index. */
   private readonly segments = new PairTable();
   /** Relative to the direction from the lower to the higher vertex. */
@@ -21,19 +18,13 @@ export class SegmentGraph {
   private readonly attributesByKey = new Map<string, LineAttributes>();
   private readonly reversedAttributes = new Map<LineAttributes, LineAttributes>();
 
-  get vertexCount(): number {
-    return this.vertices.size;
-  }
-
   get segmentCount(): number {
     return this.segments.size;
   }
 
   addLine(coordinates: Position[], lineAttributes: LineAttributes): void {
     const attributes = this.internAttributes(lineAttributes);
-    const vertices = coordinates.map(([lon, lat]) =>
-      this.vertices.addPair(Math.round(lon * VERTEX_SCALE), Math.round(lat * VERTEX_SCALE)),
-    );
+    const vertices = coordinates.map(position => this.vertices.addVertex(position));
     for (let index = 1; index < vertices.length; index += 1) {
       const [from, to] = [vertices[index - 1], vertices[index]];
       if (from < to) {
@@ -42,10 +33,6 @@ export class SegmentGraph {
         this.addSegment(to, from, this.getReversed(attributes));
       }
     }
-  }
-
-  getPoint(vertex: number): LatLng {
-    return { lat: this.vertices.getSecond(vertex) / VERTEX_SCALE, lon: this.vertices.getFirst(vertex) / VERTEX_SCALE };
   }
 
   // An arc is a segment in one direction: `2 * segment` leaves its lower vertex, and `arc ^ 1` is the reverse.

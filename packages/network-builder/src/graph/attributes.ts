@@ -55,6 +55,7 @@ export function mergeAttributes(first: LineAttributes, second: LineAttributes): 
     name: first.name ?? second.name,
     facts: mergeFacts(first.facts, second.facts),
     isBarrier: first.isBarrier || second.isBarrier || hasOpposingDirections,
+    isChannel: first.isChannel || second.isChannel,
     isAqueduct: first.isAqueduct && second.isAqueduct,
     isLockNegated: first.isLockNegated && second.isLockNegated,
     lock: mergeOptional(first.lock, second.lock, mergeLockTags),

@@ -73,6 +73,10 @@ export function getRangeMiddle({ chain, startM, endM }: ChainRange): ChainLocati
   return { chain, offsetM: (startM + endM) / 2 };
 }
 
+export function createRangeAround({ chain, offsetM }: ChainLocation, radiusM: number): ChainRange {
+  return { chain, startM: Math.max(0, offsetM - radiusM), endM: Math.min(chain.lengthM, offsetM + radiusM) };
+}
+
 /** Returns the distance along the chain from a range to `offsetM`; 0 inside the range. */
 export function getRangeDistanceM({ startM, endM }: Pick<ChainRange, 'startM' | 'endM'>, offsetM: number): number {
   return Math.max(0, startM - offsetM, offsetM - endM);
@@ -109,9 +113,9 @@ function listStretches(graph: SegmentGraph, arcs: number[], offsetsM: Float64Arr
 /** Joins the segments into chains through every vertex that has exactly two. */
 export function buildChains(graph: SegmentGraph): Chain[] {
   const arcCount = 2 * graph.segmentCount;
-  const degrees = new Uint32Array(graph.vertexCount);
+  const degrees = new Uint32Array(graph.vertices.size);
   // At a vertex of degree 2, the sum of its outgoing arcs minus one of them is the other.
-  const arcSums = new Uint32Array(graph.vertexCount);
+  const arcSums = new Uint32Array(graph.vertices.size);
   for (let arc = 0; arc < arcCount; arc += 1) {
     degrees[graph.getArcTail(arc)] += 1;
     arcSums[graph.getArcTail(arc)] += arc;
@@ -137,7 +141,10 @@ export function buildChains(graph: SegmentGraph): Chain[] {
       endVertex = graph.getArcTail(arc ^ 1);
     }
     arcs.forEach(arc => (isSegmentUsed[arc >> 1] = 1));
-    const points = [...arcs.map(arc => graph.getPoint(graph.getArcTail(arc))), graph.getPoint(endVertex)];
+    const points = [
+      ...arcs.map(arc => graph.vertices.getPoint(graph.getArcTail(arc))),
+      graph.vertices.getPoint(endVertex),
+    ];
     const offsetsM = getCumulativeDistancesM(points);
     const chain = {
       points,

@@ -1,7 +1,10 @@
 import type { EdgeFacts } from '@keelway/router/format';
 
 import { getLeast } from '../tags/quantities';
-import type { ChainRange } from './chains';
+import { type ChainLocation, type ChainRange, createRangeAround, listCoincidentLocations } from './chains';
+
+/** The limits of a point apply this far along each line through it. */
+const POINT_LIMIT_RADIUS_M = 10;
 
 /** Limits that a point or an area puts on the lines through it. */
 export interface LocalLimits extends Pick<EdgeFacts, 'maxDraftM' | 'clearanceM' | 'maxWidthM'> {
@@ -20,6 +23,13 @@ export const NO_LIMITS: LocalLimits = {
 /** A range with limits in addition to those of its line, such as the sill of a lock point. */
 export interface Restriction extends ChainRange {
   limits: LocalLimits;
+}
+
+export function restrictLocation(location: ChainLocation, limits: LocalLimits): Restriction[] {
+  return listCoincidentLocations(location).map(coincident => ({
+    ...createRangeAround(coincident, POINT_LIMIT_RADIUS_M),
+    limits,
+  }));
 }
 
 export function restrictFacts(facts: EdgeFacts, { limits }: Restriction): EdgeFacts {

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { BuildError } from '../BuildError';
 
 /** OpenStreetMap tags. Keys are in lower case, and values are trimmed, in NFC and never empty. */
-export type Tags = Readonly<Partial<Record<string, string>>>;
+export type Tags = ReadonlyMap<string, string>;
 
 export type SimpleGeometry = Point | LineString | Polygon;
 
@@ -49,8 +49,14 @@ function formatTagValue(value: unknown): string {
 }
 
 function normalizeTags(properties: Record<string, unknown>): Tags {
-  const entries = Object.entries(properties).map(([key, value]) => [key.trim().toLowerCase(), formatTagValue(value)]);
-  return Object.fromEntries(entries.filter(([, value]) => value !== ''));
+  const tags = new Map<string, string>();
+  for (const key of Object.keys(properties)) {
+    const value = formatTagValue(properties[key]);
+    if (value !== '') {
+      tags.set(key.trim().toLowerCase(), value);
+    }
+  }
+  return tags;
 }
 
 export function isClosedLine(coordinates: number[][]): boolean {
@@ -74,7 +80,7 @@ function createPolygons(polygons: number[][][][]): Polygon[] {
 }
 
 /** Validates any GeoJSON object and returns its points, lines and polygons. A bare geometry has no tags. */
-export function parseGeoJson(value: unknown, tags: Tags = {}): SourceFeature[] {
+export function parseGeoJson(value: unknown, tags: Tags = new Map()): SourceFeature[] {
   const result = geoJsonSchema.safeParse(value);
   if (!result.success) {
     const [{ path, message }] = result.error.issues;

@@ -12,6 +12,9 @@ import {
   type WaterMesh,
 } from '@keelway/router/format';
 
+import { convertToLatLng, listPaths } from '../geometry/positions';
+import type { SimpleGeometry } from '../input/sourceFeature';
+
 /** Stretches that are closer than this are one; the gap is a rounding error. */
 const GAP_TOLERANCE_M = 0.5;
 /** A line's direction is taken over this distance on either side, so that a kink does not decide it. */
@@ -56,6 +59,11 @@ export class GridLine {
     return new GridLine(
       Array.from({ length }, (_, index) => ({ lat: coordinates[2 * index + 1], lon: coordinates[2 * index] })),
     );
+  }
+
+  /** Returns a line for each path of `geometry`. */
+  static fromGeometry(geometry: SimpleGeometry): GridLine[] {
+    return listPaths(geometry).map(path => new GridLine(path.map(convertToLatLng)));
   }
 
   static fromPoints(points: readonly GridPoint[]): GridLine {

@@ -1,16 +1,18 @@
 import type { Bounds } from '@keelway/domain/geo';
-import { getGridDistanceM, type GridBox, type GridPoint, projectBoundsToGrid } from '@keelway/router/format';
+import { type GridBox, type GridPoint, projectBoundsToGrid } from '@keelway/router/format';
 import { pointInPolygon, PointInPolygonResult } from 'clipper2-ts';
 import type { Position } from 'geojson';
 
 import { getAreaRings, intersectsBounds, listPaths } from '../geometry/positions';
+import type { ChainIndex } from '../graph/ChainIndex';
 import type { SimpleGeometry } from '../input/sourceFeature';
 import type { TagReader } from '../tags/TagReader';
 import { type ClosedLake, listClosures } from './access';
 import { BoxIndex } from './BoxIndex';
 import type { MeshSource } from './mesh/buildMesh';
 import { TiledRings } from './mesh/TiledRings';
-import { bufferLine, getRingAreaM2, projectLine, projectPolygon } from './shapes';
+import { isRiverArea } from './riverAreas';
+import { bufferLine, getRingAreaM2, getRingPerimeterM, MAX_ISLET_AREA_M2, projectLine, projectPolygon } from './shapes';
 import { classifyWaterArea, isBreakwater, isDangerousHazard, isExcludedArea } from './waterTags';
 
 /** The radius around a hazard or islet that is mapped as a point or a line. */
@@ -18,12 +20,20 @@ const HAZARD_RADIUS_M = 25;
 const BREAKWATER_HALF_WIDTH_M = 5;
 /** A water area without a `water` tag is a lake from this mean width up; a narrower one is a river or a pond. */
 const MIN_UNCLASSIFIED_WIDTH_M = 100;
-/** An island from this size up may have lakes of its own. */
-const LARGE_ISLAND_AREA_M2 = 1e6;
+
+/** A polygon of water, and what its tags say about it. */
+interface Lake {
+  rings: GridPoint[][];
+  closures: ClosedLake[];
+  isTidal: boolean;
+}
+
+function readLake(reader: TagReader, rings: GridPoint[][]): Lake {
+  return { rings, closures: listClosures(reader, rings[0]), isTidal: reader.hasKeyword('tidal', 'yes') };
+}
 
 function getMeanWidthM(ring: GridPoint[]): number {
-  const perimeterM = ring.reduce((sum, point, index) => sum + getGridDistanceM(point, ring[index + 1] ?? ring[0]), 0);
-  return (2 * getRingAreaM2(ring)) / perimeterM;
+  return (2 * getRingAreaM2(ring)) / getRingPerimeterM(ring);
 }
 
 /** Gathers the water and the obstacles in it from the source features, cut to the bounds and into tiles. */
@@ -38,6 +48,9 @@ export class OpenWaterCollector {
     hazards: new TiledRings(),
     walls: new TiledRings(),
   };
+  /** Wide water areas without a `water` tag. */
+  private readonly unclassifiedAreas: { lake: Lake; coordinates: Position[][] }[] = [];
+  /** These may have lakes of their own. */
   private readonly largeIslands: GridPoint[][][] = [];
   private readonly lakeSamples: { point: GridPoint; areaM2: number }[] = [];
 
@@ -68,11 +81,20 @@ export class OpenWaterCollector {
     }
   }
 
+  /** Call this after the last feature. It keeps each unclassified area unless that is the surface of a river. */
+  resolveUnclassifiedAreas(index: ChainIndex): void {
+    for (const { lake, coordinates } of this.unclassifiedAreas.splice(0)) {
+      if (!isRiverArea(index, coordinates, lake.rings[0])) {
+        this.addLake(lake);
+      }
+    }
+  }
+
   addWall(rings: readonly GridPoint[][]): void {
     this.addRings(this.source.walls, rings);
   }
 
-  /** Call this after the last feature. A wall that is added later still takes effect in the result. */
+  /** Call this after `resolveUnclassifiedAreas`. A wall that is added later still takes effect in the result. */
   finish(): MeshSource {
     // Subtracting an island would remove its lakes too, and the coastline already has an island of that size.
     const lakes = new BoxIndex(this.lakeSamples, lake => [lake.point]);
@@ -99,17 +121,24 @@ export class OpenWaterCollector {
       this.addIsland(projectPolygon(coordinates));
     } else if (waterClass !== null) {
       const rings = projectPolygon(coordinates);
-      if (waterClass === 'open' || getMeanWidthM(rings[0]) >= MIN_UNCLASSIFIED_WIDTH_M) {
-        this.addRings(this.source.lakes, rings);
-        this.closedLakes.push(...listClosures(reader, rings[0]));
-        this.tidalLakeShores.push(...(reader.hasKeyword('tidal', 'yes') ? [rings[0]] : []));
-        this.lakeSamples.push({ point: rings[0][0], areaM2: getRingAreaM2(rings[0]) });
+      if (waterClass === 'open') {
+        this.addLake(readLake(reader, rings));
+      } else if (getMeanWidthM(rings[0]) >= MIN_UNCLASSIFIED_WIDTH_M) {
+        this.unclassifiedAreas.push({ lake: readLake(reader, rings), coordinates });
       }
     }
   }
 
+  private addLake({ rings, closures, isTidal }: Lake): void {
+    const [shore] = rings;
+    this.addRings(this.source.lakes, rings);
+    this.closedLakes.push(...closures);
+    this.tidalLakeShores.push(...(isTidal ? [shore] : []));
+    this.lakeSamples.push({ point: shore[0], areaM2: getRingAreaM2(shore) });
+  }
+
   private addIsland(rings: GridPoint[][]): void {
-    if (getRingAreaM2(rings[0]) < LARGE_ISLAND_AREA_M2) {
+    if (getRingAreaM2(rings[0]) < MAX_ISLET_AREA_M2) {
       this.addLand(rings);
     } else {
       this.largeIslands.push(rings);

@@ -1,7 +1,8 @@
-import { getGridBox, listTileKeys, type OpenWaterModel, projectToGrid } from '@keelway/router/format';
+import { type Bounds, getBounds, padBounds } from '@keelway/domain/geo';
+import { listTileKeys, type OpenWaterModel, projectBoundsToGrid } from '@keelway/router/format';
 
 import type { WaterwayResult } from '../buildWaterways';
-import { convertToLatLng, listPaths } from '../geometry/positions';
+import { getPathBounds, listPaths } from '../geometry/positions';
 import { markClosedLakes } from './access';
 import { addJoins } from './joins/addJoins';
 import { buildMesh } from './mesh/buildMesh';
@@ -22,12 +23,16 @@ export interface OpenWaterResult extends OpenWaterModel {
 }
 
 /** Returns the tiles that a wall may reach. */
-function findWallTiles({ graph, barriers, overheads }: WaterwayResult): Set<number> {
-  const positions = [
-    ...graph.structures.map(structure => structure.position),
-    ...[...barriers, ...overheads].flatMap(({ geometry }) => listPaths(geometry).flat()).map(convertToLatLng),
-  ];
-  return new Set(positions.flatMap(position => listTileKeys(getGridBox([projectToGrid(position)], MAX_BRIDGE_ARM_M))));
+function findWallTiles({ graph, barriers, overheadPoints, overheadLines }: WaterwayResult): Set<number> {
+  const tileKeys = new Set<number>();
+  function addBounds(bounds: Bounds): void {
+    listTileKeys(projectBoundsToGrid(padBounds(bounds, MAX_BRIDGE_ARM_M))).forEach(tileKey => tileKeys.add(tileKey));
+  }
+  graph.structures.forEach(({ position }) => addBounds(getBounds([position])));
+  for (const features of [barriers, overheadPoints, overheadLines]) {
+    features.forEach(({ geometry }) => addBounds(getPathBounds(listPaths(geometry)[0])));
+  }
+  return tileKeys;
 }
 
 /** Builds the mesh and joins it to the line network. `tideStations` may be empty if there is no sea. */

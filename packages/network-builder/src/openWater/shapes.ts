@@ -1,6 +1,16 @@
-import { getGridBox, getUnitsPerMeter, type GridPoint, projectToGrid, type WaterMesh } from '@keelway/router/format';
+import {
+  getGridBox,
+  getGridDistanceM,
+  getUnitsPerMeter,
+  type GridPoint,
+  projectToGrid,
+  type WaterMesh,
+} from '@keelway/router/format';
 import { EndType, inflatePaths, JoinType, pointInPolygon, PointInPolygonResult } from 'clipper2-ts';
 import type { Position } from 'geojson';
+
+/** OpenStreetMap's bound between an islet and an island. */
+export const MAX_ISLET_AREA_M2 = 1e6;
 
 /** A GeoJSON edge is straight in degrees; up to this length it is also straight on the grid, to within 0.2 m. */
 const MAX_EDGE_DEGREES = 0.02;
@@ -34,16 +44,24 @@ function getSignedArea(ring: readonly GridPoint[]): number {
   }, 0);
 }
 
+export function isCounterclockwise(ring: readonly GridPoint[]): boolean {
+  return getSignedArea(ring) > 0;
+}
+
 /** Returns the outer ring counterclockwise and the holes clockwise, whatever their order in the source. */
 export function projectPolygon(rings: readonly Position[][]): GridPoint[][] {
   return rings.map((positions, index) => {
     const ring = projectLine(positions).map(roundPoint);
-    return getSignedArea(ring) > 0 === (index === 0) ? ring : ring.reverse();
+    return isCounterclockwise(ring) === (index === 0) ? ring : ring.reverse();
   });
 }
 
 export function getRingAreaM2(ring: GridPoint[]): number {
   return Math.abs(getSignedArea(ring)) / getUnitsPerMeter(ring[0].y) ** 2;
+}
+
+export function getRingPerimeterM(ring: GridPoint[]): number {
+  return ring.reduce((sum, point, index) => sum + getGridDistanceM(point, ring[index + 1] ?? ring[0]), 0);
 }
 
 /** Returns the rings of the area within `distanceM` of a line or of a single point. */

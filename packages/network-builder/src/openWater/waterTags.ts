@@ -1,9 +1,10 @@
 import { BOAT_LIMITS } from '@keelway/domain/boat';
 
 import { isProhibitedArea } from '../tags/access';
+import { HAZARD_TYPES } from '../tags/chartTags';
+import { parseLengthM } from '../tags/quantities';
 import type { TagReader } from '../tags/TagReader';
 
-const HAZARD_TYPES = ['rock', 'wreck', 'obstruction'];
 const HARMLESS_HAZARD_CATEGORIES = ['non-dangerous', 'distributed_remains', 'foul_ground'];
 /** A hazard with more water above it than this is safe for every boat, in a swell too. */
 const SAFE_HAZARD_DEPTH_M = 2 * BOAT_LIMITS.maxDraftM;
@@ -32,7 +33,7 @@ export function isDangerousHazard(reader: TagReader): boolean {
   if (type === undefined) {
     return reader.hasKeyword('natural', 'reef', 'shoal');
   }
-  const depthM = reader.getLeastLengthM(`seamark:${type}:depth`, 'depth') ?? 0;
+  const depthM = reader.getLeastValue([`seamark:${type}:depth`, 'depth'], parseLengthM) ?? 0;
   return depthM <= SAFE_HAZARD_DEPTH_M && !reader.hasKeyword(`seamark:${type}:category`, ...HARMLESS_HAZARD_CATEGORIES);
 }
 

@@ -50,10 +50,7 @@ export function summarizeWaterways(
   // Open water copies each structure to change its extents; the copy shares the `limits` object.
   const written = new Set(graph.structures.map(structure => structure.limits));
   const countUnattached = (kind: StructureKind): number =>
-    waterways.overheads.filter(
-      ({ geometry, structure }) =>
-        geometry.type === 'Point' && structure.limits.kind === kind && !written.has(structure.limits),
-    ).length;
+    waterways.overheadPoints.filter(({ structure: { limits } }) => limits.kind === kind && !written.has(limits)).length;
   const countKind = (kind: StructureKind): number =>
     graph.structures.filter(({ limits }) => limits.kind === kind).length;
   return {

@@ -1,7 +1,7 @@
 import type { Point } from 'geojson';
 
-import { convertToLatLng, getAreaRings, listPaths } from '../geometry/positions';
-import type { ChainIndex } from '../graph/ChainIndex';
+import { convertToLatLng, convertToPoint, getAreaRings, listPaths } from '../geometry/positions';
+import { type ChainIndex, ON_LINE_RADIUS_M } from '../graph/ChainIndex';
 import { ChainItems } from '../graph/ChainItems';
 import {
   type Chain,
@@ -15,9 +15,6 @@ import {
 } from '../graph/chains';
 import type { SimpleGeometry } from '../input/sourceFeature';
 
-/** A barrier's vertex this close to a line is on it. One farther away is taken to be a side weir in the bank. */
-const BARRIER_RADIUS_M = 2;
-
 function isInRange(ranges: ChainItems<ChainRange>, { chain, offsetM }: ChainLocation): boolean {
   return ranges.getItems(chain).some(range => getRangeDistanceM(range, offsetM) <= OFFSET_TOLERANCE_M);
 }
@@ -27,7 +24,7 @@ function locateBarrier(index: ChainIndex, geometry: SimpleGeometry): ChainLocati
   const crossings = index.findCrossings(paths);
   const touches = paths
     .flat()
-    .flatMap(position => index.findNearest(convertToLatLng(position), BARRIER_RADIUS_M) ?? [])
+    .flatMap(position => index.findNearest(convertToLatLng(position), ON_LINE_RADIUS_M) ?? [])
     .filter(touch => !crossings.some(crossing => crossing.chain === touch.chain));
   return [...crossings, ...touches];
 }
@@ -78,7 +75,6 @@ export function listCulvertEnds(chains: readonly Chain[]): Point[] {
     chain.stretches
       .filter(stretch => stretch.attributes.isBarrier)
       .flatMap(({ startM, endM }) => [startM, endM])
-      .map(offsetM => getLocationPoint({ chain, offsetM }))
-      .map(({ lat, lon }): Point => ({ type: 'Point', coordinates: [lon, lat] })),
+      .map(offsetM => convertToPoint(getLocationPoint({ chain, offsetM }))),
   );
 }

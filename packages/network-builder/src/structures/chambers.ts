@@ -1,9 +1,11 @@
+import { getAreaRings } from '../geometry/positions';
 import { ATTACHMENT_RADIUS_M, type ChainIndex } from '../graph/ChainIndex';
 import { ChainItems } from '../graph/ChainItems';
 import {
   type Chain,
   type ChainLocation,
   type ChainRange,
+  createRangeAround,
   getAttributesAt,
   getRangeDistanceM,
   getRangeMiddle,
@@ -11,25 +13,10 @@ import {
   listCoincidentLocations,
   OFFSET_TOLERANCE_M,
 } from '../graph/chains';
-import { type LocalLimits, NO_LIMITS, type Restriction } from '../graph/restrictions';
-import { convertToLatLng, getAreaRings, listPaths } from '../geometry/positions';
-import type { SimpleGeometry } from '../input/sourceFeature';
+import { NO_LIMITS, restrictLocation, type Restriction } from '../graph/restrictions';
 import { isDistinctLock, type LockTags, mergeLockTags } from '../tags/lockTags';
 import { pairGatesAcrossJunctions } from './junctionGates';
-
-/** A lock point, lock area or gate. */
-export interface LockFeature {
-  geometry: SimpleGeometry;
-  tags: LockTags;
-  limits: LocalLimits;
-  isGate: boolean;
-}
-
-export interface LockFeatures {
-  points: LockFeature[];
-  areas: LockFeature[];
-  gates: LockFeature[];
-}
+import type { LockFeature, LockFeatures } from './LockFeatures';
 
 /** The part of a lock that is on one chain. A lock point has `startM === endM`. */
 export interface Chamber extends ChainRange {
@@ -51,10 +38,6 @@ function isPoint({ startM, endM }: ChainRange): boolean {
   return startM === endM;
 }
 
-function createRangeAround({ chain, offsetM }: ChainLocation, radiusM: number): ChainRange {
-  return { chain, startM: Math.max(0, offsetM - radiusM), endM: Math.min(chain.lengthM, offsetM + radiusM) };
-}
-
 /** Finds the chambers in lock lines, lock points, lock areas and pairs of gates, in that order of precedence. */
 export class ChamberFinder {
   readonly chambers = new ChainItems<Chamber>();
@@ -67,10 +50,9 @@ export class ChamberFinder {
 
   constructor(
     private readonly index: ChainIndex,
-    chains: readonly Chain[],
     features: LockFeatures,
   ) {
-    chains.forEach(chain => this.addLockLines(chain));
+    index.chains.forEach(chain => this.addLockLines(chain));
     features.points.filter(point => !point.isGate).forEach(point => this.addLockPoint(point));
     features.areas.forEach(area => this.addLockArea(area));
     features.points.filter(point => point.isGate).forEach(point => this.addLockPoint(point));
@@ -94,12 +76,12 @@ export class ChamberFinder {
   }
 
   private addLockPoint({ geometry, tags, limits, isGate }: LockFeature): void {
-    const location = this.index.findNearest(convertToLatLng(listPaths(geometry)[0][0]), ATTACHMENT_RADIUS_M);
-    if (location === null) {
+    const location = this.index.locateGeometry(geometry, ATTACHMENT_RADIUS_M).at(0);
+    if (location === undefined) {
       this.unattachedPointCount += 1;
       return;
     }
-    this.restrictLocation(location, limits);
+    this.restrictions.push(...restrictLocation(location, limits));
     const existing = this.findChamberAt(location) ?? (isGate ? this.takeUnpairedGate(location, tags) : undefined);
     if (existing) {
       existing.tags = mergeLockTags(existing.tags, tags);
@@ -139,8 +121,8 @@ export class ChamberFinder {
     const freeGates = new ChainItems<LocatedGate>();
     const pairedTags = new Set<LockTags>();
     for (const { geometry, tags, limits } of gates) {
-      for (const location of this.locateGate(geometry)) {
-        this.restrictLocation(location, limits);
+      for (const location of this.index.locateGeometry(geometry, ATTACHMENT_RADIUS_M)) {
+        this.restrictions.push(...restrictLocation(location, limits));
         const chamber = this.findChamberAt(location);
         if (chamber && !isPoint(chamber)) {
           chamber.tags = mergeLockTags(chamber.tags, tags);
@@ -179,16 +161,8 @@ export class ChamberFinder {
     }
     // A gate that bounds no chamber, such as a flood gate, still limits the width.
     listUnpairedGates().forEach(gate =>
-      this.restrictLocation(gate, { ...NO_LIMITS, maxWidthM: gate.tags.chamberWidthM }),
+      this.restrictions.push(...restrictLocation(gate, { ...NO_LIMITS, maxWidthM: gate.tags.chamberWidthM })),
     );
-  }
-
-  private locateGate(geometry: SimpleGeometry): ChainLocation[] {
-    if (geometry.type !== 'Point') {
-      return this.index.findCrossings(listPaths(geometry));
-    }
-    const location = this.index.findNearest(convertToLatLng(geometry.coordinates), ATTACHMENT_RADIUS_M);
-    return location ? [location] : [];
   }
 
   /** Adds the chamber that an area or a pair of gates outlines, unless it is known. Returns whether it is a lock. */
@@ -205,12 +179,6 @@ export class ChamberFinder {
     }
     overlapping.forEach(chamber => (chamber.tags = mergeLockTags(chamber.tags, tags)));
     return true;
-  }
-
-  private restrictLocation(location: ChainLocation, limits: LocalLimits): void {
-    for (const coincident of listCoincidentLocations(location)) {
-      this.restrictions.push({ ...createRangeAround(coincident, GATE_TOLERANCE_M), limits });
-    }
   }
 
   /** Two lock points are separate locks however close they are, as in a staircase, unless they coincide. */

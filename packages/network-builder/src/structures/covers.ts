@@ -3,6 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { type Chain, type ChainRange, getLocationPoint, getRangeMiddle } from '../graph/chains';
 import type { Placement } from '../graph/edges';
 import type { Cover } from '../tags/lineTags';
+import { createFixedSpan } from '../tags/spanTags';
 
 function listCoveredRanges(chain: Chain): (ChainRange & { cover: Cover })[] {
   const ranges: (ChainRange & { cover: Cover })[] = [];
@@ -25,7 +26,7 @@ export function placeCovers(chains: readonly Chain[]): Placement[] {
     structure: {
       limits: {
         kind,
-        spans: [{ type: 'fixed', clearanceM, openClearanceM: null, widthM: null }],
+        spans: [createFixedSpan(clearanceM)],
         chamberLengthM: null,
         chamberWidthM: null,
       },

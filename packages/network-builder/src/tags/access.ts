@@ -15,13 +15,15 @@ function parseAccess(text: string): Access | null {
 /** Returns the stricter of the values of one key, such as `no;yes`; null if the key is not tagged. */
 function readAccessKey(reader: TagReader, key: string): Access | null {
   const values = reader.parseValues(key, parseAccess);
-  if (values.length === 0) {
-    return null;
-  }
   if (values.includes('denied')) {
     return 'denied';
   }
-  return values.includes(null) ? 'unknown' : 'allowed';
+  // Conditions are not evaluated, so water that is closed at times, such as `no @ (Nov-Mar)`, may be closed now.
+  const mayBeDenied = reader.getConditionalValues([`${key}:conditional`]).some(value => DENYING_VALUES.includes(value));
+  if (mayBeDenied || values.includes(null)) {
+    return 'unknown';
+  }
+  return values.length === 0 ? null : 'allowed';
 }
 
 /** The most specific tag wins, except that one that does not parse cannot lift a general prohibition. */

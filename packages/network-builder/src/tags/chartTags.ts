@@ -2,8 +2,12 @@ import type { ChartShape, Seamark } from '@keelway/router/format';
 
 import type { TagReader } from './TagReader';
 
-const HAZARD_TYPES = ['rock', 'wreck', 'obstruction'];
+export const HAZARD_TYPES = ['rock', 'wreck', 'obstruction'];
 const MARK_KINDS = ['buoy', 'beacon', 'light'] as const;
+
+export function isFairway(reader: TagReader): boolean {
+  return reader.hasKeyword('waterway', 'fairway') || reader.hasKeyword('seamark:type', 'fairway');
+}
 
 /** Returns null unless the tags describe a buoy, beacon, light or hazard. */
 export function readSeamark(reader: TagReader): Omit<Seamark, 'position'> | null {
@@ -18,10 +22,10 @@ export function readSeamark(reader: TagReader): Omit<Seamark, 'position'> | null
   return {
     kind,
     name: reader.getText('seamark:name', 'name'),
-    colours: colours ?? [],
+    colours: [...(colours ?? [])],
     shape: reader.getKeywords(`seamark:${type}:shape`).at(0) ?? null,
     category: kind === 'hazard' ? type : (reader.getKeywords(`seamark:${type}:category`).at(0) ?? null),
-    isLit: kind === 'light' || Object.keys(reader.tags).some(key => key.startsWith('seamark:light:')),
+    isLit: kind === 'light' || reader.hasKeyPrefix('seamark:light:'),
   };
 }
 
@@ -31,8 +35,7 @@ export function readChartShapeKind(reader: TagReader, isArea: boolean): ChartSha
     return 'fairwayArea';
   }
   if (!isArea) {
-    const isFairway = reader.hasKeyword('waterway', 'fairway') || reader.hasKeyword('seamark:type', 'fairway');
-    return isFairway ? 'fairwayLine' : null;
+    return isFairway(reader) ? 'fairwayLine' : null;
   }
   if (reader.hasKeyword('seamark:type', 'restricted_area')) {
     return 'restrictedArea';

@@ -1,9 +1,12 @@
 import type { EdgeFacts } from '@keelway/router/format';
 
 import { readExplicitAccess } from './access';
+import { isFairway } from './chartTags';
+import { hasDepthFigure, hasHeightLimit, readMaxLengthM, readMaxWidthM, readVerticalLimits } from './limitTags';
 import { isLock, isLockNegated, type LockTags, readLockTags } from './lockTags';
-import { getLeast, parseFlowKmh, parseSpeedLimitKmh } from './quantities';
+import { getLeast, parseFlowKmh, parseLengthM, parseSpeedLimitKmh } from './quantities';
 import type { TagReader } from './TagReader';
+import { GATE_WATERWAYS } from './utilityTags';
 
 /** A structure that covers a whole line. */
 export interface Cover {
@@ -18,6 +21,8 @@ export interface LineAttributes {
   facts: EdgeFacts;
   /** No boat passes in either direction, as in a culvert. */
   isBarrier: boolean;
+  /** A river or canal, as opposed to a way across wider water, such as a fairway. */
+  isChannel: boolean;
   isAqueduct: boolean;
   isLockNegated: boolean;
   lock: LockTags | null;
@@ -27,11 +32,10 @@ export interface LineAttributes {
 const NAVIGABLE_WATERWAYS = ['river', 'canal', 'fairway', 'tidal_channel', 'link', 'flowline'];
 /** `waterway` values that are obstacles, outlines or facilities, whatever their access tags say. */
 const NON_LINE_WATERWAYS = [
-  ...['weir', 'dam', 'waterfall', 'lock_gate', 'sluice_gate', 'floodgate'],
+  ...['weir', 'dam', 'waterfall', 'lock_gate', ...GATE_WATERWAYS],
   ...['riverbank', 'boatyard', 'fuel', 'water_point', 'sanitary_dump_station'],
 ];
 const FLOODED_TUNNELS = ['culvert', 'siphon', 'flooded', 'pipe'];
-const HEIGHT_KEYS = ['maxheight', 'maxairdraft'];
 const DIRECTIONS_BY_ONEWAY = new Map<string, EdgeFacts['direction']>([
   ['yes', 'forward'],
   ['true', 'forward'],
@@ -49,25 +53,20 @@ function getStrongerFlow(first: number | null, second: number | null): number | 
   return first === null || Math.abs(second ?? 0) > Math.abs(first) ? second : first;
 }
 
-export function readVerticalLimits(reader: TagReader): Pick<EdgeFacts, 'maxDraftM' | 'clearanceM'> {
-  return {
-    maxDraftM: reader.getLeastLengthM('maxdraft', 'maxdraught', 'draft', 'depth'),
-    clearanceM: reader.getLeastLengthM(...HEIGHT_KEYS),
-  };
-}
-
 function readCover(reader: TagReader, clearanceM: number | null): Cover | null {
-  if (reader.isSet('tunnel') || reader.hasKeyword('covered', 'yes')) {
+  if (reader.isSet('tunnel') || reader.isSet('covered') || reader.hasKeyword('location', 'underground')) {
     return { kind: 'tunnel', name: reader.getText('tunnel:name', 'name'), clearanceM };
   }
   // A height limit that does not parse still says that something is overhead.
-  const hasHeightLimit = HEIGHT_KEYS.some(key => reader.hasKey(key) && !reader.hasKeyword(key, 'none', 'unlimited'));
-  return hasHeightLimit && clearanceM === null ? { kind: 'bridge', name: reader.getText('name'), clearanceM } : null;
+  return clearanceM === null && hasHeightLimit(reader)
+    ? { kind: 'bridge', name: reader.getText('name'), clearanceM }
+    : null;
 }
 
 function isCulvert(reader: TagReader): boolean {
   const isBoatAllowed = reader.hasKeyword('boat', 'yes', 'designated') && !reader.hasKeyword('boat', 'no');
-  return reader.hasKeyword('tunnel', ...FLOODED_TUNNELS) && !isBoatAllowed && !isLock(reader);
+  const isFlooded = reader.hasKeyword('tunnel', ...FLOODED_TUNNELS) || reader.hasKeyword('culvert', 'yes');
+  return isFlooded && !isBoatAllowed && !isLock(reader);
 }
 
 /** Returns whether the tags say only that this is a lock. With `highway`, it is the path across one. */
@@ -100,9 +99,8 @@ export function readLineAttributes(reader: TagReader): LineAttributes | null {
 
   const cemtClasses = reader.parseValues('cemt', parseCemtClass);
   const hasCemtClass = cemtClasses.length > 0 && !cemtClasses.includes(null);
-  const isFairway = reader.hasKeyword('waterway', 'fairway') || reader.hasKeyword('seamark:type', 'fairway');
   const untaggedAccess = isNavigableType ? 'unknown' : 'denied';
-  const defaultAccess = hasCemtClass || isFairway ? 'allowed' : untaggedAccess;
+  const defaultAccess = hasCemtClass || isFairway(reader) ? 'allowed' : untaggedAccess;
   const { maxDraftM, clearanceM } = readVerticalLimits(reader);
   const cover = readCover(reader, clearanceM);
   const lock = isLock(reader) || reader.hasKeyword('waterway', 'lock') ? readLockTags(reader) : null;
@@ -115,17 +113,19 @@ export function readLineAttributes(reader: TagReader): LineAttributes | null {
       motorboatAccess: access.motorboat ?? defaultAccess,
       canoeAccess: access.canoe ?? defaultAccess,
       maxDraftM,
-      hasCemtDepth: hasCemtClass && !cemtClasses.includes('0'),
-      maxWidthM: lock ? null : reader.getLeastLengthM('maxwidth'),
-      maxLengthM: lock ? null : reader.getLeastLengthM('maxlength'),
+      // A figure that does not parse, such as `~1.2`, may be less than the class admits.
+      hasCemtDepth: hasCemtClass && !cemtClasses.includes('0') && (maxDraftM !== null || !hasDepthFigure(reader)),
+      maxWidthM: lock ? null : getLeast(readMaxWidthM(reader), reader.getLeastValue(['width'], parseLengthM)),
+      maxLengthM: lock ? null : readMaxLengthM(reader),
       clearanceM: cover ? null : clearanceM,
       flowKmh: flowKmh ?? 0,
       flowSource: flowKmh === null ? 'none' : 'mapped',
-      speedLimitKmh: getLeast(...reader.parseValues('maxspeed', parseSpeedLimitKmh)),
+      speedLimitKmh: reader.getLeastValue(['maxspeed'], parseSpeedLimitKmh),
       direction: directions.find(direction => direction !== null && direction !== 'both') ?? 'both',
       isTidal: reader.hasKeyword('tidal', 'yes'),
     },
     isBarrier: isCulvert(reader),
+    isChannel: reader.hasKeyword('waterway', 'river', 'canal'),
     isAqueduct: reader.isSet('bridge'),
     isLockNegated: isLockNegated(reader),
     lock,

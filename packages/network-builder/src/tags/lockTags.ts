@@ -1,5 +1,7 @@
+import { readMaxLengthM, readMaxWidthM } from './limitTags';
 import { getLeast } from './quantities';
 import type { TagReader } from './TagReader';
+import { hasTextConflict } from './textConflict';
 
 export interface LockTags {
   lockName: string | null;
@@ -26,8 +28,8 @@ export function readLockTags(reader: TagReader): LockTags {
     lockName: reader.getText('lock_name', 'lock:name', 'seamark:name'),
     lockRef: reader.getText('lock_ref', 'lock:ref'),
     featureName: reader.getText('name'),
-    chamberLengthM: reader.getLeastLengthM('maxlength'),
-    chamberWidthM: reader.getLeastLengthM('maxwidth'),
+    chamberLengthM: readMaxLengthM(reader),
+    chamberWidthM: readMaxWidthM(reader),
     hours: reader.getText('opening_hours'),
     vhf: reader.getText('vhf'),
   };
@@ -44,11 +46,6 @@ export function mergeLockTags(first: LockTags, second: LockTags): LockTags {
     hours: first.hours ?? second.hours,
     vhf: first.vhf ?? second.vhf,
   };
-}
-
-/** A missing text conflicts with nothing. */
-export function hasTextConflict(first: string | null, second: string | null): boolean {
-  return first !== null && second !== null && first.toLowerCase() !== second.toLowerCase();
 }
 
 /** Returns whether the name or ref shows that two touching chambers are separate locks. */

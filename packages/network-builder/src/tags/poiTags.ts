@@ -23,7 +23,7 @@ export function readPoiTypes(reader: TagReader): PoiType[] {
 }
 
 export function readPoiDetails(reader: TagReader): Pick<Poi, 'name' | 'hours' | 'vhf' | 'phone' | 'website' | 'fuels'> {
-  const fuels = Object.keys(reader.tags)
+  const fuels = reader.keys
     .filter(key => key.startsWith(FUEL_PREFIX) && reader.hasKeyword(key, 'yes'))
     .map(key => key.slice(FUEL_PREFIX.length));
   return {

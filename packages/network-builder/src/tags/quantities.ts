@@ -1,5 +1,7 @@
 const METERS_PER_FOOT = 0.3048;
 const METERS_PER_INCH = 0.0254;
+const MAX_PLAUSIBLE_DRAFT_M = 30;
+const MAX_PLAUSIBLE_CLEARANCE_M = 99;
 
 /** Maps a pattern of unit spellings to its factor. The first entry also matches a value without a unit. */
 type UnitTable = readonly (readonly [RegExp, number])[];
@@ -53,6 +55,21 @@ export function parseLengthM(text: string): number | null {
       ? parseQuantity(text, LENGTH_UNITS)
       : Number(feet) * METERS_PER_FOOT + parseDecimal(inches) * METERS_PER_INCH;
   return lengthM === null ? null : floorToCentimeters(lengthM);
+}
+
+function parseBoundedLengthM(text: string, maxLengthM: number): number | null {
+  const lengthM = parseLengthM(text);
+  return lengthM !== null && lengthM <= maxLengthM ? lengthM : null;
+}
+
+/** Parses a permitted draft. An implausible one does not parse, because it is likely to be in centimetres. */
+export function parseDraftM(text: string): number | null {
+  return parseBoundedLengthM(text, MAX_PLAUSIBLE_DRAFT_M);
+}
+
+/** Parses a height above the water. An implausible one does not parse, because it is likely to be in centimetres. */
+export function parseClearanceM(text: string): number | null {
+  return parseBoundedLengthM(text, MAX_PLAUSIBLE_CLEARANCE_M);
 }
 
 /** Parses one positive speed, in km/h by default. */

@@ -12,7 +12,7 @@ const COLLECTION = JSON.stringify({ type: 'FeatureCollection', features: FEATURE
 async function readFeatures(fileName, content) {
   const features = [];
   await readSource(writeSource(fileName, content), feature => features.push(feature), jest.fn());
-  return features;
+  return features.map(({ tags, geometry }) => ({ tags: Object.fromEntries(tags), geometry }));
 }
 
 function readGeometry(geometry) {
@@ -106,7 +106,7 @@ test('a clipped OPL way gives a line for each run of located nodes', () => {
   const features = parseOplWay(
     'w1 v1 Twaterway=canal,name=Oude%20%Rijn Nn1x5y52,n2x5.1y52,n3xy,n4x5.3y52,n5x5.4y52,n6xy',
   );
-  expect(features.map(({ tags, geometry }) => [tags.name, geometry.coordinates.flat()])).toEqual([
+  expect(features.map(({ tags, geometry }) => [tags.get('name'), geometry.coordinates.flat()])).toEqual([
     ['Oude Rijn', [5, 52, 5.1, 52]],
     ['Oude Rijn', [5.3, 52, 5.4, 52]],
   ]);

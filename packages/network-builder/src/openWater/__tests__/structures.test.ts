@@ -1,14 +1,17 @@
 import { PRESET_BOATS } from '@keelway/domain/boat';
 
 import { CANAL, createLine, createPoint } from '../../__tests__/fixtures';
-import { createBridgeTags, createRectangle, FAIRWAY, LAKE, listWarningCodes, routeOverWater } from './waterFixtures';
+import {
+  createBridgeTags,
+  createRectangle,
+  FAIRWAY,
+  LAKE,
+  listWarningCodes,
+  routeOverWater,
+  STRAIT,
+  THROUGH,
+} from './waterFixtures';
 
-/** 10 km from west to east, and 3 km wide. */
-const STRAIT = createRectangle(LAKE, -5000, -1500, 5000, 1500);
-const THROUGH = [
-  [-4000, -800],
-  [4000, -800],
-];
 const NO_ROUTE = { code: 'NO_ROUTE' };
 
 function listStructureNames(route) {

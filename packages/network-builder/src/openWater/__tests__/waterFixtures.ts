@@ -27,6 +27,13 @@ export function createRectangle(properties, westM, southM, eastM, northM) {
   return createPolygon(properties, listCorners(westM, southM, eastM, northM));
 }
 
+/** 10 km from west to east, and 3 km wide. */
+export const STRAIT = createRectangle(LAKE, -5000, -1500, 5000, 1500);
+export const THROUGH = [
+  [-4000, -800],
+  [4000, -800],
+];
+
 export function createBridgeTags(clearanceM, tags = {}) {
   return {
     'seamark:type': 'bridge',

@@ -1,20 +1,28 @@
 import {
   getGridDistanceM,
   getProjectionFraction,
+  type GridPoint,
   type MeshPoint,
+  moveTowards,
   reachPoint,
   type StructureModel,
   type WaterMesh,
 } from '@keelway/router/format';
 
-import { hasTextConflict } from '../../tags/lockTags';
+import { hasTextConflict } from '../../tags/textConflict';
 import { GridLine } from '../GridLine';
+import { findShoreBeyondIslets, type LineFinder } from './islets';
 import { castRay, MAX_BRIDGE_ARM_M, type Wall } from './wall';
 
 /** A point this close to a chord is on it. */
 const TOLERANCE_M = 25;
 /** Lines do not pass a bridge at an exact right angle, so a farther span may be off the chord by this fraction. */
 const MAX_SLOPE = 0.5;
+/**
+ * A chord continues beyond an islet by at most this many times its own length. A short bridge that has much more
+ * water beyond the islet only leads to that islet.
+ */
+const MAX_EXTENSION_FACTOR = 10;
 
 /** The wall of a bridge or cable that is mapped only as points: from shore to shore through all of them. */
 export class Chord implements Wall {
@@ -24,7 +32,7 @@ export class Chord implements Wall {
     private readonly mesh: WaterMesh,
     public line: GridLine,
     readonly structure: StructureModel,
-    private readonly origin: MeshPoint,
+    readonly origin: MeshPoint,
   ) {
     this.spanPoints = [origin];
   }
@@ -43,6 +51,17 @@ export class Chord implements Wall {
     return (
       gapM <= MAX_SLOPE * nearestSpanM && !hasTextConflict(structure.name, this.structure.name) && this.bend(point)
     );
+  }
+
+  /** Continues each end that is on an islet to the shore beyond. Call this after the last `addSpan`. */
+  extendAcrossIslets(findOtherLines: LineFinder): void {
+    const { points, lengthM } = this.line;
+    const [start, end] = [points, points.toReversed()].map(([shore, , inner], index): GridPoint => {
+      const span = this.spanPoints[index === 0 ? 0 : this.spanPoints.length - 1];
+      const armM = Math.min(MAX_BRIDGE_ARM_M, getGridDistanceM(span, shore) + MAX_EXTENSION_FACTOR * lengthM);
+      return findShoreBeyondIslets(this.mesh, span, moveTowards(span, inner, -armM), findOtherLines) ?? shore;
+    });
+    this.line = GridLine.fromPoints([start, ...this.spanPoints, end]);
   }
 
   /** Returns false, and changes nothing, unless the bent chord reaches both shores over water. */

@@ -7,18 +7,21 @@ import {
 } from '@keelway/router/format';
 
 import type { Barrier, WaterwayResult } from '../../buildWaterways';
-import { convertToLatLng, listPaths } from '../../geometry/positions';
 import { BoxIndex } from '../BoxIndex';
 import { GridLine } from '../GridLine';
 import { projectLine } from '../shapes';
 import { countDegrees, listSites, listWaterEdges, type Site, type WaterEdge } from '../waterEdges';
 import { Chord } from './Chord';
+import { ChordIndex } from './ChordIndex';
+import { listOverheadWalls } from './overheadWalls';
+import { isSpanOfWall } from './sameStructure';
 import {
   findChord,
   findShortestChord,
   hasOpenEnd,
   listWallLines,
   MAX_BRIDGE_ARM_M,
+  SPAN_RADIUS_M,
   type Wall,
   WALL_HALF_WIDTH_M,
 } from './wall';
@@ -27,8 +30,6 @@ const MAX_LOCK_CHORD_M = 500;
 const MAX_DAM_ARM_M = 1000;
 /** A bridge at the end of a line with less than this on open water spans only the mouth of that line. */
 const MAX_MOUTH_LENGTH_M = 80;
-/** A point this close to a mapped bridge line is a span of that bridge. */
-export const SPAN_RADIUS_M = 50;
 
 /** A bridge or cable point, and the wall that it is a span of. */
 export interface WallSpan {
@@ -39,10 +40,6 @@ export interface WallSpan {
   isOnLine: boolean;
 }
 
-function listLines(geometry: Barrier['geometry']): GridLine[] {
-  return listPaths(geometry).map(path => new GridLine(path.map(convertToLatLng)));
-}
-
 /** Whether `edge` comes from the land and barely enters the water. */
 function isMouth({ line, stretches }: WaterEdge): boolean {
   const waterLengthM = stretches.reduce((sum, { startM, endM }) => sum + endM - startM, 0);
@@ -51,7 +48,7 @@ function isMouth({ line, stretches }: WaterEdge): boolean {
 
 /** Finds the walls that keep open-water routes from bypassing dams, locks, bridges and cables. */
 export class WallPlanner {
-  readonly walls: Wall[] = [];
+  readonly walls: Wall[];
   readonly spans: WallSpan[] = [];
   /** The structures and dams in water that is too wide to close. */
   readonly openSites: Site[] = [];
@@ -59,17 +56,17 @@ export class WallPlanner {
   readonly edges: BoxIndex<WaterEdge>;
   private readonly overheadWalls: BoxIndex<Wall>;
   private readonly barrierLines: BoxIndex<GridLine>;
-  private readonly chords: Chord[] = [];
+  private readonly chords = new ChordIndex();
 
   /** `shoreMesh` is `mesh` with its hazards as water, because a bridge continues across a rock or a shoal. */
   constructor(
     private readonly mesh: WaterMesh,
     private readonly shoreMesh: WaterMesh,
-    { graph, barriers, overheads }: WaterwayResult,
+    { graph, barriers, overheadPoints, overheadLines }: WaterwayResult,
   ) {
     const edges = listWaterEdges(shoreMesh, graph, 0).filter(edge => edge.stretches.length > 0);
     this.edges = new BoxIndex(edges, edge => edge.line.points);
-    overheads.forEach(({ geometry, structure }) => this.addMappedLines(geometry, structure));
+    this.walls = listOverheadWalls(mesh, overheadLines);
     this.overheadWalls = new BoxIndex([...this.walls], wall => wall.line.points);
     barriers.forEach(barrier => this.addBarrier(barrier));
     const degrees = countDegrees(graph);
@@ -83,12 +80,13 @@ export class WallPlanner {
         this.addSpanSite(site, isAtDeadEnd(fromNode, 0) || isAtDeadEnd(toNode, site.edge.line.lengthM));
       }
     }
-    for (const { geometry, structure } of overheads) {
-      if (geometry.type === 'Point' && structure.extents.length === 0) {
+    for (const { geometry, structure } of overheadPoints) {
+      if (structure.extents.length === 0) {
         this.addLonePoint(projectLine([geometry.coordinates])[0], structure);
       }
     }
-    const damLines = barriers.flatMap(({ geometry, kind }) => (kind === 'lock' ? [] : listLines(geometry)));
+    this.extendChords();
+    const damLines = barriers.flatMap(({ geometry, kind }) => (kind === 'lock' ? [] : GridLine.fromGeometry(geometry)));
     this.barrierLines = new BoxIndex([...damLines, ...this.walls.map(wall => wall.line)], line => line.points);
   }
 
@@ -97,15 +95,10 @@ export class WallPlanner {
     return this.barrierLines.findNear([point], radiusM).some(line => line.findNearest(point).gapM <= radiusM);
   }
 
-  private addMappedLines(geometry: Barrier['geometry'], structure: StructureModel | null): GridLine[] {
-    const lines = listLines(geometry).flatMap(line => listWallLines(this.mesh, line));
-    this.walls.push(...lines.map(line => ({ line, structure })));
-    return lines;
-  }
-
   private addBarrier({ geometry, kind }: Barrier): void {
     if (geometry.type !== 'Point') {
-      const lines = this.addMappedLines(geometry, null);
+      const lines = listWallLines(this.mesh, geometry);
+      this.walls.push(...lines.map(line => ({ line, structure: null })));
       this.openDams.push(...lines.filter(line => kind === 'dam' && hasOpenEnd(this.mesh, line)));
       return;
     }
@@ -159,7 +152,7 @@ export class WallPlanner {
   ): boolean {
     const wall =
       this.findMappedWall(structure, point) ??
-      this.chords.find(chord => chord.addSpan(structure, point)) ??
+      this.chords.findNear(point).find(chord => chord.addSpan(structure, point)) ??
       this.addChord(findLine(), structure, point);
     if (wall !== null) {
       this.spans.push({ wall, structure, point, isOnLine });
@@ -171,17 +164,29 @@ export class WallPlanner {
     const chord = line && new Chord(this.shoreMesh, line, structure, origin);
     if (chord !== null) {
       this.walls.push(chord);
-      this.chords.push(chord);
+      this.chords.addChord(chord);
     }
     return chord;
   }
 
-  private findMappedWall({ limits }: StructureModel, point: GridPoint): Wall | undefined {
+  private findMappedWall(structure: StructureModel, point: GridPoint): Wall | undefined {
     return this.overheadWalls
       .findNear([point], SPAN_RADIUS_M)
       .map(wall => ({ wall, gapM: wall.line.findNearest(point).gapM }))
-      .filter(({ wall, gapM }) => wall.structure?.limits.kind === limits.kind && gapM <= SPAN_RADIUS_M)
+      .filter(({ wall, gapM }) => isSpanOfWall(structure, wall, gapM))
       .sort((first, second) => first.gapM - second.gapM)
       .at(0)?.wall;
+  }
+
+  private extendChords(): void {
+    const walls = new BoxIndex([...this.walls], wall => wall.line.points);
+    for (const chord of this.chords.listChords()) {
+      chord.extendAcrossIslets(ring =>
+        walls
+          .findNear(ring, WALL_HALF_WIDTH_M)
+          .filter(wall => wall !== chord && wall.structure?.limits.kind === chord.structure.limits.kind)
+          .map(wall => wall.line),
+      );
+    }
   }
 }

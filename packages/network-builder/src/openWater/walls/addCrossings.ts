@@ -15,17 +15,15 @@ import {
 
 import { BoxIndex } from '../BoxIndex';
 import { GridLine } from '../GridLine';
-import type { Wall } from './wall';
-import { SPAN_RADIUS_M, type WallPlanner, type WallSpan } from './WallPlanner';
+import { isRepeatedPassage, type Passage } from './sameStructure';
+import { SPAN_RADIUS_M, type Wall, WALL_HALF_WIDTH_M } from './wall';
+import type { WallPlanner, WallSpan } from './WallPlanner';
 
-/** A crossing reaches this far to either side of its wall, and less where the shore is in the way. */
-const CROSSING_ARMS_M = [40, 10];
+/** How far a crossing reaches to either side of its wall, in order of preference. The first passes all walls of a span. */
+const CROSSING_ARMS_M = [SPAN_RADIUS_M + 10, SPAN_RADIUS_M + 25, 40, 10];
+const MIN_END_GAP_M = 3 * WALL_HALF_WIDTH_M;
 /** A bridge or cable without a mapped span may be crossed anywhere, so it gets a crossing at this interval. */
 const CROSSING_SPACING_M = 500;
-
-function hasKnownHeight({ limits }: StructureModel): boolean {
-  return limits.spans.some(span => span.clearanceM !== null);
-}
 
 /** Adds to a graph the ways across walls: short edges where no line crosses, and the structures on those that do. */
 class CrossingBuilder {
@@ -65,7 +63,7 @@ class CrossingBuilder {
     return crossings.length > 0;
   }
 
-  /** Returns the spans of `wall`, and those of a parallel wall of the same bridge, such as a second carriageway. */
+  /** Returns the spans of `wall`, and those of a parallel wall of the same kind, such as a second carriageway. */
   listSpans(wall: Wall): WallSpan[] {
     return this.spans
       .findNear(wall.line.points, wall.line.lengthM)
@@ -83,34 +81,22 @@ class CrossingBuilder {
     if (line === null) {
       return;
     }
-    const crossedWalls = this.walls
-      .findNear(line.points)
-      .flatMap(other =>
-        line
-          .listCrossingOffsetsM(other.line)
-          .map(crossingM => ({ structure: other.structure, line: other.line, crossingM })),
-      );
-    if (crossedWalls.some(({ structure }) => structure === null)) {
-      return;
-    }
     const edgeIndex = this.addEdge(line);
-    const passedKinds = new Set<string>();
-    if (span !== undefined) {
-      this.addExtent(span.structure, edgeIndex, line.lengthM / 2);
-      passedKinds.add(span.structure.limits.kind);
-    }
-    for (const { structure, line: wallLine, crossingM } of crossedWalls) {
-      // A span describes its own chord, and the road lines above it, which have no height of their own.
-      const isChordOfSpan = span !== undefined && wallLine === wall.line;
-      if (
-        structure !== null &&
-        !isChordOfSpan &&
-        (hasKnownHeight(structure) || !passedKinds.has(structure.limits.kind))
-      ) {
-        this.addExtent(structure, edgeIndex, crossingM);
-        passedKinds.add(structure.limits.kind);
+    const passages: Passage[] = span ? [{ structure: span.structure, offsetM: line.lengthM / 2, isSpan: true }] : [];
+    for (const other of this.walls.findNear(line.points)) {
+      const { structure } = other;
+      // A span describes its own wall.
+      if (structure === null || (span !== undefined && other === wall)) {
+        continue;
+      }
+      for (const crossingM of line.listCrossingOffsetsM(other.line)) {
+        const passage = { structure, offsetM: crossingM, isSpan: false };
+        if (!passages.some(known => isRepeatedPassage(passage, known))) {
+          passages.push(passage);
+        }
       }
     }
+    passages.forEach(passage => this.addExtent(passage.structure, edgeIndex, passage.offsetM));
   }
 
   private findCrossingLine(center: GridPoint, heading: GridPoint): GridLine | null {
@@ -119,11 +105,23 @@ class CrossingBuilder {
       const [start, end] = [-armM, armM].map(
         distanceM => origin && reachPoint(this.mesh, origin, moveTowards(center, heading, distanceM)),
       );
-      if (start !== null && end !== null) {
-        return GridLine.fromPoints([start, end]);
+      const line = start && end && GridLine.fromPoints([start, end]);
+      if (line !== null && this.isUsable(line)) {
+        return line;
       }
     }
     return null;
+  }
+
+  /** A crossing must not lead over a dam or lock, nor end inside a wall, where it would get no join. */
+  private isUsable(line: GridLine): boolean {
+    return !this.walls
+      .findNear(line.points, MIN_END_GAP_M)
+      .some(
+        wall =>
+          (wall.structure === null && line.listCrossingOffsetsM(wall.line).length > 0) ||
+          line.points.some(end => wall.line.findNearest(end).gapM < MIN_END_GAP_M),
+      );
   }
 
   private addEdge(line: GridLine): number {

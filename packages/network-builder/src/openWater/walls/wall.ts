@@ -4,11 +4,14 @@ import {
   locatePoint,
   type MeshPoint,
   moveTowards,
+  projectBoundsToGrid,
   type StructureModel,
   traceSegment,
   type WaterMesh,
 } from '@keelway/router/format';
 
+import { getPathBounds, listPaths } from '../../geometry/positions';
+import type { SimpleGeometry } from '../../input/sourceFeature';
 import { GridLine } from '../GridLine';
 
 /** A wall is cut out of the mesh with this half width, so that only a line of the network leads across it. */
@@ -16,6 +19,9 @@ export const WALL_HALF_WIDTH_M = 2;
 
 /** The longest bridges over water reach about this far to either side of their navigation span. */
 export const MAX_BRIDGE_ARM_M = 20_000;
+
+/** A point this close to a mapped bridge line may be a span of that bridge. */
+export const SPAN_RADIUS_M = 50;
 
 /** Covers the error of a coarse shoreline, which would leave a gap around the end of a mapped structure. */
 const MAX_EXTENSION_M = 150;
@@ -56,14 +62,21 @@ function findExtension(mesh: WaterMesh, end: GridPoint, inner: GridPoint): GridP
   return shore === null ? [] : [shore];
 }
 
+function extendToShore(mesh: WaterMesh, line: GridLine): GridLine {
+  const before = findExtension(mesh, line.getPoint(0), line.getPoint(1));
+  const after = findExtension(mesh, line.getPoint(line.lengthM), line.getPoint(line.lengthM - 1));
+  return GridLine.fromPoints([...before, ...line.points, ...after]);
+}
+
 /** Returns the parts of a mapped line that lie on open water; one that stops just short of the shore is extended. */
-export function listWallLines(mesh: WaterMesh, line: GridLine): GridLine[] {
-  return line.listWaterStretches(mesh).map(stretch => {
-    const part = new GridLine(line.slicePositions(stretch));
-    const before = findExtension(mesh, part.getPoint(0), part.getPoint(1));
-    const after = findExtension(mesh, part.getPoint(part.lengthM), part.getPoint(part.lengthM - 1));
-    return GridLine.fromPoints([...before, ...part.points, ...after]);
-  });
+export function listWallLines(mesh: WaterMesh, geometry: SimpleGeometry): GridLine[] {
+  // Most bridges and power lines are nowhere near open water.
+  if (mesh.findTriangles(projectBoundsToGrid(getPathBounds(listPaths(geometry)[0]))).length === 0) {
+    return [];
+  }
+  return GridLine.fromGeometry(geometry).flatMap(line =>
+    line.listWaterStretches(mesh).map(stretch => extendToShore(mesh, new GridLine(line.slicePositions(stretch)))),
+  );
 }
 
 /** Whether a boat could get round an end of the wall along `line`. */

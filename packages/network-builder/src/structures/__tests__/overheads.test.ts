@@ -4,6 +4,7 @@ import {
   createArea,
   createCrossingLine,
   createLine,
+  createOutline,
   createPoint,
   routeThrough,
 } from '../../__tests__/fixtures';
@@ -119,9 +120,45 @@ describe('road and rail bridges', () => {
     expect(structures).toMatchObject([{ clearanceM: null }]);
   });
 
-  test('a road with bridge=yes leaves an opening bridge movable', async () => {
+  test('a road and its cycleway with bridge=yes leave an opening bridge movable', async () => {
+    const lines = [createCrossingLine(ROAD, 304), createCrossingLine({ ...ROAD, highway: 'cycleway' }, 311)];
+    expect(await listStructures(...lines, createPoint(OPENING, 300))).toMatchObject([{ passage: 'open' }]);
+  });
+
+  test('the only road, 15 m from an opening bridge, is a fixed bridge of unknown height', async () => {
     const structures = await listStructures(createCrossingLine(ROAD, 315), createPoint(OPENING, 300));
-    expect(structures).toMatchObject([{ passage: 'open' }]);
+    expect(structures).toMatchObject([{ passage: 'open' }, { fit: 'unverified' }]);
+  });
+
+  test.each([
+    ['railway', { railway: 'rail', bridge: 'yes' }],
+    ['road on a higher layer', { ...ROAD, layer: '2' }],
+  ])('a %s 8 m from the road of an opening bridge is a fixed bridge', async (_, tags) => {
+    const lines = [createCrossingLine(tags, 308), createCrossingLine(ROAD, 300)];
+    const structures = await listStructures(...lines, createPoint(OPENING, 300));
+    expect(structures).toMatchObject([{ passage: 'open' }, { fit: 'unverified' }]);
+  });
+
+  test('a tramway shares the deck of an opening bridge', async () => {
+    const lines = [createCrossingLine(ROAD, 300), createCrossingLine({ railway: 'tram', bridge: 'yes' }, 303)];
+    expect(await listStructures(...lines, createPoint(OPENING, 300))).toHaveLength(1);
+  });
+
+  test('a road on a lower layer beside a viaduct does not take its height', async () => {
+    const lines = [createCrossingLine({ ...ROAD, layer: '2' }, 300), createCrossingLine(ROAD, 320)];
+    const structures = await listStructures(...lines, createPoint(FIXED, 300));
+    expect(structures).toMatchObject([{ clearanceM: 4 }, { clearanceM: null }]);
+  });
+
+  test('a movable road 20 m from a seamark without a category does not open it', async () => {
+    const seamark = createPoint({ 'seamark:type': 'bridge', 'seamark:bridge:clearance_height': '2' }, 300);
+    const structures = await listStructures(seamark, createCrossingLine({ ...ROAD, bridge: 'movable' }, 320));
+    expect(structures).toMatchObject([{ fit: 'blocked' }, { passage: 'open' }]);
+  });
+
+  test('a roundabout crosses the water twice', async () => {
+    const roundabout = createOutline(createArea({ ...ROAD, junction: 'roundabout' }, 300, 360));
+    expect(await listStructures(roundabout)).toHaveLength(2);
   });
 
   test('a second road beside an opening bridge is a fixed bridge of unknown height', async () => {
@@ -136,6 +173,27 @@ describe('road and rail bridges', () => {
       createPoint(FIXED, 300),
     );
     expect(structures).toMatchObject([{ isMovable: false }]);
+  });
+});
+
+describe('bridge outlines', () => {
+  const OUTLINE = { man_made: 'bridge' };
+
+  test.each([OUTLINE, { building: 'bridge' }])('an area with %j is one bridge of unknown height', async tags => {
+    const area = createArea(tags, 300, 330);
+    expect(await listStructures(area, createOutline(area))).toMatchObject([{ kind: 'bridge', fit: 'unverified' }]);
+  });
+
+  test.each([
+    ['a road', createCrossingLine(ROAD, 305), { clearanceM: null }],
+    ['a fixed seamark', createPoint(FIXED, 305), { clearanceM: 4 }],
+    ['an opening seamark', createPoint(OPENING, 305), { passage: 'open' }],
+  ])('a wide outline adds nothing to %s inside it', async (_, feature, expectedStructure) => {
+    expect(await listStructures(createArea(OUTLINE, 300, 380), feature)).toMatchObject([expectedStructure]);
+  });
+
+  test('an outline beside an opening bridge is another bridge', async () => {
+    expect(await listStructures(createArea(OUTLINE, 315, 325), createPoint(OPENING, 300))).toHaveLength(2);
   });
 });
 

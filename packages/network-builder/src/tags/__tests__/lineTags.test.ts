@@ -44,6 +44,7 @@ test.each([
   [{ cemt: 'unknown' }, 'unknown', 'unknown'],
   [{ cemt: 'Va', boat: 'no' }, 'denied', 'denied'],
   [{ waterway: 'fairway' }, 'allowed', 'allowed'],
+  [{ boat: 'yes', 'motorboat:conditional': 'no @ (Nov-Mar; Su)' }, 'unknown', 'allowed'],
 ])('%j gives motorboats %s and canoes %s access', (tags, motorboatAccess, canoeAccess) => {
   expect(readCanal(tags).facts).toMatchObject({ motorboatAccess, canoeAccess });
 });
@@ -56,6 +57,17 @@ test.each([
   [{ depth: '3;2.5' }, { maxDraftM: 2.5 }],
   [{ depth: '-1.3' }, { maxDraftM: null }],
   [{ cemt: 'I' }, { hasCemtDepth: true, maxDraftM: null }],
+  [{ cemt: 'I', depth: 'unknown' }, { hasCemtDepth: true }],
+  [{ cemt: 'I', maxdraft: '~1.2' }, { hasCemtDepth: false }],
+  [
+    { cemt: 'I', 'maxdraft:conditional': '1.2 @ (Jun-Sep)' },
+    { hasCemtDepth: false, maxDraftM: null },
+  ],
+  [{ maxdraft: '2', 'maxdraft:conditional': '1.2 @ (Jun-Sep)' }, { maxDraftM: 1.2 }],
+  [{ maxdraft: '2', 'maxdraft:backward': '1.6' }, { maxDraftM: 1.6 }],
+  [{ maxdraft: '120' }, { maxDraftM: null }],
+  [{ 'maxheight:physical': '3' }, { clearanceM: 3 }],
+  [{ width: '2' }, { maxWidthM: 2 }],
   [{ cemt: 'VIb' }, { hasCemtDepth: true }],
   [{ cemt: '0' }, { hasCemtDepth: false }],
   [
@@ -78,12 +90,20 @@ test.each([
   [{ tunnel: 'culvert' }, true],
   [{ tunnel: 'culvert', canoe: 'yes' }, true],
   [{ tunnel: 'siphon' }, true],
+  [{ culvert: 'yes' }, true],
   [{ tunnel: 'culvert', boat: 'yes' }, false],
   [{ tunnel: 'culvert', lock: 'yes' }, false],
   [{ tunnel: 'yes' }, false],
 ])('%j gives isBarrier %s', (tags, isBarrier) => {
   expect(readCanal(tags).isBarrier).toBe(isBarrier);
 });
+
+test.each([{ covered: 'roof' }, { location: 'underground' }, { 'maxheight:conditional': '3 @ flood' }])(
+  '%j puts something of unknown height overhead',
+  tags => {
+    expect(readCanal(tags).cover).toMatchObject({ clearanceM: null });
+  },
+);
 
 test('a value that does not parse is reported', () => {
   const onUnparsedValue = jest.fn();

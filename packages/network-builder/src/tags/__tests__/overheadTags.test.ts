@@ -1,5 +1,6 @@
 import { createReader } from '../../__tests__/fixtures';
-import { readBridgeTags, readCableTags } from '../overheadTags';
+import { readBridgeTags } from '../bridgeTags';
+import { readCableTags } from '../utilityTags';
 
 function readSpans(spanTags, otherTags = {}) {
   const prefixed = Object.entries(spanTags).map(([key, value]) => [`seamark:bridge:${key}`, value]);
@@ -30,6 +31,25 @@ test('bridge:movable=lift makes an opening span a lift span', () => {
 test('bridge:movable=lift applies to an opening span that is not the first', () => {
   const spans = readSpans({ category: 'fixed', '2:category': 'opening' }, { 'bridge:movable': 'lift' });
   expect(spans).toMatchObject([{ type: 'fixed' }, { type: 'lift' }]);
+});
+
+test.each([
+  ['transporter', 'fixed'],
+  ['no', 'fixed'],
+  ['vertical_lift', 'lift'],
+  ['bascule', 'opening'],
+])('bridge=movable with bridge:movable=%s is of type %s', (mechanism, type) => {
+  const reader = createReader({ bridge: 'movable', 'bridge:movable': mechanism });
+  expect(readBridgeTags(reader).spans).toMatchObject([{ type }]);
+});
+
+test('a seamark height without seamark:type describes a bridge', () => {
+  const reader = createReader({ 'seamark:bridge:clearance_height': '3' });
+  expect(readBridgeTags(reader).spans).toMatchObject([{ clearanceM: 3 }]);
+});
+
+test('a height that is plausible only in centimetres is unknown', () => {
+  expect(readSpans({ clearance_height: '350' })).toMatchObject([{ clearanceM: null }]);
 });
 
 test('the hours of a further span are the hours of the bridge', () => {
@@ -79,5 +99,5 @@ test.each([
 ])('a cable with %j has the clearance %s', (tags, clearanceM) => {
   const prefixed = Object.entries(tags).map(([key, value]) => [`seamark:cable_overhead:${key}`, value]);
   const reader = createReader({ 'seamark:type': 'cable_overhead', ...Object.fromEntries(prefixed) });
-  expect(readCableTags(reader).spans).toMatchObject([{ clearanceM }]);
+  expect(readCableTags(reader, true).spans).toMatchObject([{ clearanceM }]);
 });
