@@ -21,15 +21,15 @@ function appendDelta(codes: number[], delta: number): void {
   codes.push(bits + 63);
 }
 
-/** Encodes lat, lon, lat, lon, and so on. It equals the codec's `encode`, without an array and a string a point. */
-export function encodeCoordinates(coordinates: ArrayLike<number>): string {
+/** Encodes lat, lon, lat, lon, and so on, as the codec's `encode` does, but without an array and a string a point. */
+export function encodeCoordinates(coordinates: ArrayLike<number>, unitsPerDegree: number): string {
   let encoded = '';
   let codes: number[] = [];
   let previousLat = 0;
   let previousLon = 0;
   for (let index = 0; index < coordinates.length; index += 2) {
-    const lat = toPolylineUnits(coordinates[index]);
-    const lon = toPolylineUnits(coordinates[index + 1]);
+    const lat = toPolylineUnits(coordinates[index] / unitsPerDegree);
+    const lon = toPolylineUnits(coordinates[index + 1] / unitsPerDegree);
     appendDelta(codes, lat - previousLat);
     appendDelta(codes, lon - previousLon);
     previousLat = lat;
@@ -45,7 +45,7 @@ export function encodeCoordinates(coordinates: ArrayLike<number>): string {
 export function encodePolyline(points: readonly LatLng[]): string {
   const coordinates: number[] = [];
   points.forEach(({ lat, lon }) => coordinates.push(lat, lon));
-  return encodeCoordinates(coordinates);
+  return encodeCoordinates(coordinates, 1);
 }
 
 export function decodePolyline(encoded: string): LatLng[] {

@@ -45,19 +45,19 @@ export function getStepPosition(waterways: Waterways, step: Step, distanceM: num
 
 /** Writes lat, lon pairs into an array that is allocated once; a long route has tens of thousands of points. */
 class GeometryWriter {
-  private readonly coordinates: Float64Array;
+  private readonly coordinates: Int32Array;
   private length = 0;
 
   constructor(
     private readonly waterways: Waterways,
     maxPointCount: number,
   ) {
-    this.coordinates = new Float64Array(2 * maxPointCount);
+    this.coordinates = new Int32Array(2 * maxPointCount);
   }
 
   addPosition({ lat, lon }: LatLng): void {
-    this.coordinates[this.length] = lat;
-    this.coordinates[this.length + 1] = lon;
+    this.coordinates[this.length] = Math.round(lat * COORDINATE_SCALE);
+    this.coordinates[this.length + 1] = Math.round(lon * COORDINATE_SCALE);
     this.length += 2;
   }
 
@@ -65,12 +65,17 @@ class GeometryWriter {
   addStoredPoints(startPoint: number, endPoint: number): void {
     const stored = this.waterways.loadCoordinates(Math.min(startPoint, endPoint), Math.max(startPoint, endPoint));
     const direction = endPoint < startPoint ? -1 : 1;
+    const { coordinates } = this;
+    let { length } = this;
     for (let point = startPoint; point !== endPoint + direction; point += direction) {
-      this.addPosition({ lat: stored[2 * point + 1] / COORDINATE_SCALE, lon: stored[2 * point] / COORDINATE_SCALE });
+      coordinates[length] = stored[2 * point + 1];
+      coordinates[length + 1] = stored[2 * point];
+      length += 2;
     }
+    this.length = length;
   }
 
-  getCoordinates(): Float64Array {
+  getCoordinates(): Int32Array {
     return this.coordinates.subarray(0, this.length);
   }
 }
@@ -90,8 +95,8 @@ function writeLineStep(waterways: Waterways, { edge, fromM, toM }: LineStep, wri
   writer.addPosition(to.position);
 }
 
-/** Returns the polyline from `start` along `steps`, as lat, lon, lat, lon, and so on; it has at least two points. */
-export function buildGeometry(waterways: Waterways, start: LatLng, steps: readonly Step[]): Float64Array {
+/** Returns at least two points, from `start` along `steps`, as lat, lon pairs multiplied by `COORDINATE_SCALE`. */
+export function buildGeometry(waterways: Waterways, start: LatLng, steps: readonly Step[]): Int32Array {
   const maxPointCount = steps.reduce((count, step) => count + getMaxPointCount(waterways, step), 2);
   const writer = new GeometryWriter(waterways, maxPointCount);
   writer.addPosition(start);

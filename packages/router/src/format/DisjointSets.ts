@@ -3,7 +3,10 @@ export class DisjointSets {
   private readonly parents: Uint32Array;
 
   constructor(size: number) {
-    this.parents = new Uint32Array(size).map((_, index) => index);
+    this.parents = new Uint32Array(size);
+    for (let element = 0; element < size; element += 1) {
+      this.parents[element] = element;
+    }
   }
 
   findRoot(element: number): number {

@@ -1,17 +1,19 @@
 import { fstatSync, openSync, readSync } from 'node:fs';
 
+import { reserveArray } from './reserveArray';
+
 export const PAGE_BYTE_LENGTH = 2 ** 16;
 
 /** A file whose pages are read on first use. It stays open, so replacing it cannot mix the pages of two versions. */
 export class PagedFile {
-  /** Zero wherever a page has not been read; the operating system commits memory only for the others. */
+  /** Zero wherever a page has not been read. */
   readonly bytes: Uint8Array;
   private readonly descriptor: number;
   private readonly isPageLoaded: Uint8Array;
 
   constructor(filePath: string) {
     this.descriptor = openSync(filePath, 'r');
-    this.bytes = new Uint8Array(fstatSync(this.descriptor).size);
+    this.bytes = reserveArray(Uint8Array, fstatSync(this.descriptor).size);
     this.isPageLoaded = new Uint8Array(Math.ceil(this.bytes.length / PAGE_BYTE_LENGTH));
   }
 

@@ -16,6 +16,9 @@ import {
   type WaterwaySections,
 } from './waterwayLayout';
 
+/** These are three quarters of the file and a request needs little of them, so they are read on demand. */
+const DEFERRED_SECTIONS = ['pointCoordinates', 'limitRecords', 'detailRecords', 'texts'] as const;
+
 const POINT_BYTE_LENGTH = 2 * Int32Array.BYTES_PER_ELEMENT;
 
 /** A run of consecutive points of one edge; both point indexes are inclusive. */
@@ -31,7 +34,7 @@ function toLatLng(coordinates: Int32Array, point: number): LatLng {
 
 /** Read access to the line network. Searches read `sections` directly. */
 export class Waterways {
-  readonly sections: Omit<WaterwaySections, 'pointCoordinates' | 'detailRecords'>;
+  readonly sections: Omit<WaterwaySections, (typeof DEFERRED_SECTIONS)[number]>;
   readonly nodeCount: number;
   readonly edgeCount: number;
   readonly factRecords: RecordTable<EdgeFacts>;
@@ -41,7 +44,7 @@ export class Waterways {
   private readonly chunkIndex: Flatbush | null;
   private readonly pointCoordinates: Int32Array;
 
-  /** @param loadRange Reads points and structure details on first use; omit it when `sections` is complete. */
+  /** @param loadRange Reads the deferred sections on first use; omit it when `sections` is complete. */
   constructor(
     sections: WaterwaySections,
     private readonly loadRange?: LoadSectionRange,
@@ -51,9 +54,9 @@ export class Waterways {
     this.nodeCount = sections.nodeComponents.length;
     this.edgeCount = sections.edgeLengthsM.length;
     this.factRecords = new RecordTable(sections.factRecords);
-    this.limitRecords = new RecordTable(sections.limitRecords);
+    this.limitRecords = new RecordTable(sections.limitRecords, loadRange);
     this.detailRecords = new RecordTable(sections.detailRecords, loadRange);
-    this.texts = new RecordTable(sections.texts);
+    this.texts = new RecordTable(sections.texts, loadRange);
     const { buffer, byteOffset } = sections.chunkIndex;
     this.chunkIndex = this.edgeCount === 0 ? null : Flatbush.from(buffer, byteOffset);
   }
@@ -107,9 +110,8 @@ export class Waterways {
   }
 }
 
-/** Points and structure details are two thirds of the file and a request needs few, so they are read on demand. */
 export function readWaterways(networkDirectory: string): Waterways {
   const filePath = path.join(networkDirectory, WATERWAY_FILE_NAME);
-  const { sections, loadRange } = openSectionFile(filePath, WATERWAY_LAYOUT, ['pointCoordinates', 'detailRecords']);
+  const { sections, loadRange } = openSectionFile(filePath, WATERWAY_LAYOUT, DEFERRED_SECTIONS);
   return new Waterways(sections, loadRange);
 }

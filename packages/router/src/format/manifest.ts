@@ -5,7 +5,7 @@ import { instantSchema } from '@keelway/domain/time';
 import { z } from 'zod';
 
 /** Increase this when the layout or meaning of any file in a network directory changes. */
-export const NETWORK_FORMAT_VERSION = 1;
+export const NETWORK_FORMAT_VERSION = 2;
 
 export const MANIFEST_FILE_NAME = 'manifest.json';
 

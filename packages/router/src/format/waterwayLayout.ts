@@ -8,7 +8,7 @@ export const WATERWAY_FILE_NAME = 'waterways.bin';
 export const COORDINATE_SCALE = 1e7;
 
 /** The spatial index has one box for each run of up to this many line segments of an edge. */
-export const CHUNK_SEGMENT_COUNT = 16;
+export const CHUNK_SEGMENT_COUNT = 64;
 
 /** Two offsets on an edge that differ by no more than this are the same position. */
 export const OFFSET_TOLERANCE_M = 0.5;

@@ -43,7 +43,7 @@ const MIN_LEG_LENGTH_M = 0.5;
 export class OpenWater {
   readonly mesh: WaterMesh;
   readonly joins: JoinIndex;
-  /** Created on first use: reserving its arrays triggers a full garbage collection, and many legs need no search. */
+  /** Created on first use, because many legs need no search. */
   private space?: SearchSpace;
   /** A request searches a leg again to explain a detour or to avoid a closure, and skips the stages that failed. */
   private readonly failedStages = new WeakMap<Snap, Set<object>>();

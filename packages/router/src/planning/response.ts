@@ -9,6 +9,7 @@ import { buildManeuvers } from '../assembly/maneuvers';
 import { formatWarningMessage } from '../assembly/messages';
 import { buildGeometry } from '../assembly/stepGeometry';
 import { toRouteKm, type Track } from '../assembly/Track';
+import { COORDINATE_SCALE } from '../format/waterwayLayout';
 import { clipNoticePeriods, getScheduleWindow, getServiceWindow, listTimeZones } from './schedule';
 import { getDraftHours, type TimedRoute } from './timeDraft';
 
@@ -75,6 +76,7 @@ export function describeRoute(
   const { draft, timing } = timed;
   const { track, route } = draft;
   const steps = track.steps.map(({ step }) => step);
+  const geometry = buildGeometry(track.waterways, track.path.snaps[0].position, steps);
   const scheduleWindow = getScheduleWindow(timed);
   const timeZones = listTimeZones(track, scheduleWindow);
   const { structures, hoursGaps } = completeStructures(timed, scheduleWindow);
@@ -85,7 +87,7 @@ export function describeRoute(
   }));
   const heights = [...structures, ...draft.segments, ...timed.notices.map(({ verdict }) => verdict)];
   return {
-    encodedGeometry: encodeCoordinates(buildGeometry(track.waterways, track.path.snaps[0].position, steps)),
+    encodedGeometry: encodeCoordinates(geometry, COORDINATE_SCALE),
     distanceKm: route.distanceKm,
     durationMin: getDurationMin(route),
     lockCount: structures.filter(({ passage }) => passage === 'lock').length,

@@ -42,7 +42,6 @@ export class Frontier {
     }
     this.costs[node] = cost;
     this.parentArcs[node] = parentArc;
-    this.queue.push(node, cost);
     return true;
   }
 

@@ -1,6 +1,7 @@
 import { NO_NODE } from '../format/waterwayLayout';
 import type { Waterways } from '../format/Waterways';
 import { BlockFilter } from './BlockFilter';
+import { CONTINUED_BLOCKING_COST } from './BoatCosts';
 import type { SearchCosts } from './CostModel';
 import { Frontier, NO_ARC } from './Frontier';
 import { type EdgePosition, findDirectLeg, type Link, listLinks } from './links';
@@ -31,8 +32,8 @@ export class LineSearch {
     this.meetingNode = NO_NODE;
     forward.clear();
     backward.clear();
-    outboundLinks.forEach(({ node, cost }) => this.reachNode(forward, backward, node, cost, NO_ARC));
-    inboundLinks.forEach(({ node, cost }) => this.reachNode(backward, forward, node, cost, NO_ARC));
+    outboundLinks.forEach(link => this.seedFrontier(forward, backward, link));
+    inboundLinks.forEach(link => this.seedFrontier(backward, forward, link));
     this.settleNodes(costs);
     return this.meetingNode === NO_NODE ? directLeg : this.buildLeg(outboundLinks, inboundLinks);
   }
@@ -49,11 +50,22 @@ export class LineSearch {
     }
   }
 
-  private reachNode(frontier: Frontier, opposite: Frontier, node: number, cost: number, parentArc: number): void {
-    if (frontier.relaxNode(node, cost, parentArc) && cost + opposite.costs[node] < this.bestCost) {
+  private seedFrontier(frontier: Frontier, opposite: Frontier, { node, cost }: Link): void {
+    if (this.reachNode(frontier, opposite, node, cost, NO_ARC)) {
+      frontier.queue.push(node, cost);
+    }
+  }
+
+  /** Returns whether this way to `node` is the cheapest so far. */
+  private reachNode(frontier: Frontier, opposite: Frontier, node: number, cost: number, parentArc: number): boolean {
+    if (!frontier.relaxNode(node, cost, parentArc)) {
+      return false;
+    }
+    if (cost + opposite.costs[node] < this.bestCost) {
       this.bestCost = cost + opposite.costs[node];
       this.meetingNode = node;
     }
+    return true;
   }
 
   /** `reversal` is 1 for the backward search, in which the boat travels each arc in reverse. */
@@ -68,9 +80,49 @@ export class LineSearch {
       const arc = nodeArcs[slot];
       const head = arcHeads[arc];
       if (this.blockFilter.admitsNode(head) && frontier.costs[head] > cost) {
-        this.reachNode(frontier, opposite, head, cost + costs.getArcCost(arc ^ reversal), arc);
+        this.followArcs(frontier, opposite, costs, reversal, arc);
       }
     }
+  }
+
+  /** Follows `firstArc` up to the next junction or obstacle. Most nodes offer no choice, and need not be queued. */
+  private followArcs(
+    frontier: Frontier,
+    opposite: Frontier,
+    costs: SearchCosts,
+    reversal: 0 | 1,
+    firstArc: number,
+  ): void {
+    const { arcHeads } = this.waterways.sections;
+    let cost = frontier.costs[arcHeads[firstArc ^ 1]];
+    for (let arc = firstArc; arc !== NO_ARC;) {
+      const head = arcHeads[arc];
+      const arcCost = costs.getArcCost(arc ^ reversal);
+      cost += arcCost;
+      if (!this.reachNode(frontier, opposite, head, cost, arc)) {
+        return;
+      }
+      arc = arcCost < CONTINUED_BLOCKING_COST ? this.findOnlyOnwardArc(arc) : NO_ARC;
+      if (arc === NO_ARC) {
+        frontier.queue.push(head, cost);
+      }
+    }
+  }
+
+  /** Returns the arc by which the search can go on after `arc`; `NO_ARC` unless there is exactly one. */
+  private findOnlyOnwardArc(arc: number): number {
+    const { nodeArcStarts, nodeArcs, arcHeads } = this.waterways.sections;
+    const node = arcHeads[arc];
+    let onwardArc = NO_ARC;
+    for (let slot = nodeArcStarts[node]; slot < nodeArcStarts[node + 1]; slot += 1) {
+      if (nodeArcs[slot] !== (arc ^ 1) && this.blockFilter.admitsNode(arcHeads[nodeArcs[slot]])) {
+        if (onwardArc !== NO_ARC) {
+          return NO_ARC;
+        }
+        onwardArc = nodeArcs[slot];
+      }
+    }
+    return onwardArc;
   }
 
   /** Follows the parents from the meeting node; returns their arcs and the link at which the frontier started. */

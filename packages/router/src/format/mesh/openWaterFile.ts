@@ -1,6 +1,7 @@
 import { existsSync, fstatSync, openSync, readSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { reserveArray } from '../reserveArray';
 import { readSectionFile, writeSectionFile } from '../sections';
 import { type MeshPoint, RECORD_LENGTH, WaterMesh } from './WaterMesh';
 
@@ -53,8 +54,7 @@ function openMesh(filePath: string, tileStarts: Uint32Array): WaterMesh {
   if (size !== triangleCount * RECORD_BYTE_LENGTH) {
     throw new Error(`${filePath} has ${size} bytes, expected ${triangleCount * RECORD_BYTE_LENGTH}`);
   }
-  // The operating system commits the pages of this array only when a tile is read into them.
-  const records = new Int32Array(triangleCount * RECORD_LENGTH);
+  const records = reserveArray(Int32Array, triangleCount * RECORD_LENGTH);
   return new WaterMesh(records, tileStarts, (firstTriangle, endTriangle) => {
     const byteOffset = firstTriangle * RECORD_BYTE_LENGTH;
     readSync(descriptor, records, byteOffset, (endTriangle - firstTriangle) * RECORD_BYTE_LENGTH, byteOffset);

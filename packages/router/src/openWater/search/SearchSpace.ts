@@ -1,6 +1,7 @@
 import FlatQueue from 'flatqueue';
 
 import type { WaterMesh } from '../../format/mesh/WaterMesh';
+import { reserveArray } from '../../format/reserveArray';
 import type { Waterways } from '../../format/Waterways';
 import { BlockFilter } from '../../search/BlockFilter';
 import type { JoinIndex } from '../JoinIndex';
@@ -8,11 +9,11 @@ import { MAX_VERTEX_COUNT, Vertices } from './Vertices';
 
 /** The labels and the queue of one search direction. */
 export class Labels {
-  readonly costs = new Float64Array(MAX_VERTEX_COUNT);
-  readonly parents = new Int32Array(MAX_VERTEX_COUNT);
+  readonly costs = reserveArray(Float64Array, MAX_VERTEX_COUNT);
+  readonly parents = reserveArray(Int32Array, MAX_VERTEX_COUNT);
   /** The arc or the triangle by which the search got from the parent to the vertex. */
-  readonly passages = new Int32Array(MAX_VERTEX_COUNT);
-  readonly isSettled = new Uint8Array(MAX_VERTEX_COUNT);
+  readonly passages = reserveArray(Int32Array, MAX_VERTEX_COUNT);
+  readonly isSettled = reserveArray(Uint8Array, MAX_VERTEX_COUNT);
   readonly queue = new FlatQueue<number>();
 
   /** `reversal` is 1 for the backward search, in which the boat travels each arc in reverse. */
@@ -25,7 +26,7 @@ export class SearchSpace {
   readonly blockFilter: BlockFilter;
   readonly forward = new Labels(0);
   readonly backward = new Labels(1);
-  readonly potentials = new Float64Array(MAX_VERTEX_COUNT);
+  readonly potentials = reserveArray(Float64Array, MAX_VERTEX_COUNT);
 
   constructor(
     readonly mesh: WaterMesh,

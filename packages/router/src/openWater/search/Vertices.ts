@@ -3,11 +3,11 @@ import { EARTH_RADIUS_M } from '@keelway/domain/geo';
 import { getIsometricLatitude, GRID_SIZE, type GridPoint } from '../../format/mesh/grid';
 import type { Join } from '../../format/mesh/openWaterFile';
 import type { MeshPoint, WaterMesh } from '../../format/mesh/WaterMesh';
+import { reserveArray } from '../../format/reserveArray';
 import { COORDINATE_SCALE } from '../../format/waterwayLayout';
 import type { Waterways } from '../../format/Waterways';
 import { getPortal, type Portal, STAND_OFF_M } from '../portal';
 
-/** The arrays are reserved at this size, but the operating system commits only the pages that a search uses. */
 export const MAX_VERTEX_COUNT = 3_000_000;
 
 /** A portal has one sample up to `singleM` of usable length, and else two and one more for each `spacingM`. */
@@ -53,16 +53,16 @@ function listSampleFractions(
 /** The vertices that one search has met, numbered in that order. The samples of a portal are consecutive. */
 export class Vertices {
   count = 0;
-  readonly kinds = new Uint8Array(MAX_VERTEX_COUNT);
+  readonly kinds = reserveArray(Uint8Array, MAX_VERTEX_COUNT);
   /** The node, the index into `points`, or the halfedge. */
-  readonly subjects = new Int32Array(MAX_VERTEX_COUNT);
+  readonly subjects = reserveArray(Int32Array, MAX_VERTEX_COUNT);
   /** For a sample: its position on the halfedge, the size of its portal's group, and the surcharge of a narrow gap. */
-  readonly fractions = new Float32Array(MAX_VERTEX_COUNT);
-  readonly sampleCounts = new Uint8Array(MAX_VERTEX_COUNT);
-  readonly surcharges = new Float32Array(MAX_VERTEX_COUNT);
+  readonly fractions = reserveArray(Float32Array, MAX_VERTEX_COUNT);
+  readonly sampleCounts = reserveArray(Uint8Array, MAX_VERTEX_COUNT);
+  readonly surcharges = reserveArray(Float32Array, MAX_VERTEX_COUNT);
   readonly points: WaterPoint[] = [];
   /** x, y and z of each vertex on the unit sphere. */
-  private readonly vectors = new Float64Array(3 * MAX_VERTEX_COUNT);
+  private readonly vectors = reserveArray(Float64Array, 3 * MAX_VERTEX_COUNT);
   // An element of these arrays is valid only if the vertex that it names has that subject, so they need no clearing.
   private readonly verticesByNode: Int32Array;
   private readonly verticesByHalfedge: Int32Array;
@@ -74,7 +74,7 @@ export class Vertices {
     private readonly waterways: Waterways,
   ) {
     this.verticesByNode = new Int32Array(waterways.nodeCount);
-    this.verticesByHalfedge = new Int32Array(4 * mesh.triangleCount);
+    this.verticesByHalfedge = reserveArray(Int32Array, 4 * mesh.triangleCount);
   }
 
   clear(isCoarse: boolean): void {
