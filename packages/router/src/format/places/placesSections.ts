@@ -11,6 +11,8 @@ import { listSearchTerms, splitSearchWords } from './searchTerms';
 
 /** A named water has one entry in each cell of this size that it has a point in. */
 const WATER_CELL_SIZE_DEG = 0.05;
+/** More than there are cells around the globe. */
+const WATER_CELL_COLUMN_COUNT = 10_000;
 
 /** The words, in the app's languages, that find a POI of each type whatever its name is. */
 const TYPE_TERMS: Record<PoiType, string[]> = {
@@ -29,19 +31,29 @@ interface LabelledEntry extends PlaceLabel {
   position: LatLng;
 }
 
+/** Returns a number that identifies the cell of a position. */
+function getCellKey(lon: number, lat: number): number {
+  return Math.floor(lat / WATER_CELL_SIZE_DEG) * WATER_CELL_COLUMN_COUNT + Math.floor(lon / WATER_CELL_SIZE_DEG);
+}
+
 function sampleWaters(waters: readonly NamedWater[]): LabelledEntry[] {
-  const getCellIndex = (degrees: number): number => Math.floor(degrees / WATER_CELL_SIZE_DEG);
-  const entriesByCell = new Map<string, LabelledEntry>();
+  const entries: LabelledEntry[] = [];
+  const cellKeysByName = new Map<string, Set<number>>();
   for (const { name, coordinates } of waters) {
-    for (let index = 0; name !== null && index < coordinates.length; index += 2) {
-      const position = { lon: coordinates[index], lat: coordinates[index + 1] };
-      const key = `${getCellIndex(position.lon)} ${getCellIndex(position.lat)} ${name}`;
-      if (!entriesByCell.has(key)) {
-        entriesByCell.set(key, { kind: 'waterway', name, position });
+    if (name === null) {
+      continue;
+    }
+    const cellKeys = cellKeysByName.get(name) ?? new Set<number>();
+    cellKeysByName.set(name, cellKeys);
+    for (let index = 0; index < coordinates.length; index += 2) {
+      const cellKey = getCellKey(coordinates[index], coordinates[index + 1]);
+      if (!cellKeys.has(cellKey)) {
+        cellKeys.add(cellKey);
+        entries.push({ kind: 'waterway', name, position: { lon: coordinates[index], lat: coordinates[index + 1] } });
       }
     }
   }
-  return [...entriesByCell.values()];
+  return entries;
 }
 
 function assertUniqueIds(pois: readonly Poi[]): void {
@@ -57,17 +69,20 @@ function assertUniqueIds(pois: readonly Poi[]): void {
 function buildTermSections(termsByEntry: string[][]): Pick<PlacesSections, 'terms' | 'termPostingStarts' | 'postings'> {
   const entriesByTerm = new Map<string, number[]>();
   termsByEntry.forEach((terms, entry) => {
-    for (const term of new Set(terms)) {
-      const entries = entriesByTerm.get(term) ?? [];
-      entries.push(entry);
-      entriesByTerm.set(term, entries);
+    for (const term of terms) {
+      const entries = entriesByTerm.get(term);
+      if (entries === undefined) {
+        entriesByTerm.set(term, [entry]);
+      } else if (entries.at(-1) !== entry) {
+        entries.push(entry);
+      }
     }
   });
   const sortedTerms = [...entriesByTerm].sort(([first], [second]) => (first < second ? -1 : 1));
   return {
     terms: Buffer.from(sortedTerms.map(([term]) => term).join(TERM_SEPARATOR)),
     termPostingStarts: getRangeStarts(sortedTerms.map(([, entries]) => entries.length)),
-    postings: Uint32Array.from(sortedTerms.flatMap(([, entries]) => entries)),
+    postings: new Uint32Array(sortedTerms.flatMap(([, entries]) => entries)),
   };
 }
 

@@ -28,6 +28,8 @@ export function splitSearchWords(text: string): string[] {
 
 /** Returns the terms that find `name`: its words, also spelled with digraphs ("lubeck" and "luebeck"). */
 export function listSearchTerms(name: string): string[] {
-  const digraphName = replaceLetters(name.normalize('NFC').toLowerCase(), DIGRAPHS);
-  return [...splitSearchWords(name), ...splitSearchWords(digraphName)];
+  const lowerCaseName = name.normalize('NFC').toLowerCase();
+  const digraphName = replaceLetters(lowerCaseName, DIGRAPHS);
+  const words = splitSearchWords(name);
+  return digraphName === lowerCaseName ? words : [...words, ...splitSearchWords(digraphName)];
 }
