@@ -81,6 +81,49 @@ it('applies the free limit once the entitlement has expired by the clock', async
   await expect(saveRoute(account)).rejects.toMatchObject({ code: 'ROUTE_LIMIT_REACHED' });
 });
 
+describe('replacedRouteId', () => {
+  const replaceRoute = (account, replacedRouteId) =>
+    saveRoute(account, { ...createSaveRouteRequest(), replacedRouteId });
+
+  it("takes the replaced route's slot at the free limit", async () => {
+    const account = await createFreeAccount();
+    await saveRoutes(account, 2);
+    const { route } = await saveRoute(account);
+
+    await replaceRoute(account, route.id);
+
+    expect(await countRoutes(account)).toBe(3);
+  });
+
+  it('deletes the replaced route with its chunks', async () => {
+    const account = await createFreeAccount();
+    const { route } = await saveRoute(account);
+
+    await replaceRoute(account, route.id);
+
+    await expect(readRoute(account, route.id)).rejects.toMatchObject({ code: 'NOT_FOUND' });
+    expect(await adminFirestore.collection(FIRESTORE_PATHS.routeChunks(account.uid, route.id)).listDocuments()).toEqual(
+      [],
+    );
+  });
+
+  it('frees no slot when that route does not exist', async () => {
+    const account = await createFreeAccount();
+    await saveRoutes(account, 3);
+
+    await expect(replaceRoute(account, randomUUID())).rejects.toMatchObject({ code: 'ROUTE_LIMIT_REACHED' });
+  });
+
+  it('leaves the route of another account', async () => {
+    const owner = await createFreeAccount();
+    const { route } = await saveRoute(owner);
+
+    await replaceRoute(await createFreeAccount(), route.id);
+
+    expect(await countRoutes(owner)).toBe(1);
+  });
+});
+
 it('saves a 5,000 km route with 5,000 structures and reads it back whole', async () => {
   const account = await createFreeAccount();
   const request = createSaveRouteRequest(createLongRoute());

@@ -42,6 +42,8 @@ export const saveRouteEndpoint = {
     name: routeNameSchema,
     ...plannedBoatFields,
     content: routeContentSchema,
+    /** A saved route that is deleted in the same transaction, and whose slot the new route takes. */
+    replacedRouteId: documentIdSchema.optional(),
   }),
   responseSchema: z.object({ route: savedRouteSchema }),
 } satisfies Endpoint;
