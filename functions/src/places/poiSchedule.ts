@@ -1,5 +1,5 @@
 import type { Poi, PoiSchedule } from '@keelway/domain/places';
-import { getUtcOffsetMin, type Interval, MS_PER_DAY, MS_PER_MINUTE, type UtcOffsetPeriods } from '@keelway/domain/time';
+import { fromWallClockMs, getUtcOffsetMin, type Interval, MS_PER_DAY, toWallClockMs, type UtcOffsetPeriods } from '@keelway/domain/time';
 import { getServiceHours } from '@keelway/router/hours';
 import { findTimeZone, getUtcOffsetPeriods } from '@keelway/router/time-zone';
 
@@ -8,12 +8,9 @@ const SCHEDULE_DAY_COUNT = 7;
 
 /** Returns the local days from the one that contains `nowMs`; a day with a change of offset is not 24 hours long. */
 function listLocalDays(utcOffsets: UtcOffsetPeriods, nowMs: number): Interval[] {
-  const getOffsetMs = (epochMs: number): number => getUtcOffsetMin(utcOffsets, epochMs) * MS_PER_MINUTE;
-  const firstDayNumber = Math.floor((nowMs + getOffsetMs(nowMs)) / MS_PER_DAY);
-  const getMidnightMs = (dayIndex: number): number => {
-    const wallClockMs = (firstDayNumber + dayIndex) * MS_PER_DAY;
-    return wallClockMs - getOffsetMs(wallClockMs - getOffsetMs(wallClockMs));
-  };
+  const getOffsetMin = (epochMs: number): number => getUtcOffsetMin(utcOffsets, epochMs);
+  const firstDayNumber = Math.floor(toWallClockMs(nowMs, getOffsetMin) / MS_PER_DAY);
+  const getMidnightMs = (dayIndex: number): number => fromWallClockMs((firstDayNumber + dayIndex) * MS_PER_DAY, getOffsetMin);
   return Array.from({ length: SCHEDULE_DAY_COUNT }, (_, dayIndex) => ({
     startMs: getMidnightMs(dayIndex),
     endMs: getMidnightMs(dayIndex + 1),

@@ -15,14 +15,18 @@ export type Bounds = z.infer<typeof boundsSchema>;
 
 /** Returns the smallest bounds that contain `points`, which must not be empty. */
 export function getBounds(points: readonly LatLng[]): Bounds {
-  const bounds = { west: Infinity, south: Infinity, east: -Infinity, north: -Infinity };
+  let west = Infinity;
+  let south = Infinity;
+  let east = -Infinity;
+  let north = -Infinity;
+  // On Hermes, comparisons take a third of the time of Math.min and Math.max.
   for (const { lat, lon } of points) {
-    bounds.west = Math.min(bounds.west, lon);
-    bounds.south = Math.min(bounds.south, lat);
-    bounds.east = Math.max(bounds.east, lon);
-    bounds.north = Math.max(bounds.north, lat);
+    west = lon < west ? lon : west;
+    south = lat < south ? lat : south;
+    east = lon > east ? lon : east;
+    north = lat > north ? lat : north;
   }
-  return bounds;
+  return { west, south, east, north };
 }
 
 export function isWithinBounds({ lat, lon }: LatLng, bounds: Bounds): boolean {

@@ -4,5 +4,6 @@ export * from './mercator';
 export * from './padBounds';
 export * from './polyline';
 export * from './roundPosition';
+export * from './routeLine';
 export * from './segment';
 export * from './spherical';

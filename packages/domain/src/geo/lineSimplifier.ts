@@ -7,77 +7,109 @@ const OUTSIDE_TOLERANCE_RATIO = 0.02;
 /** A longer chord is split in half: splitting a meander at its farthest vertex would take quadratic time. */
 const MAX_UNBALANCED_SPAN = 256;
 
-/** A node of the Douglas-Peucker tree: where to split a chord, and how far the line deviates from it. */
-interface Split {
-  index: number;
+/** A node of the Douglas-Peucker tree: the straight line between two vertices. */
+interface Chord {
+  startIndex: number;
+  endIndex: number;
+  splitIndex: number;
+  /** No vertex between the ends is farther than this from the chord. */
   deviation: number;
+  /** The chords before and after `splitIndex`; null until they are needed. */
+  halves: { first: Chord; second: Chord } | null;
 }
 
-export interface LineSimplifier {
+interface LineSimplifier {
   /** Returns at most `maxCount` ascending vertex indexes, exact to the pixel within `bounds` where the count allows. */
   selectIndexes(bounds: Bounds, zoom: number, maxCount: number): number[];
 }
 
-function findSplit(points: readonly MercatorPoint[], startIndex: number, endIndex: number): Split {
-  const start = points[startIndex];
-  const chordX = points[endIndex].x - start.x;
-  const chordY = points[endIndex].y - start.y;
+/** Returns the chord, to be split at its farthest vertex from `firstIndex` to `lastIndex`. */
+function measureChord(
+  points: readonly MercatorPoint[],
+  startIndex: number,
+  endIndex: number,
+  firstIndex: number,
+  lastIndex: number,
+): Chord {
+  const { x: startX, y: startY } = points[startIndex];
+  const chordX = points[endIndex].x - startX;
+  const chordY = points[endIndex].y - startY;
   const squaredLength = chordX * chordX + chordY * chordY || 1;
-  let index = startIndex + 1;
+  let splitIndex = firstIndex;
   let maxSquaredDistance = 0;
-  for (let candidate = startIndex + 1; candidate < endIndex; candidate += 1) {
-    const x = points[candidate].x - start.x;
-    const y = points[candidate].y - start.y;
-    const fraction = Math.max(0, Math.min(1, (x * chordX + y * chordY) / squaredLength));
-    const offsetX = x - fraction * chordX;
-    const offsetY = y - fraction * chordY;
+  for (let index = firstIndex; index <= lastIndex; index += 1) {
+    const point = points[index];
+    let offsetX = point.x - startX;
+    let offsetY = point.y - startY;
+    const fraction = (offsetX * chordX + offsetY * chordY) / squaredLength;
+    if (fraction >= 1) {
+      offsetX -= chordX;
+      offsetY -= chordY;
+    } else if (fraction > 0) {
+      offsetX -= fraction * chordX;
+      offsetY -= fraction * chordY;
+    }
     const squaredDistance = offsetX * offsetX + offsetY * offsetY;
     if (squaredDistance > maxSquaredDistance) {
       maxSquaredDistance = squaredDistance;
-      index = candidate;
+      splitIndex = index;
     }
   }
-  const isLong = endIndex - startIndex > MAX_UNBALANCED_SPAN;
-  return { index: isLong ? Math.floor((startIndex + endIndex) / 2) : index, deviation: Math.sqrt(maxSquaredDistance) };
+  return { startIndex, endIndex, splitIndex, deviation: Math.sqrt(maxSquaredDistance), halves: null };
+}
+
+function createChord(points: readonly MercatorPoint[], startIndex: number, endIndex: number): Chord {
+  if (endIndex - startIndex <= MAX_UNBALANCED_SPAN) {
+    return measureChord(points, startIndex, endIndex, startIndex + 1, endIndex - 1);
+  }
+  // A vertex is no farther from the chord than from its half, plus the middle vertex's distance. With that bound, each
+  // vertex is read once instead of once for each level of the tree.
+  const middleIndex = Math.floor((startIndex + endIndex) / 2);
+  const chord = measureChord(points, startIndex, endIndex, middleIndex, middleIndex);
+  const { first, second } = getHalves(points, chord);
+  chord.deviation += Math.max(first.deviation, second.deviation);
+  return chord;
+}
+
+function getHalves(points: readonly MercatorPoint[], chord: Chord): { first: Chord; second: Chord } {
+  chord.halves ??= {
+    first: createChord(points, chord.startIndex, chord.splitIndex),
+    second: createChord(points, chord.splitIndex, chord.endIndex),
+  };
+  return chord.halves;
 }
 
 /**
  * Simplifies a line for a viewport. The tolerance grows with a chord's distance from the viewport, so a shortcut
- * between two distant vertices is never drawn across the view. Splits are cached between viewports.
+ * between two distant vertices is never drawn across the view. Chords are cached between viewports.
  */
 export function createLineSimplifier(line: readonly LatLng[]): LineSimplifier {
   const points = line.map(projectToMercator);
-  const splitByChord = new Map<number, Split>();
-
-  function getSplit(startIndex: number, endIndex: number): Split {
-    const key = startIndex * points.length + endIndex;
-    const split = splitByChord.get(key) ?? findSplit(points, startIndex, endIndex);
-    splitByChord.set(key, split);
-    return split;
-  }
+  const rootChord = createChord(points, 0, points.length - 1);
 
   /** Stops as soon as it has more than `maxCount` indexes. */
   function collectIndexes(min: MercatorPoint, max: MercatorPoint, tolerance: number, maxCount: number): number[] {
-    const indexes = [0];
-    const pendingEndIndexes = [points.length - 1];
-    while (pendingEndIndexes.length > 0 && indexes.length <= maxCount) {
-      const startIndex = indexes[indexes.length - 1];
-      const endIndex = pendingEndIndexes[pendingEndIndexes.length - 1];
-      const { index, deviation } = getSplit(startIndex, endIndex);
+    function getViewportDistance({ startIndex, endIndex }: Chord): number {
       const start = points[startIndex];
       const end = points[endIndex];
-      const viewportDistance = Math.max(
+      return Math.max(
         0,
         Math.min(start.x, end.x) - max.x,
         min.x - Math.max(start.x, end.x),
         Math.min(start.y, end.y) - max.y,
         min.y - Math.max(start.y, end.y),
       );
-      if (deviation > tolerance + viewportDistance * OUTSIDE_TOLERANCE_RATIO) {
-        pendingEndIndexes.push(index);
+    }
+
+    const indexes = [0];
+    const pendingChords = [rootChord];
+    for (let chord = pendingChords.pop(); chord && indexes.length <= maxCount; chord = pendingChords.pop()) {
+      const excess = chord.deviation - tolerance;
+      if (excess > 0 && excess > getViewportDistance(chord) * OUTSIDE_TOLERANCE_RATIO) {
+        const { first, second } = getHalves(points, chord);
+        pendingChords.push(second, first);
       } else {
-        indexes.push(endIndex);
-        pendingEndIndexes.pop();
+        indexes.push(chord.endIndex);
       }
     }
     return indexes;

@@ -49,7 +49,8 @@ export function encodePolyline(points: readonly LatLng[]): string {
 }
 
 export function decodePolyline(encoded: string): LatLng[] {
-  return decode(encoded, POLYLINE_PRECISION).map(([lat, lon]) => ({ lat, lon }));
+  // Destructuring would create an iterator for each pair.
+  return decode(encoded, POLYLINE_PRECISION).map(pair => ({ lat: pair[0], lon: pair[1] }));
 }
 
 /** Returns the distance along the polyline from its first point to each point. */

@@ -7,10 +7,11 @@ export const METERS_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
 /** Great-circle distance on scalar degrees, for loops that must not allocate. */
 export function getHaversineM(latA: number, lonA: number, latB: number, lonB: number): number {
-  const latTerm = Math.sin(((latB - latA) * RADIANS_PER_DEGREE) / 2) ** 2;
-  const lonTerm = Math.sin(((lonB - lonA) * RADIANS_PER_DEGREE) / 2) ** 2;
-  const haversine = latTerm + Math.cos(latA * RADIANS_PER_DEGREE) * Math.cos(latB * RADIANS_PER_DEGREE) * lonTerm;
-  return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(Math.min(1, haversine)));
+  const latSine = Math.sin(((latB - latA) * RADIANS_PER_DEGREE) / 2);
+  const lonSine = Math.sin(((lonB - lonA) * RADIANS_PER_DEGREE) / 2);
+  const haversine =
+    latSine * latSine + Math.cos(latA * RADIANS_PER_DEGREE) * Math.cos(latB * RADIANS_PER_DEGREE) * (lonSine * lonSine);
+  return 2 * EARTH_RADIUS_M * Math.asin(haversine < 1 ? Math.sqrt(haversine) : 1);
 }
 
 export function getDistanceM(from: LatLng, to: LatLng): number {

@@ -1,4 +1,4 @@
-import { createLineSimplifier, decodePolyline, getBounds, type LatLng } from '../geo';
+import { createLineSimplifier, getBounds, getRouteLine, type LatLng } from '../geo';
 
 /** Many chart plotters refuse or truncate a route with more points. */
 const MAX_ROUTE_POINT_COUNT = 250;
@@ -42,7 +42,7 @@ function splitLine(points: readonly LatLng[]): LatLng[][] {
 
 /** Returns a GPX 1.1 document with the waypoints and one route, or several numbered ones for a long line. */
 export function writeGpx({ name, description, encodedGeometry, waypoints }: GpxRoute): string {
-  const line = decodePolyline(encodedGeometry);
+  const line = getRouteLine(encodedGeometry).points;
   const indexes = createLineSimplifier(line).selectIndexes(getBounds(line), SIMPLIFICATION_ZOOM, Infinity);
   const parts = splitLine(indexes.map(index => line[index]));
   return [
@@ -61,7 +61,7 @@ export function writeGpx({ name, description, encodedGeometry, waypoints }: GpxR
     ...parts.flatMap((points, partIndex) => [
       `<rte>${writeTextElement('name', parts.length === 1 ? name : `${name} ${partIndex + 1}/${parts.length}`)}`,
       ...points.map((point, index) =>
-        writePoint('rtept', point, writeTextElement('name', `${partIndex + 1}-${index + 1}`)),
+        writePoint('rtept', point, `<name>${partIndex + 1}-${index + 1}</name>`),
       ),
       '</rte>',
     ]),

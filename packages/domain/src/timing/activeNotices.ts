@@ -11,10 +11,8 @@ export interface ActiveNotice {
   reachedMs: number;
 }
 
-function listValidPeriods(subject: RouteSegment | RouteStructure, startMs: number, endMs: number): Closure[] {
-  return [...subject.closures, ...subject.restrictions].filter(
-    period => period.startMs <= endMs && period.endMs > startMs,
-  );
+function listValidPeriods({ closures, restrictions }: RouteSegment | RouteStructure, startMs: number, endMs: number): Closure[] {
+  return closures.concat(restrictions).filter(period => period.startMs <= endMs && period.endMs > startMs);
 }
 
 /** Identifies a notice at one location of a route, whatever the time. */

@@ -1,4 +1,4 @@
-import { decodePolyline, getCumulativeDistancesM, getPointAtDistance, METERS_PER_KM } from '../geo';
+import { getPointAtDistance, getRouteLine, METERS_PER_KM } from '../geo';
 import type { RouteResponse } from '../route';
 import { formatInstant, getUtcOffsetMin, type Interval } from '../time';
 import { getActiveNoticeKey, listActiveNotices } from './activeNotices';
@@ -85,19 +85,13 @@ function describeConditions(route: RouteResponse, timing: RouteTiming, scope: Ro
 }
 
 export function createPositionLookup(encodedGeometry: string): PositionLookup {
-  const points = decodePolyline(encodedGeometry);
-  const distancesM = getCumulativeDistancesM(points);
+  const { points, distancesM } = getRouteLine(encodedGeometry);
   return distanceKm => getPointAtDistance(points, distancesM, distanceKm * METERS_PER_KM);
 }
 
-/**
- * Prepares a route, as the server sent it, for timing other departures. Decoding the geometry is the costly part, so
- * keep the returned function for as long as the route.
- */
-export function createRouteTimer(
-  route: RouteResponse,
-  getPosition = createPositionLookup(route.encodedGeometry),
-): (options: TimingOptions) => RetimedRoute {
+/** Prepares a route, as the server sent it, for timing other departures. */
+export function createRouteTimer(route: RouteResponse): (options: TimingOptions) => RetimedRoute {
+  const getPosition = createPositionLookup(route.encodedGeometry);
   const plannedTiming = timeRoute(route, { departureMs: Date.parse(route.departureAt) });
   const otherWarnings = route.warnings.filter(warning => warning.code !== 'NIGHT');
 

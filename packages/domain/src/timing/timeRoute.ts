@@ -1,4 +1,5 @@
 import type { RouteResponse, RouteStructure } from '../route';
+import { findFirstIndex, sliceByDistance } from '../sorted';
 import { type Interval, MS_PER_HOUR, MS_PER_MINUTE } from '../time';
 import { getTravelMin, LOCK_DURATION_MIN, OPENING_WAIT_MIN } from './duration';
 
@@ -20,6 +21,7 @@ export interface TimingOptions {
   startKm?: number;
   /** Defaults to the destination. A structure exactly here is not passed. */
   endKm?: number;
+  /** In ascending order of `distanceKm`. A pause at a structure comes before it. */
   pauses?: readonly Pause[];
 }
 
@@ -55,17 +57,7 @@ export interface RouteTiming {
 }
 
 /** Returns a structure's operating periods in order, covering at least 72 hours from `arrivalMs`; null if unknown. */
-export type ServiceLookup = (structureIndex: number, arrivalMs: number) => readonly Interval[] | null;
-
-type RouteEvent = Pause | { distanceKm: number; structureIndex: number };
-
-function listEvents(route: TimeableRoute, startKm: number, endKm: number, pauses: readonly Pause[]): RouteEvent[] {
-  const passages = route.structures.map(({ distanceKm }, structureIndex) => ({ distanceKm, structureIndex }));
-  // The sort is stable, so a pause at a structure comes before it.
-  return [...pauses, ...passages]
-    .filter(({ distanceKm }) => distanceKm >= startKm && distanceKm < endKm)
-    .sort((first, second) => first.distanceKm - second.distanceKm);
-}
+type ServiceLookup = (structureIndex: number, arrivalMs: number) => readonly Interval[] | null;
 
 function timeStructure(
   { passage }: RouteStructure,
@@ -91,7 +83,8 @@ export function timeRoute(
   const timing: RouteTiming = { departureMs, arrivalMs: null, waitMin: 0, moves: [], structures: [], pauses: [] };
   let clockMs = departureMs;
   let positionKm = startKm;
-  let segmentIndex = 0;
+  let segmentIndex = findFirstIndex(route.segments, segment => segment.endKm > startKm);
+  let structureIndex = findFirstIndex(route.structures, structure => structure.distanceKm >= startKm);
   let hasHeadway = true;
 
   function travelTo(targetKm: number): void {
@@ -112,21 +105,27 @@ export function timeRoute(
     }
   }
 
-  for (const event of listEvents(route, startKm, endKm, pauses)) {
-    travelTo(event.distanceKm);
-    if ('resumeMs' in event) {
-      const resumeMs = Math.max(clockMs, event.resumeMs);
-      timing.pauses.push({ distanceKm: event.distanceKm, arrivalMs: clockMs, resumeMs });
-      clockMs = resumeMs;
-    } else {
-      const structure = route.structures[event.structureIndex];
-      const structureTiming = timeStructure(structure, event.structureIndex, clockMs, getServiceIntervals);
+  function passStructuresBefore(targetKm: number): void {
+    while (structureIndex < route.structures.length && route.structures[structureIndex].distanceKm < targetKm) {
+      const structure = route.structures[structureIndex];
+      travelTo(structure.distanceKm);
+      const structureTiming = timeStructure(structure, structureIndex, clockMs, getServiceIntervals);
       const lockMin = structure.passage === 'lock' ? LOCK_DURATION_MIN : 0;
       timing.structures.push(structureTiming);
       timing.waitMin += structureTiming.waitMin;
       clockMs += Math.round((structureTiming.waitMin + lockMin) * MS_PER_MINUTE);
+      structureIndex += 1;
     }
   }
+
+  for (const pause of sliceByDistance(pauses, startKm, endKm)) {
+    passStructuresBefore(pause.distanceKm);
+    travelTo(pause.distanceKm);
+    const resumeMs = Math.max(clockMs, pause.resumeMs);
+    timing.pauses.push({ distanceKm: pause.distanceKm, arrivalMs: clockMs, resumeMs });
+    clockMs = resumeMs;
+  }
+  passStructuresBefore(endKm);
   travelTo(endKm);
   timing.arrivalMs = hasHeadway ? clockMs : null;
   return timing;
@@ -134,7 +133,7 @@ export function timeRoute(
 
 /** Returns when the boat first reaches `distanceKm`, clamped to the timed part of the route. */
 export function getTimeAtDistance({ moves, departureMs }: RouteTiming, distanceKm: number): number {
-  const move = moves.find(({ endKm }) => endKm >= distanceKm);
+  const move = moves.at(findFirstIndex(moves, ({ endKm }) => endKm >= distanceKm));
   if (move === undefined) {
     return moves[moves.length - 1]?.endMs ?? departureMs;
   }

@@ -1,10 +1,10 @@
 import type { LatLng } from '../geo';
 import type { CorridorPoi } from '../places';
 import type { RouteResponse } from '../route';
+import { findFirstIndex, sliceByDistance } from '../sorted';
 import { getSunTimes, isSunDown } from '../sun';
-import { MS_PER_DAY, MS_PER_HOUR } from '../time';
+import { fromWallClockMs, MS_PER_DAY, MS_PER_HOUR, toWallClockMs, type UtcOffsetLookup } from '../time';
 import { getRouteUtcOffsetMin, getTimeAtDistance, type PositionLookup, type RouteTiming, timeRoute } from '../timing';
-import { fromWallClockMs, toWallClockMs, type UtcOffsetLookup } from './localTime';
 
 export const MOORING_TYPES = ['marina', 'berth', 'anchorage'] as const;
 /** How far from the route a mooring may lie. */
@@ -58,33 +58,35 @@ function getMorningDepartureMs(route: RouteResponse, { end, arrivalMs }: DayStag
 
 /** Returns the farthest of `ends` that the boat reaches by `deadlineMs`, in daylight if there is one. */
 function chooseEnd(ends: readonly StageEnd[], timing: RouteTiming, deadlineMs: number): StageEnd | undefined {
-  const firstLateIndex = ends.findIndex(end => getTimeAtDistance(timing, end.distanceKm) > deadlineMs);
-  const inTime = firstLateIndex === -1 ? ends : ends.slice(0, firstLateIndex);
-  const inDaylight = inTime.filter(end => !isSunDown(end.position, getTimeAtDistance(timing, end.distanceKm)));
-  const candidates = inDaylight.length > 0 ? inDaylight : inTime;
-  const farthest = candidates.at(-1);
+  const getArrivalMs = (end: StageEnd): number => getTimeAtDistance(timing, end.distanceKm);
+  const isInDaylight = (end: StageEnd): boolean => !isSunDown(end.position, getArrivalMs(end));
+  const inTimeCount = findFirstIndex(ends, end => getArrivalMs(end) > deadlineMs);
+  const farthestFirst = ends.slice(0, inTimeCount).reverse();
+  const farthestInDaylight = farthestFirst.find(isInDaylight);
+  const farthest = farthestInDaylight ?? farthestFirst.at(0);
   if (!farthest || farthest.kind === 'destination') {
     return farthest;
   }
   const { startKm } = timing.moves[0];
   const minPreferredKm = startKm + (farthest.distanceKm - startKm) * PREFERRED_DISTANCE_RATIO;
-  const preferred = candidates.filter(
-    ({ kind, distanceKm }) => (kind === 'marina' || kind === 'lock') && distanceKm >= minPreferredKm,
+  const preferred = farthestFirst.find(
+    end =>
+      (end.kind === 'marina' || end.kind === 'lock') &&
+      end.distanceKm >= minPreferredKm &&
+      (!farthestInDaylight || isInDaylight(end)),
   );
-  return preferred.at(-1) ?? farthest;
+  return preferred ?? farthest;
 }
 
-/** Returns the locks, and a point every kilometre, in route order. */
-function listUnmooredEnds(route: RouteResponse, getPosition: PositionLookup): StageEnd[] {
-  const locks = route.structures
+/** Returns the locks, and a point at every whole kilometre, from `startKm` up to `endKm` in route order. */
+function listUnmooredEnds(route: RouteResponse, getPosition: PositionLookup, startKm: number, endKm: number): StageEnd[] {
+  const locks = sliceByDistance(route.structures, startKm, endKm)
     .filter(structure => structure.kind === 'lock')
     .map(({ name, position, distanceKm }): StageEnd => ({ kind: 'lock', name, position, distanceKm }));
-  const marks = Array.from({ length: Math.floor(route.distanceKm) }, (_, distanceKm): StageEnd => ({
-    kind: 'unmoored',
-    name: null,
-    position: getPosition(distanceKm),
-    distanceKm,
-  }));
+  const marks: StageEnd[] = [];
+  for (let distanceKm = Math.ceil(startKm); distanceKm < endKm; distanceKm += 1) {
+    marks.push({ kind: 'unmoored', name: null, position: getPosition(distanceKm), distanceKm });
+  }
   return [...marks, ...locks].sort((first, second) => first.distanceKm - second.distanceKm);
 }
 
@@ -107,38 +109,37 @@ export function planDayStages(
     position: { lat, lon },
     distanceKm,
   }));
-  const unmooredEnds = listUnmooredEnds(route, getPosition);
+  const maxSpeedKmh = route.segments.reduce((max, segment) => Math.max(max, segment.effectiveSpeedKmh), 0);
+  // No day gets farther than this, so a stage reads only its own part of the route. The margin holds the nearest stop.
+  const maxStageKm = maxSpeedKmh * hoursPerDay * MAX_OVERRUN_RATIO + 3 * MIN_STAGE_KM;
 
   function planStage(startKm: number, startMs: number): DayStage {
-    const timing = timeRoute(route, { startKm, departureMs: startMs });
+    const endKm = Math.min(route.distanceKm, startKm + maxStageKm);
+    const timing = timeRoute(route, { startKm, endKm, departureMs: startMs });
     const deadlineMs = startMs + dayLengthMs;
-    const listAhead = (ends: StageEnd[]): StageEnd[] => [
-      ...ends.filter(
-        ({ distanceKm }) => distanceKm >= startKm + MIN_STAGE_KM && distanceKm <= route.distanceKm - MIN_STAGE_KM,
-      ),
-      destination,
-    ];
-    const mooringsAhead = listAhead(mooringEnds);
+    const firstStopKm = startKm + MIN_STAGE_KM;
+    const lastStopKm = Math.min(endKm, route.distanceKm - MIN_STAGE_KM);
+    const destinations = endKm === route.distanceKm ? [destination] : [];
+    const mooringsAhead = [...sliceByDistance(mooringEnds, firstStopKm, lastStopKm), ...destinations];
 
     function chooseEndWithoutMooring(): StageEnd {
-      if (getTimeAtDistance(timing, mooringsAhead[0].distanceKm) <= startMs + dayLengthMs * MAX_OVERRUN_RATIO) {
-        return mooringsAhead[0];
+      const overrunDeadlineMs = startMs + dayLengthMs * MAX_OVERRUN_RATIO;
+      const nextMooring = mooringsAhead.at(0);
+      if (nextMooring && getTimeAtDistance(timing, nextMooring.distanceKm) <= overrunDeadlineMs) {
+        return nextMooring;
       }
-      const unmooredAhead = listAhead(unmooredEnds);
+      const unmooredAhead = [...listUnmooredEnds(route, getPosition, firstStopKm, lastStopKm), ...destinations];
       return chooseEnd(unmooredAhead, timing, deadlineMs) ?? unmooredAhead[0];
     }
 
     const reachableEnd = chooseEnd(mooringsAhead, timing, deadlineMs);
     const end = reachableEnd ?? chooseEndWithoutMooring();
-    const locks = route.structures.filter(
-      ({ kind, distanceKm }) => kind === 'lock' && distanceKm >= startKm && distanceKm < end.distanceKm,
-    );
     return {
       startKm,
       end,
       departureMs: startMs,
       arrivalMs: getTimeAtDistance(timing, end.distanceKm),
-      lockCount: locks.length,
+      lockCount: sliceByDistance(route.structures, startKm, end.distanceKm).filter(({ kind }) => kind === 'lock').length,
       hasMooringInReach: reachableEnd !== undefined,
     };
   }

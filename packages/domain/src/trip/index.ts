@@ -3,7 +3,6 @@ export * from './currentStretches';
 export * from './dayStages';
 export * from './departures';
 export * from './durationBreakdown';
-export * from './localTime';
 export * from './pointOfSail';
 export * from './routeWind';
 export * from './stagedRoute';

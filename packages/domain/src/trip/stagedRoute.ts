@@ -14,7 +14,7 @@ export function createTripTimer(
   route: RouteResponse,
 ): (departureMs: number, stageSettings: StageSettings | null) => Trip {
   const getPosition = createPositionLookup(route.encodedGeometry);
-  const retime = createRouteTimer(route, getPosition);
+  const retime = createRouteTimer(route);
   return (departureMs, stageSettings) => {
     const stages = stageSettings ? planDayStages(route, getPosition, { ...stageSettings, departureMs }) : [];
     const pauses = stages.slice(1).map(stage => ({ distanceKm: stage.startKm, resumeMs: stage.departureMs }));

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { Endpoint } from '../api';
 import { latLngSchema } from '../geo';
+import { findFirstIndex } from '../sorted';
 import { instantSchema, MS_PER_HOUR, utcOffsetPeriodsSchema } from '../time';
 
 export const MAX_WEATHER_POSITION_COUNT = 12;
@@ -49,8 +50,8 @@ export const weatherEndpoint = {
 } satisfies Endpoint;
 
 /** Returns the hourly step nearest to `timeMs`, or null outside the forecast period. */
-export function findHourlyConditions(forecast: Forecast, timeMs: number): Conditions | null {
-  const stepAtOrAfter = forecast.hourly.find(step => step.timeMs >= timeMs - MS_PER_HOUR / 2);
+export function findHourlyConditions({ hourly }: Forecast, timeMs: number): Conditions | null {
+  const stepAtOrAfter = hourly.at(findFirstIndex(hourly, step => step.timeMs >= timeMs - MS_PER_HOUR / 2));
   return stepAtOrAfter && stepAtOrAfter.timeMs - timeMs <= MS_PER_HOUR / 2 ? stepAtOrAfter : null;
 }
 

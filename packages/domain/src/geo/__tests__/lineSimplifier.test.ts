@@ -10,6 +10,11 @@ test('a straight line keeps only its ends', () => {
   expect(createLineSimplifier(line).selectIndexes(getBounds(line), 10, 100)).toEqual([0, 3]);
 });
 
+test('one bend in a long straight line is kept', () => {
+  const line = Array.from({ length: 5000 }, (_, index) => ({ lat: index / 1000, lon: index === 1234 ? 5.01 : 5 }));
+  expect(createLineSimplifier(line).selectIndexes(getBounds(line), 10, 100)).toContain(1234);
+});
+
 test('a closed loop keeps its corners', () => {
   const loop = [
     [0, 0],

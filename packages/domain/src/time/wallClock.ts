@@ -1,4 +1,4 @@
-import { MS_PER_MINUTE } from '../time';
+import { MS_PER_MINUTE } from './instant';
 
 /** Returns a location's UTC offset at an instant. */
 export type UtcOffsetLookup = (epochMs: number) => number;
