@@ -1,4 +1,4 @@
-import { fromWallClockMs, toWallClockMs, type UtcOffsetLookup } from '@keelway/domain/trip';
+import { fromWallClockMs, toWallClockMs, type UtcOffsetLookup } from '@keelway/domain/time';
 import moment from 'moment';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,12 @@
 import type { Poi, PoiSchedule } from '@keelway/domain/places';
-import { fromWallClockMs, getUtcOffsetMin, type Interval, MS_PER_DAY, toWallClockMs, type UtcOffsetPeriods } from '@keelway/domain/time';
+import {
+  fromWallClockMs,
+  getUtcOffsetMin,
+  type Interval,
+  MS_PER_DAY,
+  toWallClockMs,
+  type UtcOffsetPeriods,
+} from '@keelway/domain/time';
 import { getServiceHours } from '@keelway/router/hours';
 import { findTimeZone, getUtcOffsetPeriods } from '@keelway/router/time-zone';
 
@@ -10,7 +17,8 @@ const SCHEDULE_DAY_COUNT = 7;
 function listLocalDays(utcOffsets: UtcOffsetPeriods, nowMs: number): Interval[] {
   const getOffsetMin = (epochMs: number): number => getUtcOffsetMin(utcOffsets, epochMs);
   const firstDayNumber = Math.floor(toWallClockMs(nowMs, getOffsetMin) / MS_PER_DAY);
-  const getMidnightMs = (dayIndex: number): number => fromWallClockMs((firstDayNumber + dayIndex) * MS_PER_DAY, getOffsetMin);
+  const getMidnightMs = (dayIndex: number): number =>
+    fromWallClockMs((firstDayNumber + dayIndex) * MS_PER_DAY, getOffsetMin);
   return Array.from({ length: SCHEDULE_DAY_COUNT }, (_, dayIndex) => ({
     startMs: getMidnightMs(dayIndex),
     endMs: getMidnightMs(dayIndex + 1),

@@ -1,4 +1,4 @@
-import { decodePolyline, getBounds, type LatLng } from '@keelway/domain/geo';
+import { getBounds, getRouteLine, type LatLng } from '@keelway/domain/geo';
 import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
@@ -47,7 +47,7 @@ function RouteResult({ route }: { route: PlannedRoute }): ReactElement {
   // The summary follows the day stages. Saving and live routing take the route as the server checked it.
   const timedRoute = { ...route, response: planning.trip.route };
   const bounds = useMemo(
-    () => getBounds([...decodePolyline(response.encodedGeometry), ...stops.map(stop => stop.position)]),
+    () => getBounds([...getRouteLine(response.encodedGeometry).points, ...stops.map(stop => stop.position)]),
     [response.encodedGeometry, stops],
   );
   const [initialCamera] = useState(() => fitCamera(bounds, windowSize));

@@ -60,9 +60,7 @@ export function writeGpx({ name, description, encodedGeometry, waypoints }: GpxR
     ),
     ...parts.flatMap((points, partIndex) => [
       `<rte>${writeTextElement('name', parts.length === 1 ? name : `${name} ${partIndex + 1}/${parts.length}`)}`,
-      ...points.map((point, index) =>
-        writePoint('rtept', point, `<name>${partIndex + 1}-${index + 1}</name>`),
-      ),
+      ...points.map((point, index) => writePoint('rtept', point, `<name>${partIndex + 1}-${index + 1}</name>`)),
       '</rte>',
     ]),
     '</gpx>',

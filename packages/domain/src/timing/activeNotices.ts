@@ -11,7 +11,11 @@ export interface ActiveNotice {
   reachedMs: number;
 }
 
-function listValidPeriods({ closures, restrictions }: RouteSegment | RouteStructure, startMs: number, endMs: number): Closure[] {
+function listValidPeriods(
+  { closures, restrictions }: RouteSegment | RouteStructure,
+  startMs: number,
+  endMs: number,
+): Closure[] {
   return closures.concat(restrictions).filter(period => period.startMs <= endMs && period.endMs > startMs);
 }
 

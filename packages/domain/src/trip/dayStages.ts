@@ -79,7 +79,12 @@ function chooseEnd(ends: readonly StageEnd[], timing: RouteTiming, deadlineMs: n
 }
 
 /** Returns the locks, and a point at every whole kilometre, from `startKm` up to `endKm` in route order. */
-function listUnmooredEnds(route: RouteResponse, getPosition: PositionLookup, startKm: number, endKm: number): StageEnd[] {
+function listUnmooredEnds(
+  route: RouteResponse,
+  getPosition: PositionLookup,
+  startKm: number,
+  endKm: number,
+): StageEnd[] {
   const locks = sliceByDistance(route.structures, startKm, endKm)
     .filter(structure => structure.kind === 'lock')
     .map(({ name, position, distanceKm }): StageEnd => ({ kind: 'lock', name, position, distanceKm }));
@@ -139,7 +144,8 @@ export function planDayStages(
       end,
       departureMs: startMs,
       arrivalMs: getTimeAtDistance(timing, end.distanceKm),
-      lockCount: sliceByDistance(route.structures, startKm, end.distanceKm).filter(({ kind }) => kind === 'lock').length,
+      lockCount: sliceByDistance(route.structures, startKm, end.distanceKm).filter(({ kind }) => kind === 'lock')
+        .length,
       hasMooringInReach: reachableEnd !== undefined,
     };
   }
