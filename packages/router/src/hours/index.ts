@@ -12,6 +12,7 @@ import {
   type OpenInterval,
   parseHours,
 } from './evaluateHours';
+import { omitHolidayRules } from './holidayRules';
 
 /** Hours are evaluated and cached in blocks of this length, counted from the epoch. */
 const BLOCK_LENGTH_MS = 4 * MS_PER_DAY;
@@ -62,6 +63,16 @@ function getParser(schedule: Schedule, offsetMin: number, epochMs: number): Open
   return parser;
 }
 
+/** The library recomputes a year's holidays for each rule and step, so those rules are left out where none applies. */
+function simplifySchedule(schedule: Schedule, { startMs, endMs }: Interval): Schedule {
+  const text = omitHolidayRules(schedule.text);
+  if (text === schedule.text) {
+    return schedule;
+  }
+  const holidays = evaluateSchedule({ ...schedule, text: 'PH' }, { startMs: startMs - MS_PER_DAY, endMs });
+  return holidays?.intervals.length === 0 ? { ...schedule, text } : schedule;
+}
+
 function evaluateBlock(schedule: Schedule, block: Interval): OpenInterval[] | null {
   const periods = getUtcOffsetPeriods(schedule.timeZone, block);
   try {
@@ -83,17 +94,14 @@ function appendInterval(intervals: Interval[], { startMs, endMs }: Interval): vo
   }
 }
 
-/** Evaluates `opening_hours` text in the time zone and country of `position`; null if it does not parse. */
-export function getServiceHours(text: string, position: LatLng, window: Interval): ServiceHours | null {
-  const schedule = createSchedule(text, position);
+function evaluateSchedule(schedule: Schedule, window: Interval): ServiceHours | null {
   const scheduleKey = JSON.stringify(schedule);
   const hours: ServiceHours = { intervals: [], isCertain: true };
   const firstBlockMs = Math.floor(window.startMs / BLOCK_LENGTH_MS) * BLOCK_LENGTH_MS;
   for (let blockMs = firstBlockMs; blockMs < window.endMs; blockMs += BLOCK_LENGTH_MS) {
     const key = `${blockMs} ${scheduleKey}`;
-    const block = blocks.get(key) ?? {
-      intervals: evaluateBlock(schedule, { startMs: blockMs, endMs: blockMs + BLOCK_LENGTH_MS }),
-    };
+    const period = { startMs: blockMs, endMs: blockMs + BLOCK_LENGTH_MS };
+    const block = blocks.get(key) ?? { intervals: evaluateBlock(simplifySchedule(schedule, period), period) };
     blocks.set(key, block);
     if (block.intervals === null) {
       return null;
@@ -108,4 +116,9 @@ export function getServiceHours(text: string, position: LatLng, window: Interval
     }
   }
   return hours;
+}
+
+/** Evaluates `opening_hours` text in the time zone and country of `position`; null if it does not parse. */
+export function getServiceHours(text: string, position: LatLng, window: Interval): ServiceHours | null {
+  return evaluateSchedule(createSchedule(text, position), window);
 }

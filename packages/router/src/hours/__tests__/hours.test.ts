@@ -54,3 +54,11 @@ test('text that does not parse gives null', () => {
 test('an open end is not certain', () => {
   expect(getServiceHours('08:00+', COLOGNE, createWindow('2027-06-15')).isCertain).toBe(false);
 });
+
+test('a rule for public holidays applies on a holiday among ordinary days', () => {
+  const starts = listStarts('08:00-18:00; Dec 01-Dec 31 PH off', MAASTRICHT, createWindow('2027-12-15', 20));
+  const closedDays = ['2027-12-24', '2027-12-25', '2027-12-26', '2027-12-27'].filter(
+    day => !starts.includes(`${day}T07:00:00.000Z`),
+  );
+  expect(closedDays).toEqual(['2027-12-25', '2027-12-26']);
+});
