@@ -13,6 +13,8 @@ import { OFFLINE_ENVIRONMENT } from './admin';
 import { getDevSettings } from './standIns';
 
 const DISCOVERY_TIMEOUT_SEC = 120;
+/** The emulator starts a process for each concurrent call; its default of 50 exhausts a workstation. Others queue. */
+const MAX_CONCURRENT_CALL_COUNT = 8;
 const LOAD_FAILURE_PATTERN = /Failed to load function definition/;
 /** The lines that are printed as well as logged: reloads, emulator errors and the functions' own error logs. */
 const PRINTED_LINE_PATTERN = /Loaded functions definitions|^⬢|"severity":"ERROR"/;
@@ -67,6 +69,7 @@ export async function startEmulators(session: Session, options: EmulatorOptions)
       ...getDevSettings(ports),
       TMPDIR: temporaryDirectory,
       FUNCTIONS_DISCOVERY_TIMEOUT: String(DISCOVERY_TIMEOUT_SEC),
+      FUNCTIONS_EMULATOR_PARALLEL: String(MAX_CONCURRENT_CALL_COUNT),
       // Discovery through a file; the default takes a random port, which can be another server's.
       FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
     },
