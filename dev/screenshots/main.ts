@@ -1,4 +1,3 @@
-import { existsSync } from 'node:fs';
 import { mkdir, readdir } from 'node:fs/promises';
 import path from 'node:path';
 
@@ -12,11 +11,11 @@ import { buildDevNetwork } from '../network/buildDevNetwork';
 import { getPreviewPort } from '../ports';
 import { startPreview } from '../preview/startPreview';
 import { runSession, type Session } from '../process/session';
+import { findChromium } from './findChromium';
 import { runScene } from './runScene';
 import type { Scene } from './scene';
 
 const SCENE_DIRECTORY = path.join(__dirname, 'scenes');
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
 const program = new Command('screenshots')
   .argument('[pattern]', 'run only the scenes whose name matches this regular expression', '')
@@ -26,16 +25,6 @@ const program = new Command('screenshots')
   .option('--scenes <file>', 'take the scenes from this module instead of dev/screenshots/scenes')
   .parse();
 const options = program.opts<{ output: string; attach?: true; quick?: true; scenes?: string }>();
-
-function findChromium(): string {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
-  const candidates = CHROMIUM_COMMANDS.flatMap(command => directories.map(directory => path.join(directory, command)));
-  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(candidate => existsSync(candidate));
-  if (!executablePath) {
-    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
-  }
-  return executablePath;
-}
 
 async function loadScenes(pattern: RegExp): Promise<Scene[]> {
   const files = options.scenes
