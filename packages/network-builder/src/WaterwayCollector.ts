@@ -5,13 +5,13 @@ import type { LineString, Position } from 'geojson';
 import { clipPolyline } from 'lineclip';
 
 import { applyTypicalFlow } from './flow/typicalFlow';
-import { getAreaRings, listPaths } from './geometry/positions';
+import { getAreaRings, getPathBounds } from './geometry/positions';
 import { SegmentGraph } from './graph/SegmentGraph';
 import { VertexTable } from './graph/VertexTable';
 import { isClosedLine, type SimpleGeometry } from './input/sourceFeature';
 import { type LimitSite, readLimitSite } from './structures/limitSites';
 import { LockFeatures } from './structures/LockFeatures';
-import { type OverheadFeature, readOverheadFeatures } from './structures/overheadFeature';
+import { type OverheadFeature, readOverheadFeatures } from './structures/OverheadFeature';
 import { isProhibitedArea } from './tags/access';
 import { isAreaOutline, readLineAttributes } from './tags/lineTags';
 import type { TagReader } from './tags/TagReader';
@@ -26,9 +26,9 @@ export class WaterwayCollector {
   readonly barriers: SimpleGeometry[] = [];
   /** The rings of each area that no boat may enter. */
   readonly prohibitedAreas: Position[][][] = [];
-  private readonly overheadStarts = new VertexTable();
-  /** By the index of their first position in `overheadStarts`. */
-  private readonly overheadsByStart: OverheadFeature[][] = [];
+  private readonly overheadCorners = new VertexTable();
+  /** By the index, in `overheadCorners`, of the south-west corner of their bounds. */
+  private readonly overheadsByCorner: OverheadFeature[][] = [];
 
   constructor(private readonly bounds: Bounds) {}
 
@@ -63,6 +63,10 @@ export class WaterwayCollector {
 
   private clipLine(coordinates: Position[]): Position[][] {
     const { west, south, east, north } = this.bounds;
+    const box = getPathBounds(coordinates);
+    if (box.west >= west && box.south >= south && box.east <= east && box.north <= north) {
+      return [coordinates];
+    }
     return clipPolyline(
       coordinates.map(([lon, lat]) => [lon, lat]),
       [west, south, east, north],
@@ -71,10 +75,11 @@ export class WaterwayCollector {
 
   /** Overlapping extracts repeat features. */
   private addDistinctOverhead(feature: OverheadFeature): void {
-    const start = this.overheadStarts.addVertex(listPaths(feature.geometry)[0][0]);
-    const neighbors = this.overheadsByStart.at(start) ?? [];
+    const { west, south } = feature.getBounds();
+    const corner = this.overheadCorners.addVertex([west, south]);
+    const neighbors = this.overheadsByCorner.at(corner) ?? [];
     if (!neighbors.some(neighbor => isDeepStrictEqual(neighbor, feature))) {
-      this.overheadsByStart[start] = [...neighbors, feature];
+      this.overheadsByCorner[corner] = [...neighbors, feature];
       this.overheads.push(feature);
     }
   }

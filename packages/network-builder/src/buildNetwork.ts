@@ -5,9 +5,9 @@ import { writeManifest, writeOpenWater, writePlaces, writeWaterways } from '@kee
 
 import { BuildError } from './BuildError';
 import { buildWaterways, type WaterwayResult } from './buildWaterways';
-import { intersectsBounds } from './geometry/positions';
+import { areBoundsIntersecting, getGeometryBounds } from './geometry/positions';
+import { buildChains } from './graph/buildChains';
 import { ChainIndex } from './graph/ChainIndex';
-import { buildChains } from './graph/chains';
 import { assertReadableSource, readSource } from './input/readSource';
 import type { FeatureHandler } from './input/sourceFeature';
 import { buildOpenWater, loadTideStations, OpenWaterCollector, type TideStation } from './openWater';
@@ -67,7 +67,7 @@ export async function buildNetwork(options: BuildOptions): Promise<BuildReport> 
     await readSource(
       filePath,
       feature => {
-        if (intersectsBounds(feature.geometry, bounds)) {
+        if (areBoundsIntersecting(getGeometryBounds(feature.geometry), bounds)) {
           featureCount += 1;
           onFeature(feature);
         }

@@ -9,7 +9,7 @@ import { ChamberFinder } from './structures/chambers';
 import { placeCovers } from './structures/covers';
 import { placeLimitSites } from './structures/limitSites';
 import { placeLocks } from './structures/locks';
-import type { OverheadFeature } from './structures/overheadFeature';
+import type { OverheadFeature } from './structures/OverheadFeature';
 import { type OverheadPoint, placeOverheads } from './structures/overheads';
 import type { WaterwayCollector } from './WaterwayCollector';
 

@@ -1,11 +1,11 @@
-import { type Bounds, getBounds, getCumulativeDistancesM, getPointAtDistance, type LatLng } from '@keelway/domain/geo';
+import { type Bounds, getCumulativeDistancesM, getPointAtDistance, type LatLng } from '@keelway/domain/geo';
 import type { Point, Position } from 'geojson';
 import pointInPolygon from 'point-in-polygon-hao';
 
 import { isClosedLine, type SimpleGeometry } from '../input/sourceFeature';
 
-export function convertToLatLng([lon, lat]: Position): LatLng {
-  return { lat, lon };
+export function convertToLatLng(position: Position): LatLng {
+  return { lat: position[1], lon: position[0] };
 }
 
 export function convertToPoint({ lat, lon }: LatLng): Point {
@@ -32,21 +32,37 @@ export function isInsideRings({ lat, lon }: LatLng, rings: Position[][]): boolea
 }
 
 export function getPathBounds(path: Position[]): Bounds {
-  return getBounds(path.map(convertToLatLng));
+  let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const position of path) {
+    west = Math.min(west, position[0]);
+    east = Math.max(east, position[0]);
+    south = Math.min(south, position[1]);
+    north = Math.max(north, position[1]);
+  }
+  return { west, south, east, north };
 }
 
 /** Returns a point itself, the point halfway along an open line, or the centre of an area's bounding box. */
 export function getCenter(geometry: SimpleGeometry): LatLng {
-  const points = listPaths(geometry)[0].map(convertToLatLng);
-  if (getAreaRings(geometry)) {
-    const { west, south, east, north } = getBounds(points);
+  if (geometry.type === 'Point') {
+    return convertToLatLng(geometry.coordinates);
+  }
+  const [path] = listPaths(geometry);
+  if (isClosedLine(path)) {
+    const { west, south, east, north } = getPathBounds(path);
     return { lat: (south + north) / 2, lon: (west + east) / 2 };
   }
+  const points = path.map(convertToLatLng);
   const distancesM = getCumulativeDistancesM(points);
   return getPointAtDistance(points, distancesM, distancesM[points.length - 1] / 2);
 }
 
-export function intersectsBounds(geometry: SimpleGeometry, bounds: Bounds): boolean {
-  const { west, south, east, north } = getPathBounds(listPaths(geometry)[0]);
-  return west <= bounds.east && east >= bounds.west && south <= bounds.north && north >= bounds.south;
+export function areBoundsIntersecting(first: Bounds, second: Bounds): boolean {
+  return (
+    first.west <= second.east && first.east >= second.west && first.south <= second.north && first.north >= second.south
+  );
+}
+
+export function getGeometryBounds(geometry: SimpleGeometry): Bounds {
+  return getPathBounds(listPaths(geometry)[0]);
 }

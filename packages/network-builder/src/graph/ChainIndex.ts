@@ -2,7 +2,8 @@ import { type Bounds, getBounds, type LatLng, padBounds, projectOntoSegment } fr
 import Flatbush from 'flatbush';
 import type { Position } from 'geojson';
 
-import { convertToLatLng, getPathBounds, isInsideRings, listPaths } from '../geometry/positions';
+import { getFlatBounds, getFlatPoint } from '../geometry/flatCoordinates';
+import { areBoundsIntersecting, convertToLatLng, getPathBounds, isInsideRings, listPaths } from '../geometry/positions';
 import { findIntersection } from '../geometry/segments';
 import type { SimpleGeometry } from '../input/sourceFeature';
 import { ChainItems } from './ChainItems';
@@ -24,6 +25,8 @@ export const ON_LINE_RADIUS_M = 2;
 /** The index has one box for each run of up to this many segments. */
 const CHUNK_SEGMENT_COUNT = 16;
 
+type SegmentVisitor = (chain: Chain, segment: number, from: LatLng, to: LatLng) => void;
+
 function createLocation(chain: Chain, segment: number, fraction: number): ChainLocation {
   const { offsetsM } = chain;
   return { chain, offsetM: offsetsM[segment] + fraction * (offsetsM[segment + 1] - offsetsM[segment]) };
@@ -38,36 +41,43 @@ function isSameLocation(first: ChainLocation, second: ChainLocation): boolean {
 
 /** Finds where points, lines and areas meet the chains. */
 export class ChainIndex {
-  private readonly chunks: { chain: Chain; firstSegment: number }[] = [];
+  private readonly chunks: { chain: Chain; firstSegment: number; endSegment: number }[] = [];
   private readonly tree: Flatbush | null = null;
 
   constructor(readonly chains: readonly Chain[]) {
     for (const chain of chains) {
-      for (let firstSegment = 0; firstSegment < chain.points.length - 1; firstSegment += CHUNK_SEGMENT_COUNT) {
-        this.chunks.push({ chain, firstSegment });
+      const segmentCount = chain.offsetsM.length - 1;
+      for (let firstSegment = 0; firstSegment < segmentCount; firstSegment += CHUNK_SEGMENT_COUNT) {
+        this.chunks.push({
+          chain,
+          firstSegment,
+          endSegment: Math.min(firstSegment + CHUNK_SEGMENT_COUNT, segmentCount),
+        });
       }
     }
     if (this.chunks.length === 0) {
       return;
     }
     this.tree = new Flatbush(this.chunks.length);
-    for (const { chain, firstSegment } of this.chunks) {
-      const bounds = getBounds(chain.points.slice(firstSegment, firstSegment + CHUNK_SEGMENT_COUNT + 1));
+    for (const { chain, firstSegment, endSegment } of this.chunks) {
+      const bounds = getFlatBounds(chain.coordinates, firstSegment, endSegment + 1);
       this.tree.add(bounds.west, bounds.south, bounds.east, bounds.north);
     }
     this.tree.finish();
+  }
+
+  /** Returns false only if no chain touches `bounds`. */
+  hasChainNear(bounds: Bounds): boolean {
+    const { west, south, east, north } = padBounds(bounds, OFFSET_TOLERANCE_M);
+    return this.tree !== null && this.tree.search(west, south, east, north).length > 0;
   }
 
   /** Returns the nearest location within `radiusM` of `point`; null if there is none. */
   findNearest(point: LatLng, radiusM: number): ChainLocation | null {
     let nearest: ChainLocation | null = null;
     let nearestDistanceM = radiusM;
-    this.visitSegments(padBounds(getBounds([point]), radiusM), (chain, segment) => {
-      const { fraction, offsetM: distanceM } = projectOntoSegment(
-        point,
-        chain.points[segment],
-        chain.points[segment + 1],
-      );
+    this.visitSegments(padBounds(getBounds([point]), radiusM), (chain, segment, from, to) => {
+      const { fraction, offsetM: distanceM } = projectOntoSegment(point, from, to);
       if (distanceM <= nearestDistanceM) {
         nearest = createLocation(chain, segment, fraction);
         nearestDistanceM = distanceM;
@@ -82,8 +92,8 @@ export class ChainIndex {
     for (const points of paths.map(path => path.map(convertToLatLng))) {
       for (let index = 1; index < points.length; index += 1) {
         const [start, end] = [points[index - 1], points[index]];
-        this.visitSegments(padBounds(getBounds([start, end]), OFFSET_TOLERANCE_M), (chain, segment) => {
-          const fraction = findIntersection(chain.points[segment], chain.points[segment + 1], start, end);
+        this.visitSegments(padBounds(getBounds([start, end]), OFFSET_TOLERANCE_M), (chain, segment, from, to) => {
+          const fraction = findIntersection(from, to, start, end);
           const location = fraction === null ? null : createLocation(chain, segment, fraction);
           if (location && !crossings.some(crossing => isSameLocation(crossing, location))) {
             crossings.push(location);
@@ -119,12 +129,14 @@ export class ChainIndex {
     });
   }
 
-  private visitSegments({ west, south, east, north }: Bounds, visit: (chain: Chain, segment: number) => void): void {
-    for (const chunkIndex of this.tree?.search(west, south, east, north) ?? []) {
-      const { chain, firstSegment } = this.chunks[chunkIndex];
-      const endSegment = Math.min(firstSegment + CHUNK_SEGMENT_COUNT, chain.points.length - 1);
+  /** Visits each segment whose box intersects `bounds`. */
+  private visitSegments(bounds: Bounds, visit: SegmentVisitor): void {
+    for (const chunkIndex of this.tree?.search(bounds.west, bounds.south, bounds.east, bounds.north) ?? []) {
+      const { chain, firstSegment, endSegment } = this.chunks[chunkIndex];
       for (let segment = firstSegment; segment < endSegment; segment += 1) {
-        visit(chain, segment);
+        if (areBoundsIntersecting(getFlatBounds(chain.coordinates, segment, segment + 2), bounds)) {
+          visit(chain, segment, getFlatPoint(chain.coordinates, segment), getFlatPoint(chain.coordinates, segment + 1));
+        }
       }
     }
   }

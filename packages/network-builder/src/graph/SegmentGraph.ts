@@ -26,7 +26,8 @@ export class SegmentGraph {
     const attributes = this.internAttributes(lineAttributes);
     const vertices = coordinates.map(position => this.vertices.addVertex(position));
     for (let index = 1; index < vertices.length; index += 1) {
-      const [from, to] = [vertices[index - 1], vertices[index]];
+      const from = vertices[index - 1];
+      const to = vertices[index];
       if (from < to) {
         this.addSegment(from, to, attributes);
       } else if (to < from) {
@@ -41,7 +42,7 @@ export class SegmentGraph {
     return arc & 1 ? this.segments.getSecond(arc >> 1) : this.segments.getFirst(arc >> 1);
   }
 
-  /** Equal attributes are the same object. */
+  /** Successive arcs of one line have the same object. */
   getArcAttributes(arc: number): LineAttributes {
     const attributes = this.segmentAttributes[arc >> 1];
     return arc & 1 ? this.getReversed(attributes) : attributes;
@@ -64,8 +65,8 @@ export class SegmentGraph {
   private getReversed(attributes: LineAttributes): LineAttributes {
     let reversed = this.reversedAttributes.get(attributes);
     if (reversed === undefined) {
-      reversed = this.internAttributes(reverseAttributes(attributes));
-      this.reversedAttributes.set(attributes, reversed);
+      reversed = reverseAttributes(attributes);
+      this.reversedAttributes.set(attributes, reversed).set(reversed, attributes);
     }
     return reversed;
   }

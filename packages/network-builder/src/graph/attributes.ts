@@ -11,6 +11,9 @@ const FLOW_SOURCE_RANKS = { none: 0, typical: 1, mapped: 2 };
 /** Returns the attributes of the same line drawn in the opposite direction. */
 export function reverseAttributes(attributes: LineAttributes): LineAttributes {
   const { flowKmh, direction } = attributes.facts;
+  if (flowKmh === 0 && direction === 'both') {
+    return attributes;
+  }
   const facts = { ...attributes.facts, flowKmh: 0 - flowKmh, direction: OPPOSITE_DIRECTIONS[direction] };
   return { ...attributes, facts };
 }

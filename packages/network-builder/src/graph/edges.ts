@@ -1,8 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { slicePolyline } from '@keelway/domain/geo';
+import { findEdgeIndex, slicePolyline } from '@keelway/domain/geo';
 import type { EdgeFacts, EdgeModel, StructureModel, WaterwayModel } from '@keelway/router/format';
 
+import { flattenPoints, listFlatPoints } from '../geometry/flatCoordinates';
 import { ChainItems } from './ChainItems';
 import {
   type Chain,
@@ -60,16 +61,17 @@ function splitChain(chain: Chain, cutOffsetsM: Set<number>, restrictions: readon
   return pieces;
 }
 
-function getCoordinates({ points, offsetsM }: Chain, { startM, endM }: Piece): Float64Array {
-  const slice = slicePolyline(points, offsetsM, startM, endM);
+function getCoordinates({ coordinates, offsetsM, lengthM }: Chain, { startM, endM }: Piece): Float64Array {
+  if (startM === 0 && endM === lengthM) {
+    return coordinates;
+  }
+  const firstIndex = findEdgeIndex(offsetsM, startM);
+  const endIndex = findEdgeIndex(offsetsM, endM) + 2;
+  const points = listFlatPoints(coordinates.subarray(2 * firstIndex, 2 * endIndex));
+  const slice = slicePolyline(points, offsetsM.subarray(firstIndex, endIndex), startM, endM);
   // A piece that ends on a vertex has that vertex twice.
   const isEndRepeated = slice.length > 2 && isDeepStrictEqual(slice.at(-1), slice.at(-2));
-  const coordinates = new Float64Array(2 * (slice.length - (isEndRepeated ? 1 : 0)));
-  for (let index = 0; 2 * index < coordinates.length; index += 1) {
-    coordinates[2 * index] = slice[index].lon;
-    coordinates[2 * index + 1] = slice[index].lat;
-  }
-  return coordinates;
+  return flattenPoints(isEndRepeated ? slice.slice(0, -1) : slice);
 }
 
 /** A point on a junction is put on each of its chains, because a culvert or a cut may disconnect any one of them. */

@@ -43,7 +43,8 @@ export async function readGeoJsonLines(
   let objectCount = 0;
 
   function parseLine(): void {
-    const text = decoder.decode(Buffer.concat(pendingParts)).replace(RECORD_SEPARATOR, '').trim();
+    const bytes = pendingParts.length === 1 ? pendingParts[0] : Buffer.concat(pendingParts);
+    const text = decoder.decode(bytes).replace(RECORD_SEPARATOR, '').trim();
     pendingParts = [];
     if (text !== '') {
       parseGeoJson(JSON.parse(text)).forEach(onFeature);

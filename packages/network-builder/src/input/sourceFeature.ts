@@ -1,5 +1,4 @@
-import { latitudeSchema, longitudeSchema } from '@keelway/domain/geo';
-import type { LineString, Point, Polygon } from 'geojson';
+import type { LineString, Point, Polygon, Position } from 'geojson';
 import { z } from 'zod';
 
 import { BuildError } from '../BuildError';
@@ -17,8 +16,31 @@ export interface SourceFeature {
 
 export type FeatureHandler = (feature: SourceFeature) => void;
 
-const positionSchema = z.tuple([longitudeSchema, latitudeSchema], z.number());
-const lineSchema = z.array(positionSchema);
+const NO_TAGS: Tags = new Map();
+const INVALID_POSITION_MESSAGE = 'expected [longitude, latitude] in degrees';
+
+function isPosition(value: unknown): boolean {
+  return (
+    Array.isArray(value) &&
+    value.every(coordinate => typeof coordinate === 'number') &&
+    Math.abs(value[0]) <= 180 &&
+    Math.abs(value[1]) <= 90
+  );
+}
+
+function isRecord(value: unknown): boolean {
+  return typeof value === 'object' && !Array.isArray(value);
+}
+
+// These schemas check their value in place. `z.array`, `z.tuple` and `z.record` would copy millions of positions and tags.
+const positionSchema = z.custom<Position>(isPosition, INVALID_POSITION_MESSAGE);
+const lineSchema = z.custom<Position[]>(Array.isArray, 'expected an array').check(({ value, issues }) => {
+  const index = value.findIndex(position => !isPosition(position));
+  if (index !== -1) {
+    issues.push({ code: 'custom', input: value, path: [index], message: INVALID_POSITION_MESSAGE });
+  }
+});
+const propertiesSchema = z.custom<Record<string, unknown>>(isRecord, 'expected an object');
 const ringsSchema = z.array(lineSchema);
 
 const geoJsonSchema = z.discriminatedUnion('type', [
@@ -33,7 +55,7 @@ const geoJsonSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('Feature'),
     geometry: z.unknown(),
-    properties: z.record(z.string(), z.unknown()).nullish(),
+    properties: propertiesSchema.nullish(),
   }),
 ]);
 
@@ -59,48 +81,50 @@ function normalizeTags(properties: Record<string, unknown>): Tags {
   return tags;
 }
 
-export function isClosedLine(coordinates: number[][]): boolean {
+export function isClosedLine(coordinates: Position[]): boolean {
   const [first, last] = [coordinates[0], coordinates[coordinates.length - 1]];
   return coordinates.length >= 4 && first[0] === last[0] && first[1] === last[1];
 }
 
 // Clipping an extract leaves lines of one position and open rings, so neither is an error.
 
-function createLines(lines: number[][][]): LineString[] {
-  return lines.filter(line => line.length >= 2).map(coordinates => ({ type: 'LineString', coordinates }));
+function createLines(tags: Tags, lines: Position[][]): SourceFeature[] {
+  return lines
+    .filter(line => line.length >= 2)
+    .map(coordinates => ({ tags, geometry: { type: 'LineString', coordinates } }));
 }
 
-function createPolygons(polygons: number[][][][]): Polygon[] {
+function closeRings(rings: Position[][]): Position[][] {
+  return rings.filter(ring => ring.length >= 3).map(ring => (isClosedLine(ring) ? ring : [...ring, ring[0]]));
+}
+
+function createPolygons(tags: Tags, polygons: Position[][][]): SourceFeature[] {
   return polygons
     .filter(([outerRing = []]) => outerRing.length >= 3)
-    .map(rings => ({
-      type: 'Polygon',
-      coordinates: rings.filter(ring => ring.length >= 3).map(ring => (isClosedLine(ring) ? ring : [...ring, ring[0]])),
-    }));
+    .map(rings => ({ tags, geometry: { type: 'Polygon', coordinates: closeRings(rings) } }));
 }
 
 /** Validates any GeoJSON object and returns its points, lines and polygons. A bare geometry has no tags. */
-export function parseGeoJson(value: unknown, tags: Tags = new Map()): SourceFeature[] {
+export function parseGeoJson(value: unknown, tags: Tags = NO_TAGS): SourceFeature[] {
   const result = geoJsonSchema.safeParse(value);
   if (!result.success) {
     const [{ path, message }] = result.error.issues;
     throw new BuildError(`invalid GeoJSON at ${z.core.toDotPath(path) || 'the top level'}: ${message}`);
   }
   const object = result.data;
-  const addTags = (geometry: SimpleGeometry): SourceFeature => ({ tags, geometry });
   switch (object.type) {
     case 'Point':
-      return [addTags(object)];
+      return [{ tags, geometry: object }];
     case 'MultiPoint':
-      return object.coordinates.map(coordinates => addTags({ type: 'Point', coordinates }));
+      return object.coordinates.map(coordinates => ({ tags, geometry: { type: 'Point', coordinates } }));
     case 'LineString':
-      return createLines([object.coordinates]).map(addTags);
+      return createLines(tags, [object.coordinates]);
     case 'MultiLineString':
-      return createLines(object.coordinates).map(addTags);
+      return createLines(tags, object.coordinates);
     case 'Polygon':
-      return createPolygons([object.coordinates]).map(addTags);
+      return createPolygons(tags, [object.coordinates]);
     case 'MultiPolygon':
-      return createPolygons(object.coordinates).map(addTags);
+      return createPolygons(tags, object.coordinates);
     case 'GeometryCollection':
       return object.geometries.flatMap(geometry => parseGeoJson(geometry, tags));
     case 'FeatureCollection':

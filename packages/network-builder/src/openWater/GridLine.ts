@@ -12,6 +12,7 @@ import {
   type WaterMesh,
 } from '@keelway/router/format';
 
+import { listFlatPoints } from '../geometry/flatCoordinates';
 import { convertToLatLng, listPaths } from '../geometry/positions';
 import type { SimpleGeometry } from '../input/sourceFeature';
 
@@ -55,10 +56,7 @@ export class GridLine {
 
   /** `coordinates` is lon, lat, lon, lat and so on. */
   static fromCoordinates(coordinates: ArrayLike<number>): GridLine {
-    const length = coordinates.length / 2;
-    return new GridLine(
-      Array.from({ length }, (_, index) => ({ lat: coordinates[2 * index + 1], lon: coordinates[2 * index] })),
-    );
+    return new GridLine(listFlatPoints(coordinates));
   }
 
   /** Returns a line for each path of `geometry`. */

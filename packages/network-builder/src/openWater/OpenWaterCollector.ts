@@ -3,7 +3,7 @@ import { type GridBox, type GridPoint, projectBoundsToGrid } from '@keelway/rout
 import { pointInPolygon, PointInPolygonResult } from 'clipper2-ts';
 import type { Position } from 'geojson';
 
-import { getAreaRings, intersectsBounds, listPaths } from '../geometry/positions';
+import { areBoundsIntersecting, getAreaRings, getPathBounds, listPaths } from '../geometry/positions';
 import type { ChainIndex } from '../graph/ChainIndex';
 import type { SimpleGeometry } from '../input/sourceFeature';
 import type { TagReader } from '../tags/TagReader';
@@ -61,7 +61,7 @@ export class OpenWaterCollector {
   addSeaPolygon(rings: readonly Position[][]): void {
     // One polygon may hold every island of the planet.
     const nearRings = rings.filter(
-      (coordinates, index) => index === 0 || intersectsBounds({ type: 'LineString', coordinates }, this.bounds),
+      (coordinates, index) => index === 0 || areBoundsIntersecting(getPathBounds(coordinates), this.bounds),
     );
     this.addRings(this.source.sea, projectPolygon(nearRings));
   }

@@ -2,7 +2,7 @@ import { type Bounds, getBounds, padBounds } from '@keelway/domain/geo';
 import { listTileKeys, type OpenWaterModel, projectBoundsToGrid } from '@keelway/router/format';
 
 import type { WaterwayResult } from '../buildWaterways';
-import { getPathBounds, listPaths } from '../geometry/positions';
+import { getGeometryBounds } from '../geometry/positions';
 import { markClosedLakes } from './access';
 import { addJoins } from './joins/addJoins';
 import { buildMesh } from './mesh/buildMesh';
@@ -28,10 +28,9 @@ function findWallTiles({ graph, barriers, overheadPoints, overheadLines }: Water
   function addBounds(bounds: Bounds): void {
     listTileKeys(projectBoundsToGrid(padBounds(bounds, MAX_BRIDGE_ARM_M))).forEach(tileKey => tileKeys.add(tileKey));
   }
-  graph.structures.forEach(({ position }) => addBounds(getBounds([position])));
-  for (const features of [barriers, overheadPoints, overheadLines]) {
-    features.forEach(({ geometry }) => addBounds(getPathBounds(listPaths(geometry)[0])));
-  }
+  [...graph.structures, ...overheadPoints].forEach(({ position }) => addBounds(getBounds([position])));
+  barriers.forEach(({ geometry }) => addBounds(getGeometryBounds(geometry)));
+  overheadLines.forEach(feature => addBounds(feature.getBounds()));
   return tileKeys;
 }
 

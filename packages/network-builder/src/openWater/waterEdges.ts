@@ -1,14 +1,14 @@
+import { padBounds } from '@keelway/domain/geo';
 import {
-  getGridBox,
-  type GridBox,
   type GridPoint,
-  projectToGrid,
+  projectBoundsToGrid,
   type StructureExtent,
   type StructureModel,
   type WaterMesh,
   type WaterwayModel,
 } from '@keelway/router/format';
 
+import { getFlatBounds } from '../geometry/flatCoordinates';
 import { GridLine, type Stretch } from './GridLine';
 
 /** An edge of the line network that lies on open water in part, or ends close to it. */
@@ -27,22 +27,10 @@ export interface Site {
   point: GridPoint;
 }
 
-function getCoordinateBox(coordinates: ArrayLike<number>, marginM: number): GridBox {
-  const min = { lat: Infinity, lon: Infinity };
-  const max = { lat: -Infinity, lon: -Infinity };
-  for (let index = 0; index < coordinates.length; index += 2) {
-    min.lon = Math.min(min.lon, coordinates[index]);
-    max.lon = Math.max(max.lon, coordinates[index]);
-    min.lat = Math.min(min.lat, coordinates[index + 1]);
-    max.lat = Math.max(max.lat, coordinates[index + 1]);
-  }
-  return getGridBox([projectToGrid(min), projectToGrid(max)], marginM);
-}
-
 /** Returns the edges that come within `marginM` of the box of a triangle. */
 export function listWaterEdges(mesh: WaterMesh, graph: WaterwayModel, marginM: number): WaterEdge[] {
   return graph.edges.flatMap(({ coordinates }, edgeIndex) => {
-    if (mesh.findTriangles(getCoordinateBox(coordinates, marginM)).length === 0) {
+    if (mesh.findTriangles(projectBoundsToGrid(padBounds(getFlatBounds(coordinates), marginM))).length === 0) {
       return [];
     }
     const line = GridLine.fromCoordinates(coordinates);

@@ -5,6 +5,7 @@ import { type EdgeModel, measureEdgeM, type PlacesModel, type WaterwayModel } fr
 
 import type { WaterwayResult } from '../buildWaterways';
 import type { OpenWaterResult } from '../openWater';
+import { hasKnownHeight } from '../tags/spanTags';
 
 /** How often each value of each key did not parse. */
 export type UnparsedValues = Map<string, Map<string, number>>;
@@ -63,9 +64,8 @@ export function summarizeWaterways(
       cable: countKind('cable'),
       tunnel: countKind('tunnel'),
     },
-    unknownClearanceCount: graph.structures.filter(
-      ({ limits }) => limits.kind !== 'lock' && limits.spans.every(span => span.clearanceM === null),
-    ).length,
+    unknownClearanceCount: graph.structures.filter(({ limits }) => limits.kind !== 'lock' && !hasKnownHeight(limits))
+      .length,
     barrierCount: waterways.barrierCount,
     unattachedCounts: {
       lock: waterways.unattachedLockCount,

@@ -1,4 +1,5 @@
 import { getDistanceM } from '@keelway/domain/geo';
+import type { Position } from 'geojson';
 
 import { convertToLatLng, getCenter, listPaths } from '../geometry/positions';
 import { ATTACHMENT_RADIUS_M, type ChainIndex, ON_LINE_RADIUS_M } from '../graph/ChainIndex';
@@ -10,7 +11,7 @@ import {
   OFFSET_TOLERANCE_M,
 } from '../graph/chains';
 import type { OverheadTags } from '../tags/overheadTags';
-import { isGatePoint, type OverheadFeature } from './overheadFeature';
+import { isGatePoint, type OverheadFeature } from './OverheadFeature';
 
 /** One structure over one chain, and the features that describe it. */
 export interface Crossing extends ChainLocation {
@@ -22,16 +23,16 @@ export interface Crossing extends ChainLocation {
 
 type CrossingRange = Pick<Crossing, 'chain' | 'offsetM' | 'halfLengthM'>;
 
-function isAqueductEnd(location: ChainLocation, { geometry }: OverheadFeature): boolean {
+function isAqueductEnd(location: ChainLocation, path: Position[]): boolean {
   const point = getLocationPoint(location);
   return (
     getAttributesAt(location).isAqueduct ||
-    listPaths(geometry)[0].some(position => getDistanceM(convertToLatLng(position), point) <= OFFSET_TOLERANCE_M)
+    path.some(position => getDistanceM(convertToLatLng(position), point) <= OFFSET_TOLERANCE_M)
   );
 }
 
 function findIntersections(index: ChainIndex, feature: OverheadFeature): CrossingRange[] {
-  const paths = listPaths(feature.geometry);
+  const paths = listPaths(feature.getGeometry());
   if (feature.shape === 'outline') {
     return index
       .findRangesInside(paths)
@@ -39,17 +40,19 @@ function findIntersections(index: ChainIndex, feature: OverheadFeature): Crossin
   }
   return index
     .findCrossings(paths)
-    .filter(location => feature.shape !== 'aqueduct' || !isAqueductEnd(location, feature))
+    .filter(location => feature.shape !== 'aqueduct' || !isAqueductEnd(location, paths[0]))
     .map(location => ({ ...location, halfLengthM: 0 }));
 }
 
 function findAttachment(index: ChainIndex, feature: OverheadFeature): CrossingRange[] {
-  const { geometry, tags, shape } = feature;
-  if (shape !== 'point' && !tags.isSeamark) {
+  if (feature.shape !== 'point' && !feature.tags.isSeamark) {
     return [];
   }
   // A gate beside the line is a sluice in the bank.
-  const nearest = index.findNearest(getCenter(geometry), isGatePoint(feature) ? ON_LINE_RADIUS_M : ATTACHMENT_RADIUS_M);
+  const nearest = index.findNearest(
+    getCenter(feature.getGeometry()),
+    isGatePoint(feature) ? ON_LINE_RADIUS_M : ATTACHMENT_RADIUS_M,
+  );
   return nearest === null ? [] : [{ ...nearest, halfLengthM: 0 }];
 }
 
@@ -60,7 +63,8 @@ function isAboveTunnel(location: ChainLocation, { tags }: OverheadFeature): bool
 
 /** Returns where `feature` is over the chains. A point, or a seamark that crosses none, attaches to the nearest. */
 export function findOverheadCrossings(index: ChainIndex, feature: OverheadFeature): Crossing[] {
-  const intersections = feature.shape === 'point' ? [] : findIntersections(index, feature);
+  const intersections =
+    feature.shape === 'point' || !index.hasChainNear(feature.getBounds()) ? [] : findIntersections(index, feature);
   return (intersections.length > 0 ? intersections : findAttachment(index, feature))
     .filter(range => !isAboveTunnel(range, feature))
     .map(({ chain, offsetM, halfLengthM }) => ({

@@ -1,7 +1,7 @@
+import type { LatLng } from '@keelway/domain/geo';
 import type { StructureModel } from '@keelway/router/format';
-import type { Point } from 'geojson';
 
-import { convertToLatLng } from '../geometry/positions';
+import { getCenter } from '../geometry/positions';
 import type { ChainIndex } from '../graph/ChainIndex';
 import { ChainItems } from '../graph/ChainItems';
 import {
@@ -14,12 +14,12 @@ import {
 import type { Placement } from '../graph/edges';
 import { mergeOverheadTags } from '../tags/overheadTags';
 import { type Crossing, findOverheadCrossings } from './overheadCrossings';
-import { createOverheadStructure, isGatePoint, type OverheadFeature } from './overheadFeature';
+import { createOverheadStructure, isGatePoint, type OverheadFeature } from './OverheadFeature';
 import { isSameStructure, SAME_BRIDGE_RADIUS_M } from './sameStructure';
 
 /** A bridge or cable point and the structure that it is part of, which has no extents if it is over no line. */
 export interface OverheadPoint {
-  geometry: Point;
+  position: LatLng;
   structure: StructureModel;
 }
 
@@ -94,14 +94,14 @@ export function placeOverheads(
       return { chain: crossing.chain, startM: crossing.offsetM, endM: crossing.offsetM, structure };
     },
   );
-  const points = features.flatMap(feature => {
-    const { geometry, tags } = feature;
-    if (geometry.type !== 'Point' || isGatePoint(feature)) {
-      return [];
-    }
-    const structure =
-      structuresByFeature.get(feature) ?? createOverheadStructure(tags, convertToLatLng(geometry.coordinates));
-    return { geometry, structure };
-  });
+  const points = features
+    .filter(feature => feature.shape === 'point' && !isGatePoint(feature))
+    .map(feature => {
+      const position = getCenter(feature.getGeometry());
+      return {
+        position,
+        structure: structuresByFeature.get(feature) ?? createOverheadStructure(feature.tags, position),
+      };
+    });
   return { placements, points };
 }

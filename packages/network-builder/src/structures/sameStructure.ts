@@ -17,7 +17,7 @@ function isSameSeamark(added: Crossing, existing: Crossing, distanceM: number): 
   if (hasTextConflict(added.tags.name, existing.tags.name) || added.tags.spans.length !== existing.tags.spans.length) {
     return false;
   }
-  const isPointAndLine = added.features[0].geometry.type !== existing.features[0].geometry.type;
+  const isPointAndLine = (added.features[0].shape === 'point') !== (existing.features[0].shape === 'point');
   return distanceM <= OFFSET_TOLERANCE_M || (isPointAndLine && distanceM <= SAME_DECK_RADIUS_M);
 }
 

@@ -16,10 +16,13 @@ const POI_RULES: [PoiType, Record<string, string[]>][] = [
   ['gauge', { 'seamark:type': ['waterway_gauge'] }],
 ];
 
+const POI_TAGS = POI_RULES.flatMap(([type, rule]) =>
+  Object.entries(rule).map(([key, values]) => ({ type, key, values })),
+);
+
 export function readPoiTypes(reader: TagReader): PoiType[] {
-  return POI_RULES.filter(([, rule]) => Object.keys(rule).some(key => reader.hasKeyword(key, ...rule[key]))).map(
-    ([type]) => type,
-  );
+  const types = POI_TAGS.filter(({ key, values }) => reader.hasKeyword(key, ...values)).map(({ type }) => type);
+  return types.length > 1 ? [...new Set(types)] : types;
 }
 
 export function readPoiDetails(reader: TagReader): Pick<Poi, 'name' | 'hours' | 'vhf' | 'phone' | 'website' | 'fuels'> {

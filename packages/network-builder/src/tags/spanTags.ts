@@ -20,6 +20,10 @@ export function createFixedSpan(clearanceM: number | null): Span {
   return { type: 'fixed', clearanceM, openClearanceM: null, widthM: null };
 }
 
+export function hasKnownHeight({ spans }: { spans: readonly Span[] }): boolean {
+  return spans.some(span => span.clearanceM !== null);
+}
+
 function parseCategory(text: string): string | null {
   return CATEGORIES.includes(text) ? text : null;
 }

@@ -88,7 +88,7 @@ test.each([
     'projected coordinates',
     'a.geojson',
     COLLECTION.replace('[12,50]', '[500000,5500000]'),
-    /line 1: features\[0\]: invalid GeoJSON at coordinates\[0\]\[0\]/,
+    /line 1: features\[0\]: invalid GeoJSON at coordinates\[0\]: expected \[longitude, latitude\] in degrees/,
   ],
 ])('%s is an error that says where', async (_, fileName, content, expectedMessage) => {
   await expect(readFeatures(fileName, content)).rejects.toThrow(expectedMessage);

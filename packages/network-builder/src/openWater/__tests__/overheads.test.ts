@@ -29,6 +29,12 @@ describe('power lines', () => {
     expect(await listClearancesM(createStraitCrossing(POWER_LINE, 0))).toEqual([null]);
   });
 
+  test('a closed line is not the only way under a power line', async () => {
+    const closedLine = createLine({ waterway: 'river', boat: 'no' }, [-500, 1000], [500, 1000]);
+    const route = await routeOverWater([STRAIT, closedLine, createStraitCrossing(POWER_LINE, 0)], THROUGH);
+    expect(route.navigability).toBe('unverified');
+  });
+
   test('a power line is passed at its seamark', async () => {
     expect(await listClearancesM(createStraitCrossing(POWER_LINE, 0), createPoint(CABLE, [5, 700]))).toEqual([30]);
   });
@@ -58,6 +64,19 @@ describe('bridge lines and outlines', () => {
 
   test('an outline around a bridge line adds nothing to it', async () => {
     expect(await listClearancesM(outline, createStraitCrossing(createBridgeTags(20), 0))).toEqual([20]);
+  });
+
+  test.each([
+    [30, 700],
+    [55, 700],
+    [30, -700],
+  ])('a low bridge %d m from a high one, with its span %d m north, blocks the mast', async (eastM, northM) => {
+    const features = [
+      ...[0, eastM].map(lineEastM => createStraitCrossing(ROAD, lineEastM)),
+      createPoint(createBridgeTags(30), [0, 700]),
+      createPoint(createBridgeTags(5), [eastM, northM]),
+    ];
+    expect(listWarningCodes(await routeOverWater([STRAIT, ...features], THROUGH))).toEqual(['CLEARANCE']);
   });
 
   test.each([

@@ -1,5 +1,6 @@
 import type { EdgeModel, StructureExtent, WaterwayModel } from '@keelway/router/format';
 
+import { flattenPoints } from '../../geometry/flatCoordinates';
 import type { Stretch } from '../GridLine';
 import type { WaterEdge } from '../waterEdges';
 
@@ -32,7 +33,7 @@ export function splitEdges(graph: WaterwayModel, splits: readonly Split[]): Wate
     partsByEdge.set(edgeIndex, parts);
     const head = parts[parts.length - 1];
     const tail = { edgeIndex: edges.length, startM: offsetM, endM: Infinity };
-    const getCoordinates = (part: Stretch): number[] => line.slicePositions(part).flatMap(({ lat, lon }) => [lon, lat]);
+    const getCoordinates = (part: Stretch): Float64Array => flattenPoints(line.slicePositions(part));
     const whole = edges[head.edgeIndex];
     const node = graph.nodeCount + index;
     head.endM = offsetM;

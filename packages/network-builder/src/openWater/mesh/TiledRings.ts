@@ -2,14 +2,17 @@ import { getTileKey, type GridBox, type GridPoint, MESH_TILE_SIZE } from '@keelw
 import type { Path64 } from 'clipper2-ts';
 
 /** x, y, x, y and so on, without a closing point. A planet's coastline does not fit in memory as objects. */
-type FlatRing = ArrayLike<number>;
+type FlatRing = Int32Array;
 type Axis = 0 | 1;
 
 /**
  * Keeps the part of `ring` on one `side` of the line on which `axis` equals `value` (Sutherland-Hodgman).
  * Both sides get the same rounded crossing points, so neighbouring tiles share their border vertices.
  */
-function clipRing(ring: FlatRing, axis: Axis, value: number, side: 1 | -1): number[] {
+function clipRing(ring: FlatRing, axis: Axis, value: number, side: 1 | -1): FlatRing {
+  if (ring.every((coordinate, index) => index % 2 !== axis || (coordinate - value) * side >= 0)) {
+    return ring;
+  }
   const clipped: number[] = [];
   for (let index = 0, previous = ring.length - 2; index < ring.length; previous = index, index += 2) {
     const previousOffset = (ring[previous + axis] - value) * side;
@@ -24,7 +27,7 @@ function clipRing(ring: FlatRing, axis: Axis, value: number, side: 1 | -1): numb
       clipped.push(ring[index], ring[index + 1]);
     }
   }
-  return clipped;
+  return new Int32Array(clipped);
 }
 
 /** Returns the first and the last tile index that `ring` covers along `axis`. */
@@ -39,7 +42,7 @@ function getTileRange(ring: FlatRing, axis: Axis): [number, number] {
 
 /** Rings cut at tile borders. Counterclockwise rings add area and clockwise rings remove it. */
 export class TiledRings {
-  private readonly ringsByTile = new Map<number, Int32Array[]>();
+  private readonly ringsByTile = new Map<number, FlatRing[]>();
 
   /** Adds the part of `ring` within `box`, whose coordinates must be whole numbers. */
   addRing(ring: readonly GridPoint[], box: GridBox): void {
@@ -71,7 +74,7 @@ export class TiledRings {
     if (firstColumn === lastColumn && firstRow === lastRow) {
       const tileKey = getTileKey(firstColumn, firstRow);
       const rings = this.ringsByTile.get(tileKey) ?? [];
-      rings.push(Int32Array.from(ring));
+      rings.push(ring);
       this.ringsByTile.set(tileKey, rings);
       return;
     }

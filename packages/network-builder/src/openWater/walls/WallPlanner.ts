@@ -2,14 +2,15 @@ import {
   type GridPoint,
   locatePoint,
   type MeshPoint,
+  projectToGrid,
   type StructureModel,
   type WaterMesh,
 } from '@keelway/router/format';
 
 import type { Barrier, WaterwayResult } from '../../buildWaterways';
+import { convertToLatLng } from '../../geometry/positions';
 import { BoxIndex } from '../BoxIndex';
 import { GridLine } from '../GridLine';
-import { projectLine } from '../shapes';
 import { countDegrees, listSites, listWaterEdges, type Site, type WaterEdge } from '../waterEdges';
 import { Chord } from './Chord';
 import { ChordIndex } from './ChordIndex';
@@ -80,9 +81,9 @@ export class WallPlanner {
         this.addSpanSite(site, isAtDeadEnd(fromNode, 0) || isAtDeadEnd(toNode, site.edge.line.lengthM));
       }
     }
-    for (const { geometry, structure } of overheadPoints) {
+    for (const { position, structure } of overheadPoints) {
       if (structure.extents.length === 0) {
-        this.addLonePoint(projectLine([geometry.coordinates])[0], structure);
+        this.addLonePoint(projectToGrid(position), structure);
       }
     }
     this.extendChords();
@@ -102,7 +103,7 @@ export class WallPlanner {
       this.openDams.push(...lines.filter(line => kind === 'dam' && hasOpenEnd(this.mesh, line)));
       return;
     }
-    const origin = kind === 'dam' ? locatePoint(this.mesh, projectLine([geometry.coordinates])[0]) : null;
+    const origin = kind === 'dam' ? locatePoint(this.mesh, projectToGrid(convertToLatLng(geometry.coordinates))) : null;
     const line = origin && findShortestChord(this.mesh, origin, MAX_DAM_ARM_M);
     if (line !== null) {
       this.walls.push({ line, structure: null });

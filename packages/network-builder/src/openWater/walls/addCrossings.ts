@@ -13,6 +13,8 @@ import {
   type WaterwayModel,
 } from '@keelway/router/format';
 
+import { flattenPoints } from '../../geometry/flatCoordinates';
+import { hasKnownHeight } from '../../tags/spanTags';
 import { BoxIndex } from '../BoxIndex';
 import { GridLine } from '../GridLine';
 import { isRepeatedPassage, type Passage } from './sameStructure';
@@ -25,10 +27,18 @@ const MIN_END_GAP_M = 3 * WALL_HALF_WIDTH_M;
 /** A bridge or cable without a mapped span may be crossed anywhere, so it gets a crossing at this interval. */
 const CROSSING_SPACING_M = 500;
 
+/** The count is odd, so that one crossing is in the middle. */
+function listRegularOffsetsM({ line }: Wall): number[] {
+  const count = Math.ceil(line.lengthM / CROSSING_SPACING_M) | 1;
+  return Array.from({ length: count }, (_, index) => (line.lengthM * (index + 0.5)) / count);
+}
+
 /** Adds to a graph the ways across walls: short edges where no line crosses, and the structures on those that do. */
 class CrossingBuilder {
   readonly edges: EdgeModel[];
   readonly extentsByStructure: Map<StructureModel, StructureExtent[]>;
+  /** The walls that an added edge crosses. */
+  readonly crossedWalls = new Set<Wall>();
   nodeCount: number;
   private readonly walls: BoxIndex<Wall>;
   private readonly spans: BoxIndex<WallSpan>;
@@ -83,20 +93,34 @@ class CrossingBuilder {
     }
     const edgeIndex = this.addEdge(line);
     const passages: Passage[] = span ? [{ structure: span.structure, offsetM: line.lengthM / 2, isSpan: true }] : [];
-    for (const other of this.walls.findNear(line.points)) {
-      const { structure } = other;
-      // A span describes its own wall.
-      if (structure === null || (span !== undefined && other === wall)) {
-        continue;
-      }
+    this.crossedWalls.add(wall);
+    // A span describes its own wall.
+    for (const other of this.walls.findNear(line.points).filter(candidate => candidate !== span?.wall)) {
       for (const crossingM of line.listCrossingOffsetsM(other.line)) {
-        const passage = { structure, offsetM: crossingM, isSpan: false };
-        if (!passages.some(known => isRepeatedPassage(passage, known))) {
-          passages.push(passage);
-        }
+        this.crossedWalls.add(other);
+        passages.push(...this.listNewPassages(other, line.getPoint(crossingM), crossingM, passages));
       }
     }
     passages.forEach(passage => this.addExtent(passage.structure, edgeIndex, passage.offsetM));
+  }
+
+  /** Returns what an edge passes, besides `known`, where it crosses `wall` at `point`. */
+  private listNewPassages(wall: Wall, point: GridPoint, offsetM: number, known: readonly Passage[]): Passage[] {
+    if (wall.structure === null) {
+      return [];
+    }
+    const wallPassage = { structure: wall.structure, offsetM, isSpan: false };
+    const nearest = this.listSpans(wall)
+      .filter(span => span.wall === wall && hasKnownHeight(span.structure.limits))
+      .map(span => ({ structure: span.structure, distanceM: getGridDistanceM(span.point, point) }))
+      .sort((first, second) => first.distanceM - second.distanceM)
+      .at(0);
+    if (nearest === undefined) {
+      return known.some(passage => isRepeatedPassage(wallPassage, passage)) ? [] : [wallPassage];
+    }
+    // Away from its span, a bridge or cable is taken to be no higher than there, and may be lower.
+    const spanPassage = { structure: nearest.structure, offsetM, isSpan: true };
+    return nearest.distanceM <= SPAN_RADIUS_M ? [spanPassage] : [spanPassage, wallPassage];
   }
 
   private findCrossingLine(center: GridPoint, heading: GridPoint): GridLine | null {
@@ -128,7 +152,7 @@ class CrossingBuilder {
     this.edges.push({
       fromNode: this.nodeCount,
       toNode: this.nodeCount + 1,
-      coordinates: line.points.map(unprojectFromGrid).flatMap(({ lat, lon }) => [lon, lat]),
+      coordinates: flattenPoints(line.points.map(unprojectFromGrid)),
       name: null,
       facts: { ...UNKNOWN_EDGE_FACTS, motorboatAccess: 'allowed', canoeAccess: 'allowed', isOpenWater: true },
     });
@@ -150,18 +174,21 @@ class CrossingBuilder {
 /** Returns `graph` with a way across every bridge and cable wall of `plan`, each through the wall's structure. */
 export function addCrossings(mesh: WaterMesh, graph: WaterwayModel, plan: WallPlanner): WaterwayModel {
   const builder = new CrossingBuilder(mesh, graph, plan);
+  for (const span of plan.spans.filter(({ isOnLine }) => !isOnLine)) {
+    builder.addCrossing(span.wall, span.wall.line.findNearest(span.point).offsetM, span);
+  }
+  const wallsWithSpanCrossing = new Set(builder.crossedWalls);
   for (const wall of plan.walls) {
     if (wall.structure === null) {
       continue;
     }
     const hasLine = builder.attachLines(wall, wall.structure);
-    const spans = builder.listSpans(wall);
-    for (const span of spans.filter(candidate => candidate.wall === wall && !candidate.isOnLine)) {
-      builder.addCrossing(wall, wall.line.findNearest(span.point).offsetM, span);
-    }
-    const crossingCount = hasLine || spans.length > 0 ? 0 : Math.ceil(wall.line.lengthM / CROSSING_SPACING_M) | 1;
-    for (let index = 0; index < crossingCount; index += 1) {
-      builder.addCrossing(wall, (wall.line.lengthM * (index + 0.5)) / crossingCount);
+    // A line under a bridge marks its navigation span. One under a cable of unknown height marks nothing.
+    const isUnknownCable = [wall.structure, ...builder.listSpans(wall).map(span => span.structure)].every(
+      ({ limits }) => limits.kind === 'cable' && !hasKnownHeight(limits),
+    );
+    if (isUnknownCable || !(hasLine || wallsWithSpanCrossing.has(wall))) {
+      listRegularOffsetsM(wall).forEach(offsetM => builder.addCrossing(wall, offsetM));
     }
   }
   const { nodeCount, edges, extentsByStructure } = builder;

@@ -3,6 +3,7 @@ import { hasMovableSpan } from '@keelway/domain/navigability';
 import type { StructureModel } from '@keelway/router/format';
 
 import { SAME_DECK_RADIUS_M } from '../../structures/sameStructure';
+import { hasKnownHeight } from '../../tags/spanTags';
 import { SPAN_RADIUS_M, type Wall } from './wall';
 
 /** A structure that an edge across a wall passes. */
@@ -24,11 +25,12 @@ export function isSpanOfWall({ limits }: StructureModel, { structure }: Wall, ga
 /** Returns whether `passage` is a further line, without a height of its own, of the structure of `known`. */
 export function isRepeatedPassage(passage: Passage, known: Passage): boolean {
   const { limits } = passage.structure;
-  if (limits.kind !== known.structure.limits.kind || limits.spans.some(span => span.clearanceM !== null)) {
+  if (limits.kind !== known.structure.limits.kind || hasKnownHeight(limits)) {
     return false;
   }
-  const isOnDeck = Math.abs(passage.offsetM - known.offsetM) <= SAME_DECK_RADIUS_M;
-  return hasMovableSpan(limits) === hasMovableSpan(known.structure.limits)
-    ? isOnDeck || limits.kind === 'bridge'
-    : isOnDeck && known.isSpan;
+  const distanceM = Math.abs(passage.offsetM - known.offsetM);
+  if (hasMovableSpan(limits) !== hasMovableSpan(known.structure.limits)) {
+    return known.isSpan && distanceM <= SAME_DECK_RADIUS_M;
+  }
+  return distanceM <= (limits.kind === 'bridge' ? SPAN_RADIUS_M : SAME_DECK_RADIUS_M);
 }

@@ -4,13 +4,11 @@ import {
   locatePoint,
   type MeshPoint,
   moveTowards,
-  projectBoundsToGrid,
   type StructureModel,
   traceSegment,
   type WaterMesh,
 } from '@keelway/router/format';
 
-import { getPathBounds, listPaths } from '../../geometry/positions';
 import type { SimpleGeometry } from '../../input/sourceFeature';
 import { GridLine } from '../GridLine';
 
@@ -70,10 +68,6 @@ function extendToShore(mesh: WaterMesh, line: GridLine): GridLine {
 
 /** Returns the parts of a mapped line that lie on open water; one that stops just short of the shore is extended. */
 export function listWallLines(mesh: WaterMesh, geometry: SimpleGeometry): GridLine[] {
-  // Most bridges and power lines are nowhere near open water.
-  if (mesh.findTriangles(projectBoundsToGrid(getPathBounds(listPaths(geometry)[0]))).length === 0) {
-    return [];
-  }
   return GridLine.fromGeometry(geometry).flatMap(line =>
     line.listWaterStretches(mesh).map(stretch => extendToShore(mesh, new GridLine(line.slicePositions(stretch)))),
   );

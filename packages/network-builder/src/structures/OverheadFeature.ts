@@ -1,20 +1,41 @@
-import type { LatLng } from '@keelway/domain/geo';
+import type { Bounds, LatLng } from '@keelway/domain/geo';
 import type { StructureModel } from '@keelway/router/format';
 import type { LineString, Point } from 'geojson';
 
-import { convertToPoint, getAreaRings, getCenter, listPaths } from '../geometry/positions';
+import { flattenPoints, getFlatBounds, listFlatPositions } from '../geometry/flatCoordinates';
+import { convertToLatLng, getAreaRings, getCenter, listPaths } from '../geometry/positions';
 import type { SimpleGeometry } from '../input/sourceFeature';
 import { isBridgeOutline, isSeamarkBridge, readBridgeTags } from '../tags/bridgeTags';
 import type { OverheadTags } from '../tags/overheadTags';
 import type { TagReader } from '../tags/TagReader';
 import { readCableTags, readGateTags, readPipelineTags } from '../tags/utilityTags';
 
-/** A bridge or cable as it is mapped. */
-export interface OverheadFeature {
-  geometry: Point | LineString;
-  tags: OverheadTags;
-  /** An `outline` surrounds a bridge. An `aqueduct` is itself a waterway, and continues the lines at its ends. */
-  shape: 'point' | 'line' | 'outline' | 'aqueduct';
+/** An `outline` surrounds a bridge. An `aqueduct` is itself a waterway, and continues the lines at its ends. */
+type OverheadShape = 'point' | 'line' | 'outline' | 'aqueduct';
+
+/** A bridge or cable as it is mapped. A continent has millions, most of them far from any water. */
+export class OverheadFeature {
+  private readonly coordinates: Float64Array;
+
+  constructor(
+    readonly tags: OverheadTags,
+    readonly shape: OverheadShape,
+    points: readonly LatLng[],
+  ) {
+    this.coordinates = flattenPoints(points);
+  }
+
+  /** Creates the geometry on each call, because it takes several times the memory of the flat coordinates. */
+  getGeometry(): Point | LineString {
+    const positions = listFlatPositions(this.coordinates);
+    return this.shape === 'point'
+      ? { type: 'Point', coordinates: positions[0] }
+      : { type: 'LineString', coordinates: positions };
+  }
+
+  getBounds(): Bounds {
+    return getFlatBounds(this.coordinates);
+  }
 }
 
 /** A feature may be both a cable and a bridge, such as a seamark with two types. */
@@ -35,11 +56,14 @@ export function readOverheadFeatures(
   return readOverheadTags(reader, geometry.type === 'Point').map(tags => {
     // On a waterway line that is no aqueduct, the seamark tags describe the structure above that line.
     if (geometry.type === 'Point' || (isWaterway && tags.isSeamark && !reader.isSet('bridge'))) {
-      return { geometry: convertToPoint(getCenter(geometry)), tags, shape: 'point' };
+      return new OverheadFeature(tags, 'point', [getCenter(geometry)]);
     }
-    const line: LineString = { type: 'LineString', coordinates: listPaths(geometry)[0] };
+    const points = listPaths(geometry)[0].map(convertToLatLng);
+    if (isWaterway) {
+      return new OverheadFeature(tags, 'aqueduct', points);
+    }
     const isOutline = tags.use !== 'utility' && getAreaRings(geometry) !== null && isBridgeOutline(reader);
-    return { geometry: line, tags, shape: isWaterway ? 'aqueduct' : isOutline ? 'outline' : 'line' };
+    return new OverheadFeature(tags, isOutline ? 'outline' : 'line', points);
   });
 }
 
