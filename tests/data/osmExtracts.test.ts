@@ -36,6 +36,10 @@ describe('Utrecht', () => {
     expect(utrecht.report.lengthKm).toBeGreaterThan(60);
   });
 
+  test('the power lines over the water pass the osmium filter', () => {
+    expect(utrecht.report.structureCounts.cable).toBe(2);
+  });
+
   test('a route along the Oudegracht lists its low bridges', () => {
     expect(planTrip(utrecht, OUDEGRACHT).structures).toEqual(
       expect.arrayContaining([
