@@ -124,6 +124,8 @@ export const trip: Translation<typeof english> = {
       waves: 'Wellen {{height}}',
       incomplete: 'Keine Vorhersage für einen Teil der Fahrt',
       incompleteMessage: 'Vorhersagen reichen etwa 7 Tage. Prüfe vor der Abfahrt erneut.',
+      wavesUnknown: 'Wellen unbekannt',
+      wavesUnknownMessage: 'Für einen Teil des offenen Wassers auf dieser Route gibt es keine Wellenvorhersage.',
       cautions: { windKmh: 'Starker Wind', gustKmh: 'Starke Böen', waveHeightM: 'Hohe Wellen' },
       peaks: { windKmh: 'Wind bis {{value}}', gustKmh: 'Böen bis {{value}}', waveHeightM: 'Wellen bis {{value}}' },
       peakLocation: 'Bei {{position}} um {{time}}.',

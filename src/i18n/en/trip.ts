@@ -121,6 +121,8 @@ export const trip = {
       waves: 'Waves {{height}}',
       incomplete: 'No forecast for part of the trip',
       incompleteMessage: 'Forecasts reach about 7 days ahead. Check again before you leave.',
+      wavesUnknown: 'Waves unknown',
+      wavesUnknownMessage: 'There is no wave forecast for some of the open water on this route.',
       cautions: { windKmh: 'Strong wind', gustKmh: 'Strong gusts', waveHeightM: 'High waves' },
       peaks: {
         windKmh: 'Wind up to {{value}}',

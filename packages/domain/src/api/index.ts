@@ -1,2 +1,3 @@
 export * from './ApiError';
 export * from './endpoint';
+export * from './uniqueRows';

@@ -1,12 +1,13 @@
 import { z } from 'zod';
 
-import type { Endpoint } from '../api';
-import { latitudeSchema, latLngSchema, longitudeSchema } from '../geo';
+import { createUniqueRowCheck, type Endpoint } from '../api';
+import { latitudeSchema, type LatLng, latLngSchema, longitudeSchema } from '../geo';
 
 export const FUEL_TYPES = ['diesel', 'e5', 'e10'] as const;
 /** Published prices apply to a fuel station within this distance of their position. */
 export const FUEL_PRICE_MATCH_DISTANCE_M = 100;
 const MAX_FUEL_PRICE_BATCH_SIZE = 500;
+const STATION_ID_DECIMAL_COUNT = 4;
 
 const priceSchema = z.number().positive().max(10_000).nullable().default(null);
 
@@ -37,7 +38,22 @@ export const fuelPricesSchema = z
   });
 export type FuelPrices = z.infer<typeof fuelPricesSchema>;
 
-export const fuelPriceRowsSchema = z.array(fuelPricesSchema).min(1).max(MAX_FUEL_PRICE_BATCH_SIZE);
+/** Positions that agree to about 10 m are one station. */
+export function getFuelStationId({ lat, lon }: LatLng): string {
+  return `${lat.toFixed(STATION_ID_DECIMAL_COUNT)},${lon.toFixed(STATION_ID_DECIMAL_COUNT)}`;
+}
+
+export const fuelPriceRowsSchema = z
+  .array(fuelPricesSchema)
+  .min(1)
+  .max(MAX_FUEL_PRICE_BATCH_SIZE)
+  .superRefine(
+    createUniqueRowCheck<FuelPrices>(
+      getFuelStationId,
+      'lat',
+      "repeats an earlier position; put a station's prices in one row",
+    ),
+  );
 
 export const fuelPricesEndpoint = {
   name: 'fuelPrices',

@@ -46,6 +46,11 @@ function getRequiredCm(boat: BoatProfile, dimension: Dimension): number {
   return toCentimeters(getBoatSizeM(boat, dimension)) + getMarginCm(dimension);
 }
 
+/** Subtracts in whole centimetres, so that 4.1 - 2.4 is exactly 1.7. */
+export function subtractLengthM(lengthM: number, subtrahendM: number): number {
+  return (toCentimeters(lengthM) - toCentimeters(subtrahendM)) / CENTIMETERS_PER_METER;
+}
+
 /** Returns the room that the boat needs in one dimension, margin included, in whole centimetres as metres. */
 export function getRequiredM(boat: BoatProfile, dimension: Dimension): number {
   return getRequiredCm(boat, dimension) / CENTIMETERS_PER_METER;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import type { Endpoint } from '../api';
+import { createUniqueRowCheck, type Endpoint } from '../api';
+import { inputInstantSchema } from '../time';
 import {
   DIMENSION_LIMITATION_CODES,
   getNoticeValidity,
@@ -14,12 +15,16 @@ const MAX_NOTICE_BATCH_SIZE = 500;
 
 const { shape } = noticeSchema;
 
+/** Stored notices have seconds, and keep the editor's offset. */
+const draftInstantSchema = inputInstantSchema.transform(text => text.replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00'));
+
 /** A notice as an editor writes it. Unknown fields are refused, so that a misspelt limit is not dropped. */
 const noticeDraftSchema = z
   .strictObject({
     ...shape,
-    publishedAt: shape.publishedAt.optional(),
-    validUntil: shape.validUntil.default(null),
+    publishedAt: draftInstantSchema.optional(),
+    validFrom: draftInstantSchema,
+    validUntil: draftInstantSchema.nullable().default(null),
     positions: shape.positions.default([]),
     limitationCode: z.string().trim().toUpperCase().pipe(shape.limitationCode.unwrap()).nullable().default(null),
     valueM: shape.valueM.default(null),
@@ -42,15 +47,7 @@ export const noticeDraftsSchema = z
   .array(noticeDraftSchema)
   .min(1)
   .max(MAX_NOTICE_BATCH_SIZE)
-  .superRefine((drafts, context) => {
-    const seenIds = new Set<string>();
-    drafts.forEach(({ id }, index) => {
-      if (seenIds.has(id)) {
-        context.addIssue({ code: 'custom', path: [index, 'id'], input: id, message: 'repeats an earlier id' });
-      }
-      seenIds.add(id);
-    });
-  });
+  .superRefine(createUniqueRowCheck(draft => draft.id, 'id', 'repeats an earlier id'));
 
 /** Creates notices, or replaces those with the same id. */
 export const publishNoticeEndpoint = {

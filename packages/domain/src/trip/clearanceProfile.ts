@@ -15,12 +15,15 @@ function listBars({ structures, warnings, dataGaps }: RouteResponse): ClearanceB
   const tooLowIndexes = new Set(
     warnings.filter(({ code }) => code === 'CLEARANCE').map(warning => warning.structureIndex),
   );
-  const unknownIndexes = new Set(dataGaps.filter(({ kind }) => kind === 'clearance').map(gap => gap.structureIndex));
+  // A notice without a figure may have lowered the mapped height.
+  const unknownIndexes = new Set(
+    dataGaps.filter(({ kind }) => kind === 'clearance' || kind === 'noticeLimit').map(gap => gap.structureIndex),
+  );
   return structures.flatMap((structure, index): ClearanceBar[] => {
     if (tooLowIndexes.has(index)) {
       return [{ structure, status: 'blocked', heightM: structure.clearanceM }];
     }
-    if (unknownIndexes.has(index)) {
+    if (unknownIndexes.has(index) && structure.kind !== 'lock') {
       return [{ structure, status: 'unknown', heightM: null }];
     }
     if (structure.passage === 'open') {

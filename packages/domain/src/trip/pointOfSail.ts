@@ -1,7 +1,7 @@
 import { getTurnAngleDeg } from '../geo';
 import type { Maneuver, RouteResponse } from '../route';
 import type { RouteTiming } from '../timing';
-import { getRouteConditions, type RouteForecast } from './routeWind';
+import { getRouteConditions, isOnOpenWater, type RouteForecast } from './routeWind';
 
 /** 4 knots. */
 const MIN_SAILING_WIND_KMH = 7.4;
@@ -38,10 +38,9 @@ export function listSailingLegs(
   forecasts: readonly RouteForecast[],
   timing: RouteTiming,
 ): SailingLeg[] {
-  const openWater = route.segments.filter(segment => segment.kind === 'openWater');
   return route.maneuvers.flatMap(({ position, distanceKm, lengthKm, courseDeg }) => {
     const middleKm = distanceKm + lengthKm / 2;
-    if (lengthKm < MIN_LEG_KM || !openWater.some(({ startKm, endKm }) => startKm <= middleKm && middleKm <= endKm)) {
+    if (lengthKm < MIN_LEG_KM || !isOnOpenWater(route.segments, middleKm)) {
       return [];
     }
     const { windFromDeg = null, windKmh = null } = getRouteConditions(forecasts, timing, middleKm).conditions ?? {};

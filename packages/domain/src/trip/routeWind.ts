@@ -1,5 +1,7 @@
 import type { BoatType } from '../boat';
-import { getTimeAtDistance, type RouteTiming } from '../timing';
+import type { RouteSegment } from '../route';
+import { findFirstIndex } from '../sorted';
+import { getTimeAtDistance, type RetimedRoute, type RouteTiming } from '../timing';
 import { type Conditions, findHourlyConditions, type Forecast, MAX_WEATHER_POSITION_COUNT } from '../weather';
 
 const SAMPLE_SPACING_KM = 15;
@@ -42,16 +44,19 @@ export interface WindAssessment {
   peaks: WeatherPeak[];
   /** False when the wind is unknown for a part of the trip. */
   isComplete: boolean;
+  /** True when a part of the trip on open water has a wind forecast and no wave height. */
+  hasUnknownWaves: boolean;
 }
 
-function divideEvenly(distanceKm: number, spacingKm: number, maxCount: number): number[] {
+/** Returns evenly spaced distances that include both ends, at most `spacingKm` apart unless `maxCount` prevents it. */
+export function listEvenDistancesKm(distanceKm: number, spacingKm: number, maxCount = Infinity): number[] {
   const intervalCount = Math.min(maxCount - 1, Math.max(1, Math.ceil(distanceKm / spacingKm)));
   return Array.from({ length: intervalCount + 1 }, (_, index) => (distanceKm * index) / intervalCount);
 }
 
 /** Returns the distances along a route at which to request forecasts, both ends included. */
 export function listForecastDistancesKm(distanceKm: number): number[] {
-  return divideEvenly(distanceKm, SAMPLE_SPACING_KM, MAX_WEATHER_POSITION_COUNT);
+  return listEvenDistancesKm(distanceKm, SAMPLE_SPACING_KM, MAX_WEATHER_POSITION_COUNT);
 }
 
 /** Returns the weather of the nearest forecast point, at the time when the boat reaches `distanceKm`. */
@@ -72,13 +77,17 @@ export function exceedsCautionThreshold(boatType: BoatType, factor: WeatherFacto
   return value !== null && value >= CAUTION_THRESHOLDS[boatType][factor];
 }
 
+export function isOnOpenWater(segments: readonly RouteSegment[], distanceKm: number): boolean {
+  return segments.at(findFirstIndex(segments, segment => segment.endKm >= distanceKm))?.kind === 'openWater';
+}
+
 /** Checks the weather every few kilometres, so that a front that passes between two forecast points is not missed. */
 export function assessRouteWind(
   forecasts: readonly RouteForecast[],
-  timing: RouteTiming,
+  { route, timing }: Pick<RetimedRoute, 'route' | 'timing'>,
   boatType: BoatType,
 ): WindAssessment {
-  const checks = divideEvenly(forecasts[forecasts.length - 1].distanceKm, CHECK_SPACING_KM, MAX_CHECK_COUNT).map(
+  const checks = listEvenDistancesKm(forecasts[forecasts.length - 1].distanceKm, CHECK_SPACING_KM, MAX_CHECK_COUNT).map(
     distanceKm => getRouteConditions(forecasts, timing, distanceKm),
   );
   const peaks = WEATHER_FACTORS.flatMap(factor =>
@@ -92,5 +101,11 @@ export function assessRouteWind(
       .sort((first, second) => second.value - first.value)
       .slice(0, 1),
   );
-  return { peaks, isComplete: checks.every(({ conditions }) => (conditions?.windKmh ?? null) !== null) };
+  return {
+    peaks,
+    isComplete: checks.every(({ conditions }) => (conditions?.windKmh ?? null) !== null),
+    hasUnknownWaves: checks.some(
+      ({ conditions, distanceKm }) => conditions?.waveHeightM === null && isOnOpenWater(route.segments, distanceKm),
+    ),
+  };
 }

@@ -1,3 +1,4 @@
+import { subtractLengthM } from '../navigability';
 import type { RouteResponse, RouteStructure } from '../route';
 import { getTimeAtDistance, type RouteTiming } from '../timing';
 
@@ -26,8 +27,8 @@ export type TimelineEntry =
   | (TimelinePosition & { kind: 'easyRun'; entries: StructureEntry[]; minSpareHeightM: number });
 
 /** Clearance minus air draft, in whole centimetres; null when the clearance is unknown or unlimited. */
-export function getSpareHeightM(clearanceM: number | null, airDraftM: number): number | null {
-  return clearanceM === null ? null : (Math.round(clearanceM * 100) - Math.round(airDraftM * 100)) / 100;
+function getSpareHeightM(clearanceM: number | null, airDraftM: number): number | null {
+  return clearanceM === null ? null : subtractLengthM(clearanceM, airDraftM);
 }
 
 function isEasy(entry: TimelineEntry): entry is StructureEntry & { spareHeightM: number } {

@@ -48,9 +48,7 @@ export function DepartureComparison({
     () =>
       listDepartureTimesMs(nextHourMs, durationMin ?? 0)
         .map(timeDeparture)
-        .map(candidate =>
-          summarizeDeparture(candidate, forecasts && assessRouteWind(forecasts, candidate.timing, boatType)),
-        ),
+        .map(candidate => summarizeDeparture(candidate, forecasts && assessRouteWind(forecasts, candidate, boatType))),
     [nextHourMs, durationMin, timeDeparture, forecasts, boatType],
   );
   const best = findBestDeparture(options);

@@ -98,6 +98,9 @@ export function WindTab({ trip, wind, boatType, onShowPosition }: WindTabProps):
         {!assessment.isComplete && (
           <Banner tone="neutral" title={t('trip.wind.incomplete')} message={t('trip.wind.incompleteMessage')} />
         )}
+        {assessment.hasUnknownWaves && (
+          <Banner tone="neutral" title={t('trip.wind.wavesUnknown')} message={t('trip.wind.wavesUnknownMessage')} />
+        )}
         <RowGroup>
           {forecasts.map(({ distanceKm }) => renderConditions(getRouteConditions(forecasts, trip.timing, distanceKm)))}
         </RowGroup>

@@ -23,8 +23,8 @@ export interface RouteWind {
 }
 
 /** Loads the forecasts along the route once, and assesses them for the trip's current timing. */
-export function useRouteWind({ route, timing }: Trip, boatType: BoatType): RouteWind {
-  const { encodedGeometry, distanceKm } = route;
+export function useRouteWind(trip: Trip, boatType: BoatType): RouteWind {
+  const { encodedGeometry, distanceKm } = trip.route;
   const samples = useMemo(() => {
     const getPosition = createPositionLookup(encodedGeometry);
     return listForecastDistancesKm(distanceKm).map(sampleKm => ({
@@ -42,8 +42,8 @@ export function useRouteWind({ route, timing }: Trip, boatType: BoatType): Route
     [query.data, samples],
   );
   const assessment = useMemo(
-    () => forecasts && assessRouteWind(forecasts, timing, boatType),
-    [forecasts, timing, boatType],
+    () => forecasts && assessRouteWind(forecasts, trip, boatType),
+    [forecasts, trip, boatType],
   );
   return { query, forecasts, assessment };
 }

@@ -34,22 +34,24 @@ describe('getDurationBreakdown', () => {
 });
 
 describe('listCurrentStretches', () => {
-  const against = (startKm: number, endKm: number, flowKmh: number, name = 'Main') =>
+  const createUpstreamSegment = (startKm: number, endKm: number, flowKmh: number, name = 'Main') =>
     createSegment(startKm, endKm, { name, flowKmh: -flowKmh, flowSource: 'typical', effectiveSpeedKmh: 10 - flowKmh });
 
   test('merges the segments of one river and sums their delay', () => {
     // 8 km at 8 km/h lose 12 min, and 24 km at 6 km/h lose 96 min.
-    expect(listCurrentStretches([against(0, 8, 2), against(8, 32, 4)])).toEqual([
+    expect(listCurrentStretches([createUpstreamSegment(0, 8, 2), createUpstreamSegment(8, 32, 4)])).toEqual([
       { name: 'Main', startKm: 0, endKm: 32, flowKmh: -3.5, isTypical: true, delayMin: expect.closeTo(108) },
     ]);
   });
 
   test('runs on across the still water of a lock', () => {
-    expect(listCurrentStretches([against(0, 8, 2), createSegment(8, 8.3), against(8.3, 20, 2)])).toHaveLength(1);
+    expect(
+      listCurrentStretches([createUpstreamSegment(0, 8, 2), createSegment(8, 8.3), createUpstreamSegment(8.3, 20, 2)]),
+    ).toHaveLength(1);
   });
 
   test('starts a new stretch on another river', () => {
-    const stretches = listCurrentStretches([against(0, 8, 2), against(8, 9, 2, 'Regnitz')]);
+    const stretches = listCurrentStretches([createUpstreamSegment(0, 8, 2), createUpstreamSegment(8, 9, 2, 'Regnitz')]);
     expect(stretches.map(stretch => stretch.name)).toEqual(['Main', 'Regnitz']);
   });
 
@@ -58,6 +60,6 @@ describe('listCurrentStretches', () => {
   });
 
   test('has no delay figure for a stretch without headway', () => {
-    expect(listCurrentStretches([against(0, 1, 11)])[0].delayMin).toBeNull();
+    expect(listCurrentStretches([createUpstreamSegment(0, 1, 11)])[0].delayMin).toBeNull();
   });
 });

@@ -6,7 +6,7 @@ import { createLock, createRoute, JUNE_MORNING_MS } from './fixtures';
 
 const AIR_DRAFT_M = 2.4;
 
-const bridgesAt = (...distancesKm: number[]) => distancesKm.map(distanceKm => ({ distanceKm, clearanceM: 5 }));
+const createBridges = (...distancesKm: number[]) => distancesKm.map(distanceKm => ({ distanceKm, clearanceM: 5 }));
 
 function getTimeline(route: RouteResponse) {
   return createTimeline(route, timeRoute(route, { departureMs: JUNE_MORNING_MS }), AIR_DRAFT_M);
@@ -17,7 +17,7 @@ describe('createTimeline', () => {
     const structures = [
       createLock(5),
       { distanceKm: 10, passage: 'open' as const, clearanceM: null },
-      ...bridgesAt(15),
+      ...createBridges(15),
     ];
     const minutes = getTimeline(createRoute(20, { structures })).map(
       entry => (entry.timeMs - JUNE_MORNING_MS) / MS_PER_MINUTE,
@@ -31,7 +31,7 @@ describe('createTimeline', () => {
   });
 
   test('collapses three easy bridges in a row', () => {
-    const structures = [...bridgesAt(1, 2), { distanceKm: 3, clearanceM: 3.4 }];
+    const structures = [...createBridges(1, 2), { distanceKm: 3, clearanceM: 3.4 }];
     expect(getTimeline(createRoute(5, { structures }))).toMatchObject([
       { kind: 'stop' },
       { kind: 'easyRun', distanceKm: 1, minSpareHeightM: 1, entries: { length: 3 } },
@@ -44,14 +44,14 @@ describe('createTimeline', () => {
     ['a bridge of unknown height', { clearanceM: null, fit: 'unverified' as const }],
     ['a bridge that must open', { passage: 'open' as const, clearanceM: 30 }],
   ])('%s is never collapsed', (_name, bridge) => {
-    const structures = [...bridgesAt(1, 2), { distanceKm: 3, ...bridge }, ...bridgesAt(4, 5)];
+    const structures = [...createBridges(1, 2), { distanceKm: 3, ...bridge }, ...createBridges(4, 5)];
     expect(getTimeline(createRoute(6, { structures })).filter(entry => entry.kind === 'structure')).toHaveLength(5);
   });
 });
 
 describe('createClearanceProfile', () => {
   test('keeps the lowest of several bridges that would overlap', () => {
-    const structures = [...bridgesAt(1), { distanceKm: 1.2, clearanceM: 3 }, ...bridgesAt(8)];
+    const structures = [...createBridges(1), { distanceKm: 1.2, clearanceM: 3 }, ...createBridges(8)];
     expect(createClearanceProfile(createRoute(10, { structures }), 1).map(bar => bar.heightM)).toEqual([3, 5]);
   });
 
@@ -66,9 +66,15 @@ describe('createClearanceProfile', () => {
     expect(createClearanceProfile({ ...route, dataGaps }, 1)).toMatchObject([{ status: 'unknown', heightM: null }]);
   });
 
+  test('shows the height as unknown where a notice limits a bridge without a figure', () => {
+    const dataGaps = [{ kind: 'noticeLimit', structureIndex: 0 }] as RouteResponse['dataGaps'];
+    const route = { ...createRoute(10, { structures: createBridges(1) }), dataGaps };
+    expect(createClearanceProfile(route, 1)).toMatchObject([{ status: 'unknown', heightM: null }]);
+  });
+
   test('marks a bridge with a CLEARANCE warning as blocked', () => {
     const warnings = [{ code: 'CLEARANCE', structureIndex: 0 }] as Warning[];
-    const route = { ...createRoute(10, { structures: bridgesAt(1) }), warnings };
+    const route = { ...createRoute(10, { structures: createBridges(1) }), warnings };
     expect(createClearanceProfile(route, 1)).toMatchObject([{ status: 'blocked', heightM: 5 }]);
   });
 

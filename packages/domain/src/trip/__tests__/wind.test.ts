@@ -10,7 +10,7 @@ function createForecasts(hours: Parameters<typeof createForecast>[0]) {
 }
 
 const listCautions = (hours: Parameters<typeof createForecast>[0], boatType: 'motor' | 'sail' | 'row') =>
-  assessRouteWind(createForecasts(hours), timing, boatType).peaks.filter(peak => peak.isCaution);
+  assessRouteWind(createForecasts(hours), { route, timing }, boatType).peaks.filter(peak => peak.isCaution);
 
 test('forecast points are 15 km apart at most on a short route', () => {
   expect(listForecastDistancesKm(45)).toEqual([0, 15, 30, 45]);
@@ -41,7 +41,17 @@ test.each([
 });
 
 test('a trip that outlasts the forecast is incomplete', () => {
-  expect(assessRouteWind(createForecasts([{}, {}]), timing, 'motor').isComplete).toBe(false);
+  expect(assessRouteWind(createForecasts([{}, {}]), { route, timing }, 'motor').isComplete).toBe(false);
+});
+
+test.each([
+  ['openWater', null, true],
+  ['openWater', 0.2, false],
+  ['waterway', null, false],
+] as const)('on %s with a wave height of %s, hasUnknownWaves is %s', (kind, waveHeightM, expected) => {
+  const forecasts = createForecasts(Array(5).fill({ waveHeightM }));
+  const trip = { route: createRoute(40, { segment: { kind } }), timing };
+  expect(assessRouteWind(forecasts, trip, 'motor').hasUnknownWaves).toBe(expected);
 });
 
 test.each([
