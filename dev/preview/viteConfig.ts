@@ -26,7 +26,13 @@ const workletLibrariesPlugin: EsbuildPlugin = {
 
 export async function createViteConfig(addresses: BackendAddresses, networkDirectory: string): Promise<InlineConfig> {
   const { default: react } = await import('@vitejs/plugin-react');
-  const globals = { __DEV__: 'true', global: 'globalThis', 'process.env.JEST_WORKER_ID': 'undefined' };
+  const mode = process.env.NODE_ENV ?? 'development';
+  const globals = {
+    __DEV__: String(mode !== 'production'),
+    global: 'globalThis',
+    'process.env.NODE_ENV': JSON.stringify(mode),
+    'process.env.JEST_WORKER_ID': 'undefined',
+  };
   return {
     configFile: false,
     root: path.resolve('dev/preview/client'),
