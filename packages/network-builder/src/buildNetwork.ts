@@ -30,7 +30,7 @@ const DEFAULT_BOUNDS: Bounds = { west: -180, south: 7, east: 60, north: 81 };
 /** Gets the name of the current stage, and the fraction of it that is done. */
 export type ProgressHandler = (stage: string, fraction: number) => void;
 
-export interface BuildOptions {
+interface BuildOptions {
   outputDirectory: string;
   /** `.osm.pbf`, `.geojson` and `.geojsonl` files, optionally gzipped. */
   sourcePaths: readonly string[];

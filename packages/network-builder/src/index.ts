@@ -1,2 +1,2 @@
-export { buildNetwork, type BuildOptions, type ProgressHandler } from './buildNetwork';
-export { type BuildReport, formatReport } from './output/report';
+export { buildNetwork } from './buildNetwork';
+export type { BuildReport } from './output/report';

@@ -32,7 +32,7 @@ interface Axis {
   distancesM: Float64Array;
 }
 
-export interface LinePart {
+interface LinePart {
   coordinates: Position[];
   attributes: LineAttributes;
 }

@@ -22,7 +22,7 @@ export interface Placement extends ChainRange {
   structure: StructureModel;
 }
 
-export interface ChainFeatures {
+interface ChainFeatures {
   placements: Placement[];
   restrictions: Restriction[];
   /** Where a barrier cuts a chain. A cut at a chain's end has exactly the offset of that end. */

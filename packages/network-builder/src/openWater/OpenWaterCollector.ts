@@ -95,7 +95,7 @@ export class OpenWaterCollector {
   }
 
   /** Call this after `resolveUnclassifiedAreas`. A wall that is added later still takes effect in the result. */
-  finish(): MeshSource {
+  buildSource(): MeshSource {
     // Subtracting an island would remove its lakes too, and the coastline already has an island of that size.
     const lakes = new BoxIndex(this.lakeSamples, lake => [lake.point]);
     for (const island of this.largeIslands.splice(0)) {

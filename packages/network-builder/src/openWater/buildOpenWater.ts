@@ -41,7 +41,7 @@ export function buildOpenWater(
   tideStations: readonly TideStation[],
   onProgress?: (stage: string, fraction: number) => void,
 ): OpenWaterResult {
-  const source = collector.finish();
+  const source = collector.buildSource();
   const tileKeys = [...new Set([...source.sea.listTileKeys(), ...source.lakes.listTileKeys()])];
 
   // A wall runs from shore to shore, so it is planned on a first mesh and cut out of the second.

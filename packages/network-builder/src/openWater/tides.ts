@@ -33,7 +33,7 @@ export async function loadTideStations(): Promise<TideStation[]> {
   );
 }
 
-function isInsideRings(rings: readonly Path64[], point: Path64[number]): boolean {
+function hasPositiveWinding(rings: readonly Path64[], point: Path64[number]): boolean {
   const containingRings = rings.filter(ring => pointInPolygon(point, ring) === PointInPolygonResult.IsInside);
   return containingRings.reduce((winding, ring) => winding + (isPositive(ring) ? 1 : -1), 0) > 0;
 }
@@ -57,7 +57,7 @@ export function markTidalWater(mesh: WritableMesh, sea: TiledRings, stations: re
     for (let triangle = mesh.tileStarts[tileKey]; triangle < mesh.tileStarts[tileKey + 1]; triangle += 1) {
       const centroid = mesh.getCentroid(triangle);
       const body = mesh.getBody(triangle);
-      const isSea = isSeaByBody.get(body) ?? isInsideRings(seaRings, roundPoint(centroid));
+      const isSea = isSeaByBody.get(body) ?? hasPositiveWinding(seaRings, roundPoint(centroid));
       isSeaByBody.set(body, isSea);
       const cell = Math.floor(centroid.x / CELL_SIZE) * CELL_SIZE + Math.floor(centroid.y / CELL_SIZE);
       const isTidal =

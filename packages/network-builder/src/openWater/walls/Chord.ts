@@ -49,7 +49,9 @@ export class Chord implements Wall {
     }
     const nearestSpanM = Math.min(...this.spanPoints.map(span => getGridDistanceM(span, point)));
     return (
-      gapM <= MAX_SLOPE * nearestSpanM && !hasTextConflict(structure.name, this.structure.name) && this.bend(point)
+      gapM <= MAX_SLOPE * nearestSpanM &&
+      !hasTextConflict(structure.name, this.structure.name) &&
+      this.bendThrough(point)
     );
   }
 
@@ -65,7 +67,7 @@ export class Chord implements Wall {
   }
 
   /** Returns false, and changes nothing, unless the bent chord reaches both shores over water. */
-  private bend(point: MeshPoint): boolean {
+  private bendThrough(point: MeshPoint): boolean {
     const [first] = this.line.points;
     const getPosition = (span: MeshPoint): number => getProjectionFraction(first, this.origin, span);
     const spans = [...this.spanPoints, point].sort((one, other) => getPosition(one) - getPosition(other));

@@ -5,6 +5,7 @@ import {
   projectToGrid,
   type StructureModel,
   type WaterMesh,
+  type WaterwayModel,
 } from '@keelway/router/format';
 
 import type { Barrier, WaterwayResult } from '../../buildWaterways';
@@ -70,22 +71,10 @@ export class WallPlanner {
     this.walls = listOverheadWalls(mesh, overheadLines);
     this.overheadWalls = new BoxIndex([...this.walls], wall => wall.line.points);
     barriers.forEach(barrier => this.addBarrier(barrier));
-    const degrees = countDegrees(graph);
-    for (const site of listSites(graph, edges)) {
-      const { fromNode, toNode } = graph.edges[site.edge.edgeIndex];
-      const isAtDeadEnd = (node: number, offsetM: number): boolean =>
-        degrees[node] === 1 && Math.abs(site.offsetM - offsetM) <= 2 * WALL_HALF_WIDTH_M;
-      if (site.structure.limits.kind === 'lock' || site.structure.limits.kind === 'tunnel') {
-        this.addLockSite(site);
-      } else {
-        this.addSpanSite(site, isAtDeadEnd(fromNode, 0) || isAtDeadEnd(toNode, site.edge.line.lengthM));
-      }
-    }
-    for (const { position, structure } of overheadPoints) {
-      if (structure.extents.length === 0) {
-        this.addLonePoint(projectToGrid(position), structure);
-      }
-    }
+    this.addSites(graph, edges);
+    overheadPoints
+      .filter(({ structure }) => structure.extents.length === 0)
+      .forEach(({ position, structure }) => this.addUnattachedPoint(projectToGrid(position), structure));
     this.extendChords();
     const damLines = barriers.flatMap(({ geometry, kind }) => (kind === 'lock' ? [] : GridLine.fromGeometry(geometry)));
     this.barrierLines = new BoxIndex([...damLines, ...this.walls.map(wall => wall.line)], line => line.points);
@@ -109,6 +98,20 @@ export class WallPlanner {
       this.walls.push({ line, structure: null });
     } else if (origin !== null) {
       this.openDams.push(GridLine.fromPoints([origin]));
+    }
+  }
+
+  private addSites(graph: WaterwayModel, edges: readonly WaterEdge[]): void {
+    const degrees = countDegrees(graph);
+    for (const site of listSites(graph, edges)) {
+      const { fromNode, toNode } = graph.edges[site.edge.edgeIndex];
+      const isAtDeadEnd = (node: number, offsetM: number): boolean =>
+        degrees[node] === 1 && Math.abs(site.offsetM - offsetM) <= 2 * WALL_HALF_WIDTH_M;
+      if (site.structure.limits.kind === 'lock' || site.structure.limits.kind === 'tunnel') {
+        this.addLockSite(site);
+      } else {
+        this.addSpanSite(site, isAtDeadEnd(fromNode, 0) || isAtDeadEnd(toNode, site.edge.line.lengthM));
+      }
     }
   }
 
@@ -137,7 +140,7 @@ export class WallPlanner {
   }
 
   /** A bridge or cable point with no line beneath it spans the narrowest water there. */
-  private addLonePoint(point: GridPoint, structure: StructureModel): void {
+  private addUnattachedPoint(point: GridPoint, structure: StructureModel): void {
     const origin = locatePoint(this.shoreMesh, point);
     if (origin !== null) {
       this.addSpan(structure, origin, false, () => findShortestChord(this.shoreMesh, origin, MAX_BRIDGE_ARM_M));

@@ -6,15 +6,14 @@ import {
   createPoint,
   routeThrough,
 } from '../../__tests__/fixtures';
+import { CABLE, listStructures, THROUGH_LINE } from './overheadFixtures';
 
-const THROUGH_LINE = createLine(CANAL, 0, 500, 1000);
 const POWER_LINE = { power: 'line' };
 const PIPELINE = { man_made: 'pipeline', location: 'overhead' };
-const CABLE = { 'seamark:type': 'cable_overhead', 'seamark:cable_overhead:vertical_clearance_safe': '12' };
 const BRIDGE = { 'seamark:type': 'bridge', 'seamark:bridge:clearance_height': '9' };
 
 async function listClearancesM(...features) {
-  return (await routeThrough([THROUGH_LINE, ...features])).structures.map(structure => structure.clearanceM);
+  return (await listStructures(...features)).map(structure => structure.clearanceM);
 }
 
 test.each([
