@@ -46,7 +46,7 @@ export function findWaterwayName(places: Places, position: LatLng): string | nul
 export function describePosition(places: Places, position: LatLng): PositionDescription {
   const waterwayName = findWaterwayName(places, position);
   const locality = findLocality(places, position);
-  const areaName = waterwayName && locality ? `${waterwayName}, ${locality}` : (waterwayName ?? locality);
+  const areaName = [...new Set([waterwayName, locality])].filter(name => name !== null).join(', ') || null;
   const namedPoi = places.findPoisNear(position, MAX_POI_DISTANCE_M).find(poi => poi.name !== null);
   return { name: namedPoi?.name ?? areaName, waterwayName, locality };
 }

@@ -13,6 +13,12 @@ describe('describePosition', () => {
     });
   });
 
+  it('does not repeat a name that the waterway and the locality share', () => {
+    const places = createPlaces({ waters: [RIVER], settlements: [{ ...TOWN, name: 'Trave' }] });
+
+    expect(describePosition(places, ORIGIN).name).toBe('Trave');
+  });
+
   it('prefers the name of a POI at the position', () => {
     const places = createPlaces({ waters: [RIVER], pois: [createPoi('Town Quay', 'berth', getPosition(30))] });
 
