@@ -1,5 +1,5 @@
-import type { Bounds, LatLng } from '@keelway/domain/geo';
-import { TILE_SIZE } from '@keelway/domain/geo';
+import { type Bounds, type LatLng, TILE_SIZE } from '@keelway/domain/geo';
+import type { StructureLimits } from '@keelway/domain/navigability';
 import type { AreaPois, Poi } from '@keelway/domain/places';
 import Supercluster, { type PointFeature } from 'supercluster';
 
@@ -12,17 +12,25 @@ export interface PoiGroup {
   poiCount: number;
   /** The members that are known individually; the server's clusters contribute only their count. */
   pois: Poi[];
+  /** The limits of the structures among `pois`, and the tightest ones of each of the server's clusters. */
+  limitsList: StructureLimits[];
 }
 
-type Members = Pick<PoiGroup, 'poiCount' | 'pois'>;
+type Members = Pick<PoiGroup, 'poiCount' | 'pois' | 'limitsList'>;
 
 function createFeature({ lat, lon }: LatLng, members: Members): PointFeature<Members> {
   return { type: 'Feature', geometry: { type: 'Point', coordinates: [lon, lat] }, properties: members };
 }
 
-function createGroup({ geometry, properties: { poiCount, pois } }: PointFeature<Members>): PoiGroup {
+function createGroup({ geometry, properties: { poiCount, pois, limitsList } }: PointFeature<Members>): PoiGroup {
   const [lon, lat] = geometry.coordinates;
-  return { key: poiCount === 1 ? pois[0].id : `${poiCount} ${lat} ${lon}`, position: { lat, lon }, poiCount, pois };
+  return {
+    key: poiCount === 1 ? pois[0].id : `${poiCount} ${lat} ${lon}`,
+    position: { lat, lon },
+    poiCount,
+    pois,
+    limitsList,
+  };
 }
 
 /** Merges overlapping POIs and clusters in `bounds`, more coarsely if needed to return at most `maxCount` groups. */
@@ -40,10 +48,13 @@ export function groupPois(
     reduce(merged, members) {
       merged.poiCount += members.poiCount;
       merged.pois = merged.pois.concat(members.pois);
+      merged.limitsList = merged.limitsList.concat(members.limitsList);
     },
   }).load([
-    ...pois.map(poi => createFeature(poi, { poiCount: 1, pois: [poi] })),
-    ...clusters.map(cluster => createFeature(cluster, { poiCount: cluster.poiCount, pois: [] })),
+    ...pois.map(poi => createFeature(poi, { poiCount: 1, pois: [poi], limitsList: poi.limits ? [poi.limits] : [] })),
+    ...clusters.map(cluster =>
+      createFeature(cluster, { poiCount: cluster.poiCount, pois: [], limitsList: cluster.tightestLimits ?? [] }),
+    ),
   ]);
 
   for (let clusterZoom = maxZoom; ; clusterZoom -= 1) {

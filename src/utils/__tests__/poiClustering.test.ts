@@ -21,6 +21,16 @@ describe('groupPois', () => {
     expect(groupPois(area, { bounds: BOUNDS, zoom: 10 }, 150)).toMatchObject([{ poiCount: 8, pois: [{ id: 'a' }] }]);
   });
 
+  it("merges the limits of a POI and of the server's cluster", () => {
+    const [bridge, lock] = [{ kind: 'bridge' }, { kind: 'lock' }];
+    const area = {
+      pois: [{ ...createPoi('a', 54, 10), limits: bridge }],
+      clusters: [{ id: 'c', lat: 54.001, lon: 10, poiCount: 7, tightestLimits: [lock] }],
+    };
+
+    expect(groupPois(area, { bounds: BOUNDS, zoom: 10 }, 150)).toMatchObject([{ limitsList: [bridge, lock] }]);
+  });
+
   it('omits POIs outside the bounds', () => {
     expect(groupPois({ pois: [createPoi('a', 56, 10)], clusters: [] }, { bounds: BOUNDS, zoom: 10 }, 150)).toEqual([]);
   });

@@ -3,5 +3,6 @@ export * from './limits';
 export * from './notice';
 export * from './passingDimensions';
 export * from './structure';
+export * from './tightestLimits';
 export * from './verdict';
 export * from './waterway';

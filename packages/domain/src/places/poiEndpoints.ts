@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { Endpoint } from '../api';
 import { boundsSchema, latLngSchema } from '../geo';
+import { structureLimitsSchema } from '../navigability';
 import { intervalSchema, utcOffsetPeriodsSchema } from '../time';
 import { POI_TYPES, poiSchema } from './poi';
 
@@ -23,7 +24,12 @@ const poiTypesSchema = z
   .default([...POI_TYPES]);
 
 /** Several POIs that are too close to show individually, positioned at their centroid. */
-const poiClusterSchema = latLngSchema.extend({ id: z.string(), poiCount: z.number().int() });
+const poiClusterSchema = latLngSchema.extend({
+  id: z.string(),
+  poiCount: z.number().int(),
+  /** The lowest, narrowest and shortest structure among them; absent on a map of a whole region. */
+  tightestLimits: z.array(structureLimitsSchema).optional(),
+});
 
 const areaPoisSchema = z.object({ pois: z.array(poiSchema), clusters: z.array(poiClusterSchema) });
 export type AreaPois = z.infer<typeof areaPoisSchema>;

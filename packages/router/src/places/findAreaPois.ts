@@ -1,5 +1,6 @@
 import { ApiError } from '@keelway/domain/api';
 import { type Bounds, TILE_SIZE } from '@keelway/domain/geo';
+import { selectTightestLimits } from '@keelway/domain/navigability';
 import { type AreaPois, MAX_AREA_SIZE_POINTS, type PoiType, UNCLUSTERED_ZOOM } from '@keelway/domain/places';
 
 import { GRID_SIZE, projectBoundsToGrid, unprojectFromGrid } from '../format/places/grid';
@@ -7,6 +8,8 @@ import type { Places } from './Places';
 
 /** POIs in one square of this side, in points, form a cluster. The squares are aligned with the map's tiles. */
 const CELL_SIZE_POINTS = 64;
+/** Below this zoom a cluster spans kilometres: nearly each would hold an obstacle, and its POIs are too many to read. */
+const MIN_LIMITS_ZOOM = 11;
 
 interface AreaQuery {
   bounds: Bounds;
@@ -20,6 +23,8 @@ interface Cell {
   poiCount: number;
   sumX: number;
   sumY: number;
+  /** The POIs whose limits the cluster reports. */
+  limitEntries: number[];
 }
 
 /** Returns the POIs in `bounds`, clustered for display at `zoom`. The east and south edges are exclusive. */
@@ -40,6 +45,7 @@ export function findAreaPois(places: Places, { bounds, zoom, types }: AreaQuery)
     return { pois: entries.map(entry => places.getPoi(entry)), clusters: [] };
   }
 
+  const hasLimits = places.createTypeFilter(zoom >= MIN_LIMITS_ZOOM ? ['bridge', 'lock'] : []);
   const cellSize = CELL_SIZE_POINTS * unitsPerPoint;
   const firstColumn = Math.floor(minX / cellSize);
   const firstRow = Math.floor(minY / cellSize);
@@ -59,10 +65,14 @@ export function findAreaPois(places: Places, { bounds, zoom, types }: AreaQuery)
       poiCount: 0,
       sumX: 0,
       sumY: 0,
+      limitEntries: [],
     });
     cell.poiCount += 1;
     cell.sumX += x;
     cell.sumY += y;
+    if (hasLimits(entry)) {
+      cell.limitEntries.push(entry);
+    }
   });
 
   const cells = cellGrid.filter(cell => cell !== undefined);
@@ -70,10 +80,13 @@ export function findAreaPois(places: Places, { bounds, zoom, types }: AreaQuery)
     pois: cells.filter(cell => cell.poiCount === 1).map(cell => places.getPoi(cell.firstEntry)),
     clusters: cells
       .filter(cell => cell.poiCount > 1)
-      .map(({ id, poiCount, sumX, sumY }) => ({
+      .map(({ id, poiCount, sumX, sumY, limitEntries }) => ({
         id,
         poiCount,
         ...unprojectFromGrid(sumX / poiCount, sumY / poiCount),
+        ...(limitEntries.length > 0 && {
+          tightestLimits: selectTightestLimits(limitEntries.flatMap(entry => places.getPoi(entry).limits ?? [])),
+        }),
       })),
   };
 }

@@ -46,6 +46,25 @@ describe('findAreaPois', () => {
     });
   });
 
+  it("gives a cluster its smallest lock's limits", () => {
+    const [small, large] = [5, 9].map(chamberWidthM => ({
+      kind: 'lock',
+      spans: [],
+      chamberLengthM: null,
+      chamberWidthM,
+    }));
+    const locks = createPlaces({
+      pois: [
+        createPoi('large', 'lock', ORIGIN, { limits: large }),
+        createPoi('small', 'lock', ORIGIN, { limits: small }),
+      ],
+    });
+
+    expect(findAreaPois(locks, { bounds, zoom: 12, types: POI_TYPES }).clusters).toMatchObject([
+      { tightestLimits: [small] },
+    ]);
+  });
+
   it('counts only the requested types', () => {
     expect(findAreaPois(places, { bounds, zoom: 8, types: ['fuel'] })).toMatchObject({
       pois: [{ id: 'east' }],
