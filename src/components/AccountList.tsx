@@ -7,7 +7,10 @@ import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { createStyles } from '../theme';
 import { CachedCopyBadge } from './CachedCopyBadge';
 import { ErrorState } from './EmptyState';
-import { SkeletonCard } from './Skeleton';
+import { Skeleton, SkeletonCard } from './Skeleton';
+import { Column, Row } from './Stack';
+
+const THUMBNAIL_SIZE = 80;
 
 interface AccountListProps<Item> {
   /** Disabled for a guest, who sees `emptyState`. */
@@ -22,6 +25,21 @@ interface AccountListProps<Item> {
 
 function ItemSeparator(): ReactElement {
   return <View style={useStyles().separator} />;
+}
+
+function ItemSkeleton(): ReactElement {
+  return (
+    <SkeletonCard>
+      <Row gap="md">
+        <Skeleton width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} />
+        <Column gap="md" isFlexible>
+          <Skeleton width="60%" />
+          <Skeleton width="90%" />
+          <Skeleton width="40%" />
+        </Column>
+      </Row>
+    </SkeletonCard>
+  );
 }
 
 /** A list of an account's records as cards, with its loading, error, empty and offline states. */
@@ -43,7 +61,7 @@ export function AccountList<Item extends { id: string }>({
     return query.isError ? (
       <ErrorState title={errorTitle} error={query.error} onRetry={onRefresh} isRetrying={refreshing} />
     ) : (
-      [0, 1, 2].map(index => <SkeletonCard key={index} />)
+      [0, 1, 2].map(index => <ItemSkeleton key={index} />)
     );
   }
 

@@ -13,12 +13,12 @@ interface BadgeProps {
 }
 
 export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactElement {
-  const { colors, sizes } = useTheme();
+  const { colors } = useTheme();
   const styles = useStyles();
   const { foreground, background, icon: toneIcon } = TONES[tone];
   return (
     <Row gap="xs" style={[styles.badge, { backgroundColor: colors[background] }]}>
-      <Icon name={icon ?? toneIcon} size={sizes.iconBadge} color={foreground} />
+      <Icon name={icon ?? toneIcon} size="badge" color={foreground} />
       <Text variant="footnoteStrong" color={foreground} style={styles.label}>
         {label}
       </Text>

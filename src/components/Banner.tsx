@@ -35,7 +35,7 @@ export function Banner({ tone, title, message, icon, onPress, trailing, style }:
         {message !== undefined && <Text variant="subhead">{message}</Text>}
       </Column>
       {trailing}
-      {onPress && <Icon name="chevron-right" size={20} color={foreground} />}
+      {onPress && <Icon name="chevron-right" size="medium" color={foreground} />}
     </>
   );
   return onPress ? (

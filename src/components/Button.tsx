@@ -69,7 +69,7 @@ export function Button({
       {isLoading ? (
         <ActivityIndicator color={colors[foreground]} />
       ) : (
-        icon && <Icon name={icon} size={20} color={foreground} />
+        icon && <Icon name={icon} size="medium" color={foreground} />
       )}
       <Text variant="bodyStrong" color={foreground} isCentered style={styles.label}>
         {label}
@@ -78,10 +78,10 @@ export function Button({
   );
 }
 
-const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
+const useStyles = createStyles(({ colors, isCompact, radii, sizes, spacing }) => ({
   button: {
     minHeight: sizes.buttonHeight,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: isCompact ? spacing.md : spacing.lg,
     paddingVertical: spacing.sm,
     borderRadius: radii.control,
     flexDirection: 'row',

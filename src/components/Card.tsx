@@ -21,18 +21,28 @@ export function Divider({ isInset = false }: { isInset?: boolean }): ReactElemen
   return <View style={[styles.divider, isInset && styles.insetDivider]} />;
 }
 
-/** A card with a divider between its children. */
-export function RowGroup({ isInset = true, children }: { isInset?: boolean; children: ReactNode }): ReactElement {
+interface DividedRowsProps {
+  isInset?: boolean;
+  children: ReactNode;
+}
+
+/** Puts a divider between its children. */
+export function DividedRows({ isInset = true, children }: DividedRowsProps): ReactElement[] {
+  return Children.toArray(children)
+    .filter(isValidElement)
+    .map((row, index) => (
+      <Fragment key={row.key}>
+        {index > 0 && <Divider isInset={isInset} />}
+        {row}
+      </Fragment>
+    ));
+}
+
+/** A card of rows. */
+export function RowGroup(props: DividedRowsProps): ReactElement {
   return (
     <Card>
-      {Children.toArray(children)
-        .filter(isValidElement)
-        .map((row, index) => (
-          <Fragment key={row.key}>
-            {index > 0 && <Divider isInset={isInset} />}
-            {row}
-          </Fragment>
-        ))}
+      <DividedRows {...props} />
     </Card>
   );
 }
@@ -60,6 +70,6 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   },
   padded: { padding: spacing.lg, gap: spacing.md },
   divider: { height: 1, backgroundColor: colors.border },
-  insetDivider: { marginLeft: spacing.lg + sizes.icon + spacing.md },
+  insetDivider: { marginLeft: spacing.lg + sizes.icon.standard + spacing.md },
   section: { gap: spacing.sm },
 }));

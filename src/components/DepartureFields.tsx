@@ -55,7 +55,7 @@ export function DepartureFields({ departureMs, getOffsetMin, onChange }: Departu
           onPress={() => setMode(field.mode)}
           style={styles.field}
         >
-          <Icon name={field.icon} size={20} color="textSecondary" />
+          <Icon name={field.icon} size="medium" color="textSecondary" />
           <Text variant="bodyStrong">{field.text}</Text>
         </Touchable>
       ))}

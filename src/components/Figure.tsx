@@ -14,7 +14,7 @@ interface FigureProps {
 /** A number with a smaller unit. */
 export function Figure({ value, unit, variant = 'title', color }: FigureProps): ReactElement {
   return (
-    <Text variant={variant} color={color} isTabular maxFontSizeMultiplier={variant === 'display' ? 1.3 : 2}>
+    <Text variant={variant} color={color} isTabular>
       {value}
       {unit !== undefined && (
         <Text variant={variant === 'display' ? 'title' : 'subheadStrong'} color="textSecondary">
@@ -55,14 +55,11 @@ export function StatisticRow({ statistics, variant, color }: StatisticRowProps):
 }
 
 // Every cell has a left border; the negative margin moves that of each line's first cell out of the clip.
-const useStyles = createStyles(({ colors, spacing }) => ({
-  clip: { overflow: 'hidden' },
-  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm, marginLeft: -spacing.md - 1 },
-  cell: {
-    flexGrow: 1,
-    paddingLeft: spacing.md,
-    paddingRight: spacing.xs,
-    borderLeftWidth: 1,
-    borderColor: colors.border,
-  },
-}));
+const useStyles = createStyles(({ colors, isCompact, spacing }) => {
+  const paddingLeft = isCompact ? spacing.sm : spacing.md;
+  return {
+    clip: { overflow: 'hidden' },
+    row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm, marginLeft: -paddingLeft - 1 },
+    cell: { flexGrow: 1, paddingLeft, paddingRight: spacing.xs, borderLeftWidth: 1, borderColor: colors.border },
+  };
+});

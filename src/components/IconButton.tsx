@@ -50,7 +50,7 @@ export function IconButton({
       ]}
     >
       <View style={variant === 'muted' && styles.mutedDisc}>
-        <Icon name={icon} size={variant === 'muted' ? 20 : undefined} color={isSelected ? 'onPrimary' : color} />
+        <Icon name={icon} size={variant === 'muted' ? 'medium' : 'standard'} color={isSelected ? 'onPrimary' : color} />
       </View>
     </Touchable>
   );

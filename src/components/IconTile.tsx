@@ -18,7 +18,7 @@ export function IconTile({ icon, tone = 'info', isLarge = false }: IconTileProps
   const { foreground, background } = TONES[tone];
   return (
     <View style={[styles.tile, isLarge && styles.disc, { backgroundColor: colors[background] }]}>
-      <Icon name={icon} color={foreground} size={isLarge ? 30 : undefined} />
+      <Icon name={icon} color={foreground} size={isLarge ? 'large' : 'standard'} />
     </View>
   );
 }

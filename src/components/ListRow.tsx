@@ -61,7 +61,7 @@ export function ListRow({
       {isChecked !== undefined && (
         <Icon name={isChecked ? 'check-circle' : 'circle-outline'} color={isChecked ? 'primaryText' : 'borderStrong'} />
       )}
-      {hasChevron && <Icon name="chevron-right" size={20} color="textSecondary" />}
+      {hasChevron && <Icon name="chevron-right" size="medium" color="textSecondary" />}
     </>
   );
   if (!onPress) {

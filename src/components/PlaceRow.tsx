@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../hooks/useFormat';
-import { createStyles } from '../theme';
+import { createStyles, useTheme } from '../theme';
 import { getPlaceTitle, joinLabels } from '../utils/placeLabels';
 import { PlaceSymbol } from './PlaceSymbol';
 import { Column } from './Stack';
@@ -22,6 +22,8 @@ export function PlaceRow({ place, origin, onPress }: PlaceRowProps): ReactElemen
   const { t } = useTranslation();
   const { formatCoordinates, formatShortDistance } = useFormat();
   const styles = useStyles();
+  const { isCompact } = useTheme();
+  const distance = origin && formatShortDistance(getDistanceM(origin, place.position)).text;
   const title = place.kind === 'coordinates' ? formatCoordinates(place.position) : getPlaceTitle(t, place);
   return (
     <Touchable onPress={() => onPress(place)} style={styles.row}>
@@ -31,12 +33,12 @@ export function PlaceRow({ place, origin, onPress }: PlaceRowProps): ReactElemen
           {title}
         </Text>
         <Text variant="subhead" color="textSecondary" numberOfLines={2}>
-          {joinLabels([t(`placeKinds.${place.kind}`), place.locality])}
+          {joinLabels([t(`placeKinds.${place.kind}`), place.locality, isCompact ? distance : null])}
         </Text>
       </Column>
-      {origin && (
+      {distance && !isCompact && (
         <Text variant="subhead" color="textSecondary" isTabular>
-          {formatShortDistance(getDistanceM(origin, place.position)).text}
+          {distance}
         </Text>
       )}
     </Touchable>

@@ -21,7 +21,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const { haptics } = useServices();
-  const { sizes } = useTheme();
+  const { isCompact } = useTheme();
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={accessibilityLabel} style={styles.track}>
@@ -40,7 +40,7 @@ export function SegmentedControl<Value extends string>({
             }}
             style={[styles.segment, isChecked && styles.checked]}
           >
-            {option.icon && <Icon name={option.icon} size={sizes.iconSmall} color={color} />}
+            {option.icon && !isCompact && <Icon name={option.icon} size="small" color={color} />}
             <Text variant="subheadStrong" color={color}>
               {option.label}
             </Text>

@@ -1,9 +1,21 @@
-import type { ReactElement } from 'react';
+import { createContext, type ReactElement, type ReactNode, useContext } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { type ColorName, createStyles, type TextVariant, useTheme } from '../theme';
+import {
+  type ColorName,
+  createStyles,
+  MAX_FONT_SCALE,
+  MAX_FONT_SCALE_BY_VARIANT,
+  type TextVariant,
+  useTheme,
+} from '../theme';
 
-const MAX_FONT_SIZE_MULTIPLIER = 2;
+const MaxFontScaleContext = createContext<number>(MAX_FONT_SCALE.standard);
+
+/** Keeps the text in `children` from growing until it covers the map or breaks a fixed layout. */
+export function LimitedFontScale({ children }: { children: ReactNode }): ReactElement {
+  return <MaxFontScaleContext value={MAX_FONT_SCALE.limited}>{children}</MaxFontScaleContext>;
+}
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -23,9 +35,10 @@ export function Text({
 }: TextProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
+  const maxFontScale = Math.min(useContext(MaxFontScaleContext), MAX_FONT_SCALE_BY_VARIANT[variant] ?? Infinity);
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}
+      maxFontSizeMultiplier={maxFontScale}
       {...props}
       style={[
         styles[variant],

@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { type StyleProp, TextInput, type TextInputProps, type ViewStyle } from 'react-native';
 
-import { createStyles, useTheme } from '../theme';
+import { createStyles, MAX_FONT_SCALE, useTheme } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
@@ -38,12 +38,13 @@ export function TextField({
         {label}
       </Text>
       <Row gap="sm" style={[styles.box, isFocused && styles.focused, hasError && styles.invalid]}>
-        {icon && <Icon name={icon} size={20} color={isFocused ? 'primaryText' : 'textSecondary'} />}
+        {icon && <Icon name={icon} size="medium" color={isFocused ? 'primaryText' : 'textSecondary'} />}
         <TextInput
           aria-label={label}
           accessibilityHint={error}
           placeholderTextColor={colors.textDisabled}
           keyboardAppearance={isDark ? 'dark' : 'light'}
+          maxFontSizeMultiplier={MAX_FONT_SCALE.standard}
           {...inputProps}
           onFocus={event => {
             setIsFocused(true);
@@ -55,7 +56,7 @@ export function TextField({
           }}
           style={[styles.input, inputProps.multiline && styles.multiline]}
         />
-        {hasError && <Icon name="alert-circle" size={20} color="danger" />}
+        {hasError && <Icon name="alert-circle" size="medium" color="danger" />}
         {suffix !== undefined && <Text color="textSecondary">{suffix}</Text>}
         {trailing}
       </Row>

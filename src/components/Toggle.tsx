@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useServices } from '../services/ServicesContext';
-import { createStyles, useTheme } from '../theme';
+import { createStyles } from '../theme';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -15,7 +15,6 @@ interface ToggleProps {
 /** A switch that follows the night palette and shows a check mark, so its state does not depend on colour. */
 export function Toggle({ accessibilityLabel, isOn, onChange }: ToggleProps): ReactElement {
   const { haptics } = useServices();
-  const { sizes } = useTheme();
   const styles = useStyles();
   return (
     <Touchable
@@ -29,7 +28,7 @@ export function Toggle({ accessibilityLabel, isOn, onChange }: ToggleProps): Rea
       style={styles.target}
     >
       <View style={[styles.track, isOn && styles.trackOn]}>
-        <View style={styles.thumb}>{isOn && <Icon name="check" size={sizes.iconBadge} color="primary" />}</View>
+        <View style={styles.thumb}>{isOn && <Icon name="check" size="badge" color="primary" />}</View>
       </View>
     </Touchable>
   );

@@ -29,6 +29,8 @@ export function MainTabs(): ReactElement {
         tabBarActiveTintColor: colors.primaryText,
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarLabelPosition: 'below-icon',
+        // Both bars have a fixed height.
+        headerTitleAllowFontScaling: false,
         tabBarAllowFontScaling: false,
         tabBarLabelStyle: { fontFamily: 'System', ...typography.captionStrong },
         tabBarStyle: { height: sizes.tabBarHeight + bottom, backgroundColor: colors.surface },

@@ -14,8 +14,8 @@ export interface PlannedRoute extends RouteContent {
   boat: PlanningBoat;
   /** The saved route that this was opened from or saved as, if any. */
   savedRouteId?: string;
-  /** The departure was changed afterwards, so the saved route has other times. */
-  isRetimed?: boolean;
+  /** The saved route that this is a changed version of, which saving it can replace. */
+  originalRouteId?: string;
 }
 
 /** The route that the RouteResult screen shows. */
@@ -23,4 +23,11 @@ export const usePlannedRouteStore = createMemoryStore<{ route: PlannedRoute | nu
 
 export function setPlannedRoute(route: PlannedRoute): void {
   usePlannedRouteStore.setState({ route });
+}
+
+/** Shows `route` as a changed version of the route that is shown now. */
+export function revisePlannedRoute(route: PlannedRoute): void {
+  usePlannedRouteStore.setState(({ route: previous }) => ({
+    route: { ...route, originalRouteId: previous?.savedRouteId ?? previous?.originalRouteId },
+  }));
 }

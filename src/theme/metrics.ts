@@ -13,16 +13,15 @@ export const sizes = {
   searchBarHeight: 48,
   mapButton: 48,
   marker: 30,
-  icon: 24,
+  icon: { badge: 16, small: 18, medium: 20, standard: 24, large: 30 },
   routeWidth: 5,
   routeWidthUnderway: 10,
   routeCasingWidth: 2,
-  iconSmall: 18,
-  iconBadge: 16,
+
   iconTile: 44,
   maxContentWidth: 640,
   sidePanelWidth: 390,
-} as const;
+};
 
 export const shadows = {
   card: {
@@ -48,6 +47,9 @@ export const shadows = {
   },
 } as const;
 
+/** The limits of the system's text size. Text that shares a fixed space, such as the map, is `limited`. */
+export const MAX_FONT_SCALE = { standard: 2, limited: 1.3 } as const;
+
 export const typeScale = {
   display: { fontSize: 44, lineHeight: 48, fontWeight: '700', letterSpacing: -1.2 },
   metric: { fontSize: 32, lineHeight: 36, fontWeight: '700', letterSpacing: -0.8 },
@@ -62,6 +64,15 @@ export const typeScale = {
   footnote: { fontSize: 13, lineHeight: 18, fontWeight: '400', letterSpacing: 0 },
   captionStrong: { fontSize: 12, lineHeight: 16, fontWeight: '600', letterSpacing: 0 },
   caption: { fontSize: 12, lineHeight: 16, fontWeight: '500', letterSpacing: 0 },
+  attribution: { fontSize: 10, lineHeight: 13, fontWeight: '500', letterSpacing: 0 },
 } as const;
 
 export type TextVariant = keyof typeof typeScale;
+
+/** Large styles grow less, as the platforms' own do. */
+export const MAX_FONT_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {
+  display: 1.3,
+  metric: 1.4,
+  largeTitle: 1.5,
+  title: 1.8,
+};

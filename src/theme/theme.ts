@@ -46,7 +46,7 @@ export function createTheme(paletteName: PaletteName, { isWide, isCompact, textS
     typography: scaleTypography(textScale),
     spacing,
     radii,
-    sizes,
+    sizes: { ...sizes, sidePanelWidth: Math.round(sizes.sidePanelWidth * textScale) },
     shadows,
   };
 }

@@ -12,7 +12,7 @@ import type { RouteResponse } from '@keelway/domain/route';
 const MAX_VERTEX_COUNT = 750;
 const MAX_RANGE_COUNT_PER_STYLE = 40;
 
-export type LineStyle = 'waterway' | 'openWater' | 'blocked';
+export type LineStyle = 'waterway' | 'openWater' | 'blocked' | 'traveled';
 
 export interface LinePiece {
   style: LineStyle;
@@ -26,8 +26,13 @@ interface Range {
 
 export interface RouteLineModel {
   points: LatLng[];
-  /** `metersPerPoint` sets the length over which a blocking structure is marked. */
-  getPieces(bounds: Bounds, zoom: number, metersPerPoint: number): { casing: LatLng[]; pieces: LinePiece[] };
+  /** `metersPerPoint` sets the length over which a blocking structure is marked. The line up to `traveledM` is behind the boat. */
+  getPieces(
+    bounds: Bounds,
+    zoom: number,
+    metersPerPoint: number,
+    traveledM?: number,
+  ): { casing: LatLng[]; pieces: LinePiece[] };
 }
 
 const OBSTACLE_MARK_LENGTH_POINTS = 22;
@@ -66,7 +71,7 @@ export function createRouteLineModel(response: RouteResponse): RouteLineModel {
 
   return {
     points,
-    getPieces(bounds, zoom, metersPerPoint) {
+    getPieces(bounds, zoom, metersPerPoint, traveledM = 0) {
       const indexes = simplifier.selectIndexes(bounds, zoom, MAX_VERTEX_COUNT);
       const blockedRanges = mergeRanges(
         response.warnings
@@ -87,11 +92,15 @@ export function createRouteLineModel(response: RouteResponse): RouteLineModel {
         ...new Set([
           0,
           lengthM,
+          Math.min(traveledM, lengthM),
           ...[...blockedRanges, ...openWaterRanges].flatMap(range => [range.startM, range.endM]),
         ]),
       ].sort((first, second) => first - second);
 
       function getStyle(distanceM: number): LineStyle {
+        if (distanceM < traveledM) {
+          return 'traveled';
+        }
         if (containsDistance(blockedRanges, distanceM)) {
           return 'blocked';
         }

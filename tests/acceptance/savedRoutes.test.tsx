@@ -83,6 +83,37 @@ describe('saving', () => {
   });
 });
 
+describe('saving a changed version of a saved route', () => {
+  async function reverseAndStartSaving(name: string) {
+    await openRoute(name);
+    await pressButton('Edit route');
+    await pressButton(/Reverse route/);
+    await pressButton('Save');
+  }
+
+  test('replacing it keeps its name and needs no free slot', async () => {
+    const session = await launchSignedIn({ routes: THREE_ROUTES });
+
+    await reverseAndStartSaving('Second');
+    await pressButton('Replace saved route');
+
+    await screen.findByRole('button', { name: 'Saved' });
+    expect(await readRouteNames(session)).toEqual(['Second', 'Third', 'First']);
+  });
+
+  test('saving it as a new route keeps the original', async () => {
+    const session = await launchSignedIn({ routes: [KIEL_ROUTE] });
+
+    await reverseAndStartSaving('Kiel Canal');
+    await pressButton('Save as a new route');
+    await typeText('Name', 'Back to Kiel');
+    await pressButton('Save route');
+
+    await screen.findByRole('button', { name: 'Saved' });
+    expect(await readRouteNames(session)).toEqual(['Back to Kiel', 'Kiel Canal']);
+  });
+});
+
 describe('opening', () => {
   test('a blocked route reopens with its warning', async () => {
     await launchSignedIn({

@@ -9,9 +9,9 @@ import { useEndpointQuery } from '../../hooks/queries/useEndpointQuery';
 import { useCurrentTimeMs } from '../../hooks/useCurrentTimeMs';
 import { useFormat } from '../../hooks/useFormat';
 import { describeSky } from '../../utils/sky';
+import { IconLabel } from '../IconLabel';
 import { Row } from '../Stack';
 import { Text } from '../Text';
-import { IconLabel } from './IconLabel';
 
 /** About 5 km, so that small pans need no request. */
 const GRID_SIZE_DEG = 0.05;

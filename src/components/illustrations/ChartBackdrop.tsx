@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
+import { useTheme } from '../../theme';
 import { darkPalette } from '../../theme/palettes/dark';
-
-const { map } = darkPalette;
 
 const SEA = 'M215 -10C222 22 246 30 262 48C280 68 304 58 322 74C342 92 366 78 400 96V-10Z';
 const RIVER =
@@ -16,9 +15,13 @@ const ROUTE = 'M288 84C290 100 294 112 286 126C312 132 338 128 348 150C358 172 3
 
 /** A dark chart with a route, which fills its parent behind a hero's title. */
 export function ChartBackdrop(): ReactElement {
+  const { colors, isDark } = useTheme();
+  // The header is dark in every palette, so the light palette's map colours do not suit it.
+  const { header: backgroundColor, onHeader } = colors;
+  const { map } = isDark ? colors : darkPalette;
   return (
     <Svg
-      style={styles.backdrop}
+      style={StyleSheet.absoluteFill}
       width="100%"
       height="100%"
       viewBox="0 0 390 310"
@@ -38,13 +41,13 @@ export function ChartBackdrop(): ReactElement {
       </G>
       <Defs>
         <LinearGradient id="topFade" x1={0} y1={0} x2={0} y2={1}>
-          <Stop offset={0} stopColor={darkPalette.background} />
-          <Stop offset={1} stopColor={darkPalette.background} stopOpacity={0} />
+          <Stop offset={0} stopColor={backgroundColor} />
+          <Stop offset={1} stopColor={backgroundColor} stopOpacity={0} />
         </LinearGradient>
       </Defs>
       <Rect width={400} height={60} fill="url(#topFade)" />
       <Circle cx={288} cy={84} r={7.5} fill={map.routeCasing} stroke={map.route} strokeWidth={4} />
-      <Circle cx={318} cy={268} r={13} fill={darkPalette.text} stroke={map.routeCasing} strokeWidth={2} />
+      <Circle cx={318} cy={268} r={13} fill={onHeader} stroke={map.routeCasing} strokeWidth={2} />
       <Path
         d="M313.500 275V262H323L321 265.500L323 269H313.500"
         fill={map.routeCasing}
@@ -55,5 +58,3 @@ export function ChartBackdrop(): ReactElement {
     </Svg>
   );
 }
-
-const styles = StyleSheet.create({ backdrop: { ...StyleSheet.absoluteFill, backgroundColor: darkPalette.background } });

@@ -1,22 +1,23 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { type ColorName, createStyles } from '../../theme';
+import { type ColorName, createStyles, type TextVariant } from '../../theme';
 import { Row } from '../Stack';
 import { Text } from '../Text';
 
 interface MapLabelProps {
   text: string;
+  variant?: TextVariant;
   color?: ColorName;
   leading?: ReactNode;
 }
 
 /** A small caption that floats on the map, such as a credit or a legend entry. */
-export function MapLabel({ text, color = 'textSecondary', leading }: MapLabelProps): ReactElement {
+export function MapLabel({ text, variant = 'caption', color = 'textSecondary', leading }: MapLabelProps): ReactElement {
   const styles = useStyles();
   return (
     <Row gap="xs" style={styles.label}>
       {leading}
-      <Text variant="caption" color={color} maxFontSizeMultiplier={1.3} style={styles.text}>
+      <Text variant={variant} color={color} style={styles.text}>
         {text}
       </Text>
     </Row>

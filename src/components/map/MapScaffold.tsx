@@ -19,6 +19,7 @@ import { useServices } from '../../services/ServicesContext';
 import { createStyles, useTheme } from '../../theme';
 import { fitCamera, type Size } from '../../utils/mapCamera';
 import { OfflineBanner } from '../OfflineBanner';
+import { LimitedFontScale } from '../Text';
 import { MapSheet, type MapSheetContent } from './MapSheet';
 import { MapViewportContext } from './MapViewportContext';
 import { SidePanel } from './SidePanel';
@@ -111,32 +112,34 @@ export function MapScaffold({
     <View style={styles.screen} onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setSize(layout)}>
       {isFocused && <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />}
       <MapViewportContext value={viewport}>
-        <map.View
-          {...mapProps}
-          ref={mapRef}
-          insets={insets}
-          accessibilityLabel={t('map.label')}
-          onReady={() => setIsReady(true)}
-          onViewportChange={newViewport => {
-            setViewport(newViewport);
-            onViewportChange?.(newViewport);
-          }}
-        >
-          {children}
-        </map.View>
-        <View style={[styles.controls, insets]}>
-          <View style={styles.centerOverlay}>{centerOverlay}</View>
-          <View style={styles.controlGroup}>
-            {topControls}
-            <OfflineBanner style={styles.offlineBanner} />
-          </View>
-          <View
-            style={styles.controlGroup}
-            onLayout={event => setBottomControlsHeight(event.nativeEvent.layout.height)}
+        <LimitedFontScale>
+          <map.View
+            {...mapProps}
+            ref={mapRef}
+            insets={insets}
+            accessibilityLabel={t('map.label')}
+            onReady={() => setIsReady(true)}
+            onViewportChange={newViewport => {
+              setViewport(newViewport);
+              onViewportChange?.(newViewport);
+            }}
           >
-            {bottomControls}
+            {children}
+          </map.View>
+          <View style={[styles.controls, insets]}>
+            <View style={styles.centerOverlay}>{centerOverlay}</View>
+            <View style={styles.controlGroup}>
+              {topControls}
+              <OfflineBanner style={styles.offlineBanner} />
+            </View>
+            <View
+              style={styles.controlGroup}
+              onLayout={event => setBottomControlsHeight(event.nativeEvent.layout.height)}
+            >
+              {bottomControls}
+            </View>
           </View>
-        </View>
+        </LimitedFontScale>
         {isWide ? (
           <SidePanel {...sheet} />
         ) : (

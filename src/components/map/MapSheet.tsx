@@ -16,6 +16,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, useTheme } from '../../theme';
 import { useBottomInset } from '../Screen';
+import { LimitedFontScale } from '../Text';
 
 const RESTING_INDEX = 1;
 /** BottomSheet takes over new snap points asynchronously. */
@@ -73,7 +74,8 @@ export function MapSheet({
   const maxRestingHeight = Math.round(containerHeight * MAX_RESTING_HEIGHT_RATIO);
   const headerOnlyHeight = HANDLE_HEIGHT + headerHeight + footerHeight;
   const restingHeight = Math.min(headerOnlyHeight + summaryHeight, maxRestingHeight);
-  const isExpandable = Boolean(details) || headerOnlyHeight + summaryHeight > maxRestingHeight;
+  const isSummaryClipped = headerOnlyHeight + summaryHeight > maxRestingHeight;
+  const isExpandable = Boolean(details) || isSummaryClipped;
   // There are always three snap points, because BottomSheet checks its index against the previous ones and throws.
   // A height that the content does not need lies one point from the resting height.
   const collapsedHeight = Math.min(headerOnlyHeight, restingHeight) - 1;
@@ -113,7 +115,7 @@ export function MapSheet({
       >
         <BottomSheetScrollView ref={scrollRef} contentContainerStyle={{ paddingBottom: footerHeight }}>
           <View onLayout={measureHeader} style={styles.block}>
-            {header}
+            <LimitedFontScale>{header}</LimitedFontScale>
           </View>
           <View onLayout={measureSummary}>{summary && <View style={styles.block}>{summary}</View>}</View>
           {details && <View style={[styles.block, styles.details]}>{details}</View>}
@@ -123,11 +125,15 @@ export function MapSheet({
         onLayout={measureFooter}
         style={[
           styles.footer,
-          Boolean(footer) && sheetIndex > RESTING_INDEX && styles.footerDivider,
+          Boolean(footer) && (isSummaryClipped || sheetIndex > RESTING_INDEX) && styles.footerDivider,
           { paddingBottom: footer ? Math.max(bottomInset, spacing.md) : bottomInset },
         ]}
       >
-        {footer && <View style={styles.footerContent}>{footer}</View>}
+        {footer && (
+          <View style={styles.footerContent}>
+            <LimitedFontScale>{footer}</LimitedFontScale>
+          </View>
+        )}
       </View>
     </>
   );

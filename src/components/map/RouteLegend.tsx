@@ -1,6 +1,7 @@
 import type { RouteResponse } from '@keelway/domain/route';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
 import { useFormat } from '../../hooks/useFormat';
@@ -8,7 +9,6 @@ import { useTheme } from '../../theme';
 import { Row } from '../Stack';
 import { MapLabel } from './MapLabel';
 import { getLineAppearance, type LineAppearance, MIN_DRAWN_GAP_M } from './RouteLine';
-import { SampleDataLabel } from './SampleDataLabel';
 
 const SAMPLE_WIDTH = 24;
 
@@ -28,7 +28,7 @@ function LineSample({ color, dash }: LineAppearance): ReactElement {
   );
 }
 
-/** Labels each special line style that the route has, and marks sample data. */
+/** Labels each special line style that the route has. */
 export function RouteLegend({ response }: { response: RouteResponse }): ReactElement {
   const { t } = useTranslation();
   const { formatShortDistance } = useFormat();
@@ -40,7 +40,7 @@ export function RouteLegend({ response }: { response: RouteResponse }): ReactEle
     { style: 'gap', isShown: maxGapM >= MIN_DRAWN_GAP_M },
   ] as const;
   return (
-    <Row gap="xs" isWrapping style={{ pointerEvents: 'none' }}>
+    <Row gap="xxs" isWrapping style={styles.legend}>
       {entries.map(
         ({ style, isShown }) =>
           isShown && (
@@ -51,7 +51,8 @@ export function RouteLegend({ response }: { response: RouteResponse }): ReactEle
             />
           ),
       )}
-      {response.isSampleData && <SampleDataLabel />}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ legend: { pointerEvents: 'none' } });

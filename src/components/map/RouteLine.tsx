@@ -20,6 +20,7 @@ export function getLineAppearance(style: LineStyle | 'gap', colors: Palette): Li
     waterway: { color: colors.map.route },
     openWater: { color: colors.map.route, dash: [14, 6] },
     blocked: { color: colors.map.routeBlocked, dash: [5, 3] },
+    traveled: { color: colors.map.routeTraveled },
     gap: { color: colors.textSecondary, dash: [4, 4] },
   };
   return appearances[style];
@@ -28,17 +29,21 @@ export function getLineAppearance(style: LineStyle | 'gap', colors: Palette): Li
 interface RouteLineProps {
   response: RouteResponse;
   width?: number;
+  /** Greys the line up to this distance from the start. */
+  traveledM?: number;
 }
 
 /** The route, simplified for the viewport, with its open-water and blocked parts and the gaps to the water. */
-export const RouteLine = memo(function RouteLine({ response, width }: RouteLineProps): ReactElement | null {
+export const RouteLine = memo(function RouteLine({ response, width, traveledM }: RouteLineProps): ReactElement | null {
   const { map } = useServices();
   const { colors, sizes } = useTheme();
   const viewport = useMapViewport();
   const model = useMemo(() => createRouteLineModel(response), [response]);
   const line = useMemo(
-    () => viewport && model.getPieces(growBounds(viewport.bounds, 1), viewport.zoom, getMetersPerPoint(viewport)),
-    [model, viewport],
+    () =>
+      viewport &&
+      model.getPieces(growBounds(viewport.bounds, 1), viewport.zoom, getMetersPerPoint(viewport), traveledM),
+    [model, viewport, traveledM],
   );
   if (!line) {
     return null;
@@ -57,7 +62,8 @@ export const RouteLine = memo(function RouteLine({ response, width }: RouteLineP
           key={`${style}-${index}`}
           points={points}
           width={lineWidth}
-          zIndex={MAP_Z_INDEX.route}
+          // Where the route returns the way it came, the part ahead stays on top.
+          zIndex={style === 'traveled' ? MAP_Z_INDEX.routeTraveled : MAP_Z_INDEX.route}
           {...getLineAppearance(style, colors)}
         />
       ))}

@@ -1,3 +1,4 @@
+import { getBounds, getDistanceM } from '@keelway/domain/geo';
 import type { RouteResponse, RouteStructure, Warning } from '@keelway/domain/route';
 import { memo, type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,16 +7,17 @@ import { View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import { useServices } from '../../services/ServicesContext';
 import { createStyles, useTheme } from '../../theme';
-import { describeWarning, getFindingName, STRUCTURE_ICONS } from '../../utils/findingText';
+import { describeWarning, getFindingName } from '../../utils/findingText';
 import { type MarkerCandidate, thinMarkers } from '../../utils/markerThinning';
 import { getStructureKind } from '../../utils/routeVerdict';
+import { LabelMarker } from './LabelMarker';
 import { useMapViewport } from './MapViewportContext';
-import { MarkerView } from './markerViews';
+import { MarkerView, ObstacleSymbol, StructureSymbol } from './markerViews';
 import { MAP_Z_INDEX } from './zIndex';
 
 const MAX_MARKER_COUNT = 60;
-/** Lifts a label above the line, so that it does not hide the part that it describes. */
-const LABEL_ANCHOR = { x: 0.5, y: 1.45 };
+/** Moves a label off the line, so that it does not hide the part that it describes. */
+const LABEL_OFFSET = 14;
 const RADII = { obstacle: 34, lowest: 22, stop: 15, lock: 14, unknown: 13, minor: 9 };
 
 type Candidate = MarkerCandidate &
@@ -61,6 +63,15 @@ function listCandidates({ warnings, structures, stops, minClearanceM, navigabili
   return candidates.sort((first, second) => second.radius - first.radius);
 }
 
+/** Labels stand beside a route that runs up the screen, and above one that runs across it. */
+function getLabelPlacement(candidates: readonly Candidate[]): 'right' | 'above' {
+  const { west, south, east, north } = getBounds(candidates.map(({ position }) => position));
+  const corner = { lat: south, lon: west };
+  return getDistanceM(corner, { lat: north, lon: west }) > getDistanceM(corner, { lat: south, lon: east })
+    ? 'right'
+    : 'above';
+}
+
 /** Marks a route's obstacles, locks and bridges, as many as fit the viewport without overlapping. */
 export const RouteStructureMarkers = memo(function RouteStructureMarkers({
   response,
@@ -74,6 +85,7 @@ export const RouteStructureMarkers = memo(function RouteStructureMarkers({
   const styles = useStyles();
   const viewport = useMapViewport();
   const candidates = useMemo(() => listCandidates(response), [response]);
+  const labelPlacement = useMemo(() => getLabelPlacement(candidates), [candidates]);
 
   function renderMarker(candidate: Candidate): ReactElement | null {
     if (candidate.kind === 'stop') {
@@ -88,35 +100,42 @@ export const RouteStructureMarkers = memo(function RouteStructureMarkers({
           : format.formatLimit(warning.available).text;
       const { title } = describeWarning(t, format, warning, getStructureKind(response, warning));
       return (
-        <map.Marker
+        <LabelMarker
           key={key}
           position={position}
-          anchor={LABEL_ANCHOR}
+          placement={labelPlacement}
+          offset={LABEL_OFFSET}
           zIndex={MAP_Z_INDEX.alert}
           accessibilityLabel={title}
         >
-          <MarkerView icon="close-octagon" label={limit} color={colors.dangerFill} contentColor={colors.onDangerFill} />
-        </map.Marker>
+          <ObstacleSymbol label={limit} />
+        </LabelMarker>
       );
     }
     const { kind, structure } = candidate;
-    const icon = STRUCTURE_ICONS[structure.kind];
+    const name = getFindingName(t, structure.name, structure.kind);
+    if (kind === 'lowest') {
+      return (
+        <LabelMarker
+          key={key}
+          position={position}
+          placement={labelPlacement}
+          offset={LABEL_OFFSET}
+          zIndex={MAP_Z_INDEX.marker}
+          accessibilityLabel={name}
+        >
+          <StructureSymbol kind={structure.kind} label={format.formatLimit(structure.clearanceM ?? 0).text} />
+        </LabelMarker>
+      );
+    }
     return (
       <map.Marker
         key={key}
         position={position}
-        anchor={kind === 'lowest' ? LABEL_ANCHOR : undefined}
         zIndex={kind === 'minor' ? MAP_Z_INDEX.minorMarker : MAP_Z_INDEX.marker}
-        accessibilityLabel={getFindingName(t, structure.name, structure.kind)}
+        accessibilityLabel={name}
       >
-        {kind === 'lowest' && (
-          <MarkerView
-            icon={icon}
-            label={format.formatLimit(structure.clearanceM ?? 0).text}
-            color={colors.poi.bridge}
-          />
-        )}
-        {kind === 'lock' && <MarkerView icon={icon} color={colors.poi.lock} />}
+        {kind === 'lock' && <StructureSymbol kind="lock" />}
         {kind === 'unknown' && (
           <MarkerView icon="help" color={colors.warningFill} contentColor={colors.onWarningFill} />
         )}

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, useTheme } from '../../theme';
 import { useBottomInset } from '../Screen';
+import { LimitedFontScale } from '../Text';
 import type { MapSheetContent } from './MapSheet';
 
 /** The map sheet's content as a card beside the map, for tablets and landscape. */
@@ -34,7 +35,7 @@ export function SidePanel({ ref, header, summary, details, footer }: MapSheetCon
     >
       <View style={styles.panel}>
         <ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
-          {header}
+          <LimitedFontScale>{header}</LimitedFontScale>
           {summary}
           {details && (
             <View
@@ -47,7 +48,11 @@ export function SidePanel({ ref, header, summary, details, footer }: MapSheetCon
             </View>
           )}
         </ScrollView>
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && (
+          <View style={styles.footer}>
+            <LimitedFontScale>{footer}</LimitedFontScale>
+          </View>
+        )}
       </View>
     </View>
   );

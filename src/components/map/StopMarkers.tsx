@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../services/ServicesContext';
-import { useTheme } from '../../theme';
 import { getStopRoleLabel } from '../../utils/stopLabels';
-import { MarkerView, StopSymbol } from './markerViews';
+import { LabelMarker } from './LabelMarker';
+import { ObstacleSymbol, StopSymbol } from './markerViews';
 import { MAP_Z_INDEX } from './zIndex';
 
-const LABEL_ANCHOR = { x: 0.5, y: 1.6 };
+const LABEL_OFFSET = 18;
 
 interface StopMarkersProps {
   /** The start, the via points and the destination; null for one that is not set. */
@@ -22,7 +22,7 @@ interface StopMarkersProps {
 export function StopMarkers({ stops, invalidStopIndex, onMove }: StopMarkersProps): ReactElement {
   const { t } = useTranslation();
   const { map } = useServices();
-  const { colors } = useTheme();
+
   const invalidStop = invalidStopIndex === undefined ? null : stops[invalidStopIndex];
   return (
     <>
@@ -41,19 +41,16 @@ export function StopMarkers({ stops, invalidStopIndex, onMove }: StopMarkersProp
           ),
       )}
       {invalidStop && (
-        <map.Marker
+        // Below the stops, so that the label's padding does not take the touch that drags the stop.
+        <LabelMarker
           position={invalidStop.position}
-          anchor={LABEL_ANCHOR}
-          zIndex={MAP_Z_INDEX.alert}
+          placement="above"
+          offset={LABEL_OFFSET}
+          zIndex={MAP_Z_INDEX.marker}
           accessibilityLabel={t('errors.POINT_OFF_WATERWAY')}
         >
-          <MarkerView
-            icon="close-octagon"
-            label={t('errors.POINT_OFF_WATERWAY')}
-            color={colors.dangerFill}
-            contentColor={colors.onDangerFill}
-          />
-        </map.Marker>
+          <ObstacleSymbol label={t('errors.POINT_OFF_WATERWAY')} />
+        </LabelMarker>
       )}
     </>
   );

@@ -1,7 +1,9 @@
+import type { StructureKind } from '@keelway/domain/route';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { createStyles, useTheme } from '../../theme';
+import { createStyles, type Palette, useTheme } from '../../theme';
+import { STRUCTURE_ICONS } from '../../utils/findingText';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
 
@@ -16,19 +18,33 @@ interface MarkerViewProps {
 
 /** A coloured disc or pill, for use inside a map marker or a list. */
 export function MarkerView({ icon, color, contentColor, label }: MarkerViewProps): ReactElement {
-  const { colors, sizes } = useTheme();
+  const { colors } = useTheme();
   const styles = useStyles();
   const tint = contentColor ?? colors.poi.onMarker;
   return (
     <View style={[styles.marker, label !== undefined && styles.pill, { backgroundColor: color }]}>
-      <Icon name={icon} size={sizes.iconBadge} tint={tint} />
+      <Icon name={icon} size="badge" tint={tint} />
       {label !== undefined && (
-        <Text variant="footnoteStrong" maxFontSizeMultiplier={1.3} style={{ color: tint }}>
+        <Text variant="footnoteStrong" style={{ color: tint }}>
           {label}
         </Text>
       )}
     </View>
   );
+}
+
+/** The red disc or pill of something that stops the boat. */
+export function ObstacleSymbol({ icon = 'close-octagon', label }: { icon?: IconName; label?: string }): ReactElement {
+  const { colors } = useTheme();
+  return <MarkerView icon={icon} label={label} color={colors.dangerFill} contentColor={colors.onDangerFill} />;
+}
+
+export function getStructureColor({ poi }: Palette, kind: StructureKind): string {
+  return kind === 'lock' ? poi.lock : poi.bridge;
+}
+
+export function StructureSymbol({ kind, label }: { kind: StructureKind; label?: string }): ReactElement {
+  return <MarkerView icon={STRUCTURE_ICONS[kind]} label={label} color={getStructureColor(useTheme().colors, kind)} />;
 }
 
 interface StopSymbolProps {
@@ -42,7 +58,7 @@ export function StopSymbol({ stopIndex, stopCount, isInvalid = false }: StopSymb
   const { colors } = useTheme();
   const styles = useStyles();
   if (isInvalid) {
-    return <MarkerView icon="exclamation-thick" color={colors.dangerFill} contentColor={colors.onDangerFill} />;
+    return <ObstacleSymbol icon="exclamation-thick" />;
   }
   if (stopIndex === stopCount - 1) {
     return <MarkerView icon="flag-checkered" color={colors.poi.cluster} />;

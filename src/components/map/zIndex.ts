@@ -2,8 +2,9 @@
 export const MAP_Z_INDEX = {
   shape: 1,
   routeCasing: 10,
-  route: 11,
-  routeOverlay: 12,
+  routeTraveled: 11,
+  route: 12,
+  routeOverlay: 13,
   minorMarker: 20,
   marker: 21,
   stop: 30,

@@ -13,10 +13,11 @@ import { useFormat } from '../../hooks/useFormat';
 import { usePagedItems } from '../../hooks/usePagedItems';
 import { isServicePoi } from '../../utils/packChart';
 import { formatVhfChannels, getPlaceTitle, joinLabels } from '../../utils/placeLabels';
-import { Button } from '../Button';
 import { RowGroup, Section } from '../Card';
+import { SourceNotes } from '../feeds/SourceNotes';
 import { ListRow } from '../ListRow';
 import { PlaceSymbol } from '../PlaceSymbol';
+import { ShowMoreButton } from '../ShowMoreButton';
 import { Text } from '../Text';
 
 const FIRST_PAGE_SIZE = 8;
@@ -50,7 +51,7 @@ function PackWeather({ pack }: PackSectionProps): ReactElement {
           const wind = joinLabels([
             windFromDeg === null ? null : format.formatCompassPoint(windFromDeg),
             windKmh === null ? null : format.formatSpeed(windKmh, 0).text,
-            gustKmh === null ? null : t('offlinePack.gusts', { speed: format.formatSpeed(gustKmh, 0).text }),
+            gustKmh === null ? null : t('weather.gusts', { speed: format.formatSpeed(gustKmh, 0).text }),
           ]);
           return (
             <ListRow
@@ -82,11 +83,7 @@ function PackTides({ pack }: PackSectionProps): ReactElement | null {
       .map(({ type, timeMs, heightM }) => {
         const utcOffsetMin = getUtcOffsetMin(station.utcOffsets, timeMs);
         const time = `${format.formatWeekday(timeMs, utcOffsetMin)} ${format.formatTime(timeMs, utcOffsetMin)}`;
-        return joinLabels([
-          t(`offlinePack.tide.${type}`),
-          time,
-          `${format.formatHeight(heightM).text} ${station.datum}`,
-        ]);
+        return joinLabels([t(`tides.${type}`), time, `${format.formatHeight(heightM).text} ${station.datum}`]);
       });
     return lines.join('\n') || t('offlinePack.noTides');
   }
@@ -106,9 +103,7 @@ function PackTides({ pack }: PackSectionProps): ReactElement | null {
           />
         ))}
       </RowGroup>
-      <Text variant="caption" color="textSecondary">
-        {[...new Set(pack.tides.map(({ station }) => station.attribution))].join('\n')}
-      </Text>
+      <SourceNotes notes={[...new Set(pack.tides.map(({ station }) => station.attribution))]} />
     </Section>
   );
 }
@@ -140,9 +135,7 @@ function PackPois({
             onPress={() => onShowPosition({ lat, lon })}
           />
         ))}
-        {hiddenCount > 0 && (
-          <Button variant="text" label={t('result.showMore', { count: hiddenCount })} onPress={showMore} />
-        )}
+        {hiddenCount > 0 && <ShowMoreButton hiddenCount={hiddenCount} onPress={showMore} />}
       </RowGroup>
     </Section>
   );

@@ -84,7 +84,7 @@ export function PackMenuRows({ routeId, onClose }: PackMenuRowsProps): ReactElem
       <ListRow
         icon="download-outline"
         {...getDownloadTexts()}
-        value={offlineNote ?? (isPremium ? undefined : t('offlinePack.premium'))}
+        value={offlineNote ?? (isPremium ? undefined : t('premium.name'))}
         hasChevron={isOnline && !isPremium}
         onPress={isOnline ? startDownload : undefined}
       />

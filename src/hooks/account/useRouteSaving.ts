@@ -16,26 +16,42 @@ const SAVE_TIMEOUT_MS = 90_000;
 /** Every attempt to save one route uses one id, so a retry after a lost answer does not save it twice. */
 const requestIdByRoute = new WeakMap<PlannedRoute, string>();
 
-/** Saves `route` under the name given to `mutate`. */
-export function useRouteSaving(route: PlannedRoute): UseMutationResult<void, Error, string> {
+interface SaveOptions {
+  name: string;
+  /** The saved route that the server deletes in the same transaction. */
+  replacedRouteId?: string;
+}
+
+export function useRouteSaving(route: PlannedRoute): UseMutationResult<void, Error, SaveOptions> {
   const { t } = useTranslation();
   const { backend, haptics } = useServices();
   const client = useAccountClient();
   return useExclusiveMutation({
     scope: SAVED_ROUTES_SCOPE,
-    async mutationFn(name: string) {
+    async mutationFn({ name, replacedRouteId }: SaveOptions) {
       const { boat, stops, response } = route;
       const id = requestIdByRoute.get(route) ?? createDocumentId(backend.firestore);
       requestIdByRoute.set(route, id);
       await client.ensureProfile();
       const { route: savedRoute } = await backend.api.call(
         saveRouteEndpoint,
-        { id, name, boatId: boat.id, boatName: boat.name, boatProfile: boat.profile, content: { stops, response } },
+        {
+          id,
+          name,
+          replacedRouteId,
+          boatId: boat.id,
+          boatName: boat.name,
+          boatProfile: boat.profile,
+          content: { stops, response },
+        },
         { timeoutMs: SAVE_TIMEOUT_MS },
       );
-      await client.applyChange('routes', routes => [savedRoute, ...routes.filter(other => other.id !== id)]);
+      await client.applyChange('routes', routes => [
+        savedRoute,
+        ...routes.filter(other => other.id !== id && other.id !== replacedRouteId),
+      ]);
       if (usePlannedRouteStore.getState().route === route) {
-        setPlannedRoute({ ...route, savedRouteId: id, isRetimed: false });
+        setPlannedRoute({ ...route, savedRouteId: id, originalRouteId: undefined });
       }
     },
     onSuccess() {

@@ -4,7 +4,6 @@ import type { Translation } from '../Translation';
 export const ais: Translation<typeof english> = {
   ais: {
     title: 'AIS-Schiffe',
-    premium: 'Premium',
     vessel: 'Schiff {{mmsi}}',
     unnamedVessel: 'Name noch nicht empfangen',
     mmsi: 'MMSI {{mmsi}}',

@@ -23,6 +23,7 @@ export const map: Translation<typeof english> = {
       empty: { title: 'Wohin?', hint: 'Karte gedrückt halten' },
       hasStart: { title: 'Start ist gesetzt', hint: 'Jetzt das Ziel gedrückt halten' },
       hasDestination: { title: 'Ziel ist gesetzt', hint: 'Jetzt den Start gedrückt halten' },
+      refused: { title: 'Prüfe deine Stopps', hint: 'Keine Route erreicht alle' },
       complete: { title: 'Stopps sind gesetzt', hint: 'Bereit zum Berechnen' },
     },
   },

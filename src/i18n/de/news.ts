@@ -3,7 +3,6 @@ import type { Translation } from '../Translation';
 
 export const news: Translation<typeof english> = {
   news: {
-    title: 'Meldungen',
     detailTitle: 'Meldung',
     thisWeek: 'Diese Woche',
     earlier: 'Früher',

@@ -34,6 +34,6 @@ export const planner: Translation<typeof english> = {
     presetNote:
       'Ein typisches Boot kann kleiner sein als deines. Prüfe Höhe und Tiefgang, bevor du dem Ergebnis vertraust.',
     presets: { motor: 'Motorboot', sail: 'Segelboot', row: 'Ruderboot' },
-    dimensions: 'Höhe {{airDraft}} · Tiefgang {{draft}}',
+    dimensions: 'Höhe {{airDraft}} · Tiefgang\u00a0{{draft}}',
   },
 };

@@ -12,7 +12,7 @@ export const result: Translation<typeof english> = {
     lowestKnown: 'Min. bekannt',
     waits: '+{{duration}} Wartezeit',
     fromTo: '{{from}} nach {{to}}',
-    leaveAt: 'Abfahrt {{time}}',
+    leaveAt: 'Abfahrt\u00a0{{time}}',
     blocked: 'Blockiert',
     blockedSubtitle: '{{boat}} · kein anderer Weg',
     fits: 'Dein Boot passt',

@@ -5,7 +5,6 @@ export const terms: Translation<typeof english> = {
   terms: {
     title: 'Nutzungsbedingungen',
     credits: 'Datenquellen und Bedingungen Dritter',
-    linkFailed: 'Der Link konnte nicht geöffnet werden',
     sections: {
       service: {
         title: 'Was Keelway ist',

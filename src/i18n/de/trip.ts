@@ -52,7 +52,7 @@ export const trip: Translation<typeof english> = {
       unknownHeights_other: '{{count}} unbekannter Höhen',
       furtherObstacles_one: 'Der direkte Weg hat {{count}} weiteres Hindernis.',
       furtherObstacles_other: 'Der direkte Weg hat {{count}} weitere Hindernisse.',
-      extraTime: 'Der Umweg kostet {{duration}}.',
+      extraTime: 'Der Umweg kostet {{duration}} mehr.',
     },
     heights: {
       title: 'Durchfahrtshöhen',
@@ -66,7 +66,6 @@ export const trip: Translation<typeof english> = {
       title: 'Zeitplan',
       opens: 'Öffnet',
       closedHeight: 'geschlossen {{height}}',
-      vhf: 'UKW {{channel}}',
       noService: 'Kein Betrieb',
       unknownSize: 'Maße unbekannt',
       unknownHeight: 'Höhe unbekannt',
@@ -118,9 +117,8 @@ export const trip: Translation<typeof english> = {
     wind: {
       title: 'Wind, wenn du dort bist',
       failed: 'Wind konnte nicht geladen werden',
-      unknown: 'Wind unbekannt',
       from: 'Wind {{speed}} aus {{direction}}',
-      gusts: 'Böen {{speed}}',
+      gusts: 'Böen\u00a0{{speed}}',
       waves: 'Wellen {{height}}',
       incomplete: 'Keine Vorhersage für einen Teil der Fahrt',
       incompleteMessage: 'Vorhersagen reichen etwa 7 Tage. Prüfe vor der Abfahrt erneut.',

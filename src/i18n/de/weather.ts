@@ -11,7 +11,7 @@ export const weather: Translation<typeof english> = {
     loadError: 'Das Wetter konnte nicht geladen werden',
     windUnknown: 'Wind unbekannt',
     windFrom: 'Aus {{direction}}',
-    gusts: 'Böen {{speed}}',
+    gusts: 'Böen\u00a0{{speed}}',
     beaufort: '{{force}}\u00a0Bft',
     sunrise: 'Auf {{time}}',
     sunriseLabel: 'Sonnenaufgang {{time}}',
@@ -65,7 +65,7 @@ export const weather: Translation<typeof english> = {
     smallRange: 'Der Tidenhub ist hier klein. Wind kann das Wasser viel stärker bewegen.',
     showWeek: 'Ganze Woche zeigen',
     hideWeek: 'Woche ausblenden',
-    credit: 'Die Gezeiten sind astronomisch berechnet, ohne Wind und Oberwasser. {{attribution}}',
+    predictionNote: 'Die Gezeiten sind astronomisch berechnet, ohne Wind und Oberwasser.',
   },
   waterLevels: {
     title: 'Wasserstände',

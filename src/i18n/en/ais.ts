@@ -1,7 +1,6 @@
 export const ais = {
   ais: {
     title: 'AIS vessels',
-    premium: 'Premium',
     vessel: 'Vessel {{mmsi}}',
     unnamedVessel: 'Name not received yet',
     mmsi: 'MMSI {{mmsi}}',

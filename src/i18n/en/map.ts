@@ -19,6 +19,7 @@ export const map = {
       empty: { title: 'Where to?', hint: 'Touch and hold the map' },
       hasStart: { title: 'Start is set', hint: 'Now hold your destination' },
       hasDestination: { title: 'Destination is set', hint: 'Now hold your start' },
+      refused: { title: 'Check your stops', hint: 'No route reaches them all' },
       complete: { title: 'Stops are set', hint: 'Ready to calculate' },
     },
   },

@@ -1,6 +1,5 @@
 export const news = {
   news: {
-    title: 'News',
     detailTitle: 'Notice',
     thisWeek: 'This week',
     earlier: 'Earlier',

@@ -30,6 +30,6 @@ export const planner = {
     presetSection: 'Typical boats',
     presetNote: 'A typical boat may be smaller than yours. Check its air draft and draft before you trust a verdict.',
     presets: { motor: 'Motorboat', sail: 'Sailboat', row: 'Rowing boat' },
-    dimensions: 'Air draft {{airDraft}} · Draft {{draft}}',
+    dimensions: 'Air draft {{airDraft}} · Draft\u00a0{{draft}}',
   },
 } as const;

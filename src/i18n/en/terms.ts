@@ -2,7 +2,6 @@ export const terms = {
   terms: {
     title: 'Terms of service',
     credits: 'Data credits and third-party terms',
-    linkFailed: 'The link could not be opened',
     sections: {
       service: {
         title: 'What Keelway is',

@@ -63,7 +63,6 @@ export const trip = {
       title: 'Timeline',
       opens: 'Opens',
       closedHeight: '{{height}} closed',
-      vhf: 'VHF {{channel}}',
       noService: 'No service',
       unknownSize: 'Size unknown',
       unknownHeight: 'Height unknown',
@@ -115,9 +114,8 @@ export const trip = {
     wind: {
       title: 'Wind when you get there',
       failed: 'Wind could not be loaded',
-      unknown: 'Wind unknown',
       from: 'Wind {{speed}} from {{direction}}',
-      gusts: 'Gusts {{speed}}',
+      gusts: 'Gusts\u00a0{{speed}}',
       waves: 'Waves {{height}}',
       incomplete: 'No forecast for part of the trip',
       incompleteMessage: 'Forecasts reach about 7 days ahead. Check again before you leave.',

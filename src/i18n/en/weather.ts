@@ -8,7 +8,7 @@ export const weather = {
     loadError: 'Weather could not be loaded',
     windUnknown: 'Wind unknown',
     windFrom: 'From {{direction}}',
-    gusts: 'gusts {{speed}}',
+    gusts: 'gusts\u00a0{{speed}}',
     beaufort: '{{force}}\u00a0Bft',
     sunrise: 'Rise {{time}}',
     sunriseLabel: 'Sunrise {{time}}',
@@ -62,7 +62,7 @@ export const weather = {
     smallRange: 'The tide is small here. Wind can move the water much more.',
     showWeek: 'Show the whole week',
     hideWeek: 'Hide the week',
-    credit: 'Tides are astronomical predictions, without wind or river flow. {{attribution}}',
+    predictionNote: 'Tides are astronomical predictions, without wind or river flow.',
   },
   waterLevels: {
     title: 'Water levels',

@@ -7,14 +7,14 @@ import { Avatar } from '../../components/Avatar';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { CachedCopyBadge } from '../../components/CachedCopyBadge';
-import { Card, RowGroup } from '../../components/Card';
+import { RowGroup } from '../../components/Card';
 import { Dialog } from '../../components/Dialog';
-import { EmptyState, ErrorState } from '../../components/EmptyState';
+import { EmptyState } from '../../components/EmptyState';
 import { FailureBanner } from '../../components/FailureBanner';
 import { ListRow } from '../../components/ListRow';
 import { NameForm } from '../../components/NameForm';
+import { QueryPlaceholder } from '../../components/QueryPlaceholder';
 import { Screen } from '../../components/Screen';
-import { SkeletonCard } from '../../components/Skeleton';
 import { showToast } from '../../components/ToastHost';
 import { useAccount } from '../../hooks/account/useAccount';
 import { useAccountData } from '../../hooks/account/useAccountData';
@@ -47,16 +47,10 @@ function ProfileCard({ email }: Account): ReactElement {
   const { formatDateWithYear } = useFormat();
   const profileQuery = useAccountData('profile');
   const [isEditingName, setIsEditingName] = useState(false);
-  const { data: profile, error, refetch, isFetching } = profileQuery;
+  const profile = profileQuery.data;
 
   if (!profile) {
-    return error ? (
-      <Card>
-        <ErrorState title={t('account.loadFailed')} error={error} onRetry={refetch} isRetrying={isFetching} />
-      </Card>
-    ) : (
-      <SkeletonCard />
-    );
+    return <QueryPlaceholder query={profileQuery} errorTitle={t('account.loadFailed')} />;
   }
   return (
     <>

@@ -12,6 +12,7 @@ import { Text } from '../../components/Text';
 import { Toggle } from '../../components/Toggle';
 import { createStyles } from '../../theme';
 import { BOAT_ICONS } from '../../utils/boatLabels';
+import { UNKNOWN_FIGURE } from '../../utils/guidanceText';
 import { getDistanceUnits } from '../../utils/units';
 import {
   type BoatDraft,
@@ -49,7 +50,7 @@ export function BoatFields({ form, format }: BoatFieldsProps): ReactElement {
   }
 
   function describeDimension(name: NumberFieldName): { text: string; isInvalid: boolean } {
-    return { text: `${values[name].trim() || '–'} ${lengthUnit}`, isInvalid: errors[name] !== undefined };
+    return { text: `${values[name].trim() || UNKNOWN_FIGURE} ${lengthUnit}`, isInvalid: errors[name] !== undefined };
   }
 
   function renderNumberField(name: NumberFieldName, unit: string = lengthUnit): ReactElement {

@@ -15,9 +15,6 @@ import { describeManeuver, MANEUVER_ICONS } from '../../utils/guidanceText';
 import { STALE_STYLE } from './staleStyle';
 import { StructureRow } from './StructureRow';
 
-/** The largest figures are already legible, and at 200 % they would push the map off the screen. */
-const MAX_HEADLINE_SCALE = 1.3;
-
 interface Instruction {
   icon: IconName;
   headline: string;
@@ -55,28 +52,18 @@ export function GuidanceCard({ trip, progress, onShowStructures }: GuidanceCardP
     !trip.guidance.hasArrived && progress.nextStructureIndex < trip.route.response.structures.length;
   return (
     <View style={styles.card}>
-      <Row accessible gap="lg" style={[styles.maneuver, !hasNextStructure && styles.lastSection]}>
-        <Icon name={icon} size={isCompact ? sizes.marker : sizes.minTouchTargetUnderway} color="onHeader" />
+      <Row accessible gap={isCompact ? 'sm' : 'lg'} style={[styles.maneuver, !hasNextStructure && styles.lastSection]}>
+        <Icon name={icon} size={isCompact ? 'large' : sizes.minTouchTargetUnderway} color="onHeader" />
         <Column isFlexible style={trip.guidance.signal !== 'ok' && styles.stale}>
-          <Text
-            variant={unit && !isCompact ? 'display' : 'largeTitle'}
-            color="onHeader"
-            isTabular
-            maxFontSizeMultiplier={MAX_HEADLINE_SCALE}
-          >
+          <Text variant={unit && !isCompact ? 'display' : 'largeTitle'} color="onHeader" isTabular>
             {headline}
             {unit && (
-              <Text variant="title" color="onHeader" maxFontSizeMultiplier={MAX_HEADLINE_SCALE}>
+              <Text variant="title" color="onHeader">
                 {` ${unit}`}
               </Text>
             )}
           </Text>
-          <Text
-            variant={isCompact ? 'subheadStrong' : 'headline'}
-            color="onHeader"
-            numberOfLines={2}
-            maxFontSizeMultiplier={MAX_HEADLINE_SCALE}
-          >
+          <Text variant={isCompact ? 'subheadStrong' : 'headline'} color="onHeader" numberOfLines={2}>
             {text}
           </Text>
         </Column>
@@ -99,7 +86,7 @@ const useStyles = createStyles(({ colors, isCompact, isDark, radii, shadows, spa
     ...shadows.floating,
   },
   maneuver: {
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: isCompact ? spacing.md : spacing.lg,
     paddingVertical: isCompact ? spacing.sm : spacing.md,
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StatusBar, View } from 'react-native';
 
 import { ConfirmDialog } from '../../components/Dialog';
+import { LimitedFontScale } from '../../components/Text';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { useServices } from '../../services/ServicesContext';
 import { discardStoredTrip } from '../../services/trip/tripStorage';
@@ -44,15 +45,17 @@ function LiveRouting({ onToggleNight }: { onToggleNight: () => void }): ReactEle
     <View style={styles.screen}>
       {/* The status bar cannot be tinted red, and its white would spoil night vision. */}
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} hidden={paletteName === 'night'} />
-      <View style={styles.screen} aria-hidden={overlay !== null}>
-        <TripLayout
-          trip={trip}
-          onToggleNight={onToggleNight}
-          onShowStructures={() => setOverlay('structures')}
-          onEnd={finishTrip}
-        />
-      </View>
-      {overlay === 'structures' && <StructureList trip={trip} onClose={closeOverlay} />}
+      <LimitedFontScale>
+        <View style={styles.screen} aria-hidden={overlay !== null}>
+          <TripLayout
+            trip={trip}
+            onToggleNight={onToggleNight}
+            onShowStructures={() => setOverlay('structures')}
+            onEnd={finishTrip}
+          />
+        </View>
+        {overlay === 'structures' && <StructureList trip={trip} onClose={closeOverlay} />}
+      </LimitedFontScale>
       {overlay === 'endConfirmation' && (
         <ConfirmDialog
           title={t('live.endTitle')}

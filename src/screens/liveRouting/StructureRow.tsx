@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
+import { getStructureColor } from '../../components/map/markerViews';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
@@ -17,13 +18,13 @@ import { STALE_STYLE } from './staleStyle';
 export function StructureRow({ trip, structureIndex }: { trip: Trip; structureIndex: number }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { colors } = useTheme();
+  const { colors, isCompact } = useTheme();
   const styles = useStyles();
   const { kind, distanceKm } = trip.route.response.structures[structureIndex];
   const { name, details, arrivalTime, needsAttention } = describeStructure(t, format, trip, structureIndex);
-  const kindColor = kind === 'lock' ? colors.poi.lock : colors.poi.bridge;
+  const kindColor = getStructureColor(colors, kind);
   return (
-    <Row gap="md" style={styles.row}>
+    <Row gap={isCompact ? 'sm' : 'md'} style={styles.row}>
       <View style={[styles.tile, { backgroundColor: needsAttention ? colors.warningFill : kindColor }]}>
         <Icon
           name={needsAttention ? 'alert' : STRUCTURE_ICONS[kind]}
@@ -53,14 +54,15 @@ export function StructureRow({ trip, structureIndex }: { trip: Trip; structureIn
   );
 }
 
-const useStyles = createStyles(({ radii, sizes, spacing }) => ({
-  row: { minHeight: sizes.minTouchTargetUnderway, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+const useStyles = createStyles(({ isCompact, radii, sizes, spacing }) => ({
+  row: {
+    minHeight: sizes.minTouchTargetUnderway,
+    paddingHorizontal: isCompact ? spacing.md : spacing.lg,
+    paddingVertical: isCompact ? spacing.sm : spacing.md,
+  },
   tile: {
-    width: sizes.iconTile,
-    height: sizes.iconTile,
-    borderRadius: radii.control,
-    alignItems: 'center',
-    justifyContent: 'center',
+    padding: isCompact ? spacing.xs : (sizes.iconTile - sizes.icon.standard) / 2,
+    borderRadius: isCompact ? radii.badge : radii.control,
   },
   figures: { alignItems: 'flex-end' },
   stale: STALE_STYLE,

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
 import { MapCredits } from '../../components/map/MapCredits';
-import { SampleDataLabel } from '../../components/map/SampleDataLabel';
 import { useTripSettingsStore } from '../../stores/tripStore';
 import { createStyles, useTheme } from '../../theme';
 
@@ -31,8 +30,7 @@ export function TripControls({ isSampleData, isFollowing, onFollow, onToggleNigh
           onPress={onToggleNight}
           style={styles.button}
         />
-        {isSampleData && <SampleDataLabel />}
-        <MapCredits hasSampleLabel={false} />
+        <MapCredits isSampleData={isSampleData} />
       </View>
       <View style={styles.column}>
         <IconButton

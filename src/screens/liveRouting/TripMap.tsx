@@ -4,15 +4,16 @@ import { useTranslation } from 'react-i18next';
 
 import { MapViewportContext } from '../../components/map/MapViewportContext';
 import { NauticalOverlay } from '../../components/map/NauticalOverlay';
-import { RouteLine } from '../../components/map/RouteLine';
 import { RouteStructureMarkers } from '../../components/map/RouteStructureMarkers';
 import { StopMarkers } from '../../components/map/StopMarkers';
 import { PackLayer } from '../../components/offlinePack/PackLayer';
 import type { MapInsets } from '../../services/map';
 import { useServices } from '../../services/ServicesContext';
 import { useTripSettingsStore, useTripStore } from '../../stores/tripStore';
-import { useTheme } from '../../theme';
-import { BoatMarker, ManeuverArrow, NextStructureMarker } from './tripMarkers';
+import { BoatMarker } from './overlays/BoatMarker';
+import { ManeuverArrow } from './overlays/ManeuverArrow';
+import { NextStructureMarker } from './overlays/NextStructureMarker';
+import { TripRouteLine } from './overlays/TripRouteLine';
 import { useFollowingCamera } from './useFollowingCamera';
 
 interface TripMapProps {
@@ -23,7 +24,7 @@ interface TripMapProps {
   onUserPan: () => void;
 }
 
-/** None of its props changes with a fix; only `BoatMarker` renders again. */
+/** None of its props changes with a fix; only the overlays that follow the boat render again. */
 export const TripMap = memo(function TripMap({
   route,
   savedRouteId,
@@ -33,7 +34,7 @@ export const TripMap = memo(function TripMap({
 }: TripMapProps): ReactElement {
   const { t } = useTranslation();
   const { map } = useServices();
-  const { sizes } = useTheme();
+
   const { mapRef, detailViewport, ...cameraProps } = useFollowingCamera(route, isFollowing);
   // The chart's labels are part of its tiles and turn with them, so course up shows it only where its buoys matter.
   const isNorthUp = useTripSettingsStore(settings => settings.isNorthUp);
@@ -50,7 +51,7 @@ export const TripMap = memo(function TripMap({
       <map.View {...cameraProps} ref={mapRef} insets={insets} accessibilityLabel={t('map.label')} onUserPan={onUserPan}>
         {(isNorthUp || isOnOpenWater) && <NauticalOverlay />}
         <PackLayer savedRouteId={savedRouteId} />
-        <RouteLine response={response} width={sizes.routeWidthUnderway} />
+        <TripRouteLine response={response} />
         <RouteStructureMarkers response={response} />
         <StopMarkers stops={stops} />
         <ManeuverArrow route={route} />

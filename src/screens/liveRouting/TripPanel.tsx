@@ -55,7 +55,7 @@ export function TripPanel({ trip, progress, onShowStructures, onEnd }: TripPanel
       <View testID="trip-figures" style={isStale && styles.stale}>
         <StatisticRow statistics={statistics} variant={isCompact ? 'title' : 'metric'} />
       </View>
-      <Row gap="sm">
+      <Row gap="sm" style={styles.actions}>
         <Button
           variant="secondary"
           icon="format-list-bulleted"
@@ -87,6 +87,7 @@ const useStyles = createStyles(({ colors, isCompact, isDark, radii, shadows, siz
     ...shadows.sheet,
   },
   card: { padding: spacing.md, gap: spacing.md, borderRadius: radii.sheet, borderWidth: isDark ? 1 : 0 },
+  actions: { alignItems: 'stretch' },
   button: { minHeight: sizes.minTouchTargetUnderway },
   wideButton: { flexGrow: 2, flexShrink: 1 },
   narrowButton: { flexGrow: 1 },

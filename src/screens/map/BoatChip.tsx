@@ -24,19 +24,19 @@ export function BoatChip(): ReactElement {
       onPress={() => navigation.navigate('BoatPicker')}
       style={styles.chip}
     >
-      <Icon name={BOAT_ICONS[boat.profile.type]} size={20} color="primaryText" />
-      <Text variant="subheadStrong" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.text}>
+      <Icon name={BOAT_ICONS[boat.profile.type]} size="medium" color="primaryText" />
+      <Text variant="subheadStrong" numberOfLines={1} style={styles.text}>
         {name}
       </Text>
-      <Text variant="subhead" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.text}>
+      <Text variant="subhead" color="textSecondary" numberOfLines={1} style={styles.text}>
         {height}
       </Text>
-      <Icon name="chevron-down" size={20} color="textSecondary" />
+      <Icon name="chevron-down" size="medium" color="textSecondary" />
     </Touchable>
   );
 }
 
-const useStyles = createStyles(({ colors, radii, shadows, sizes, spacing }) => ({
+const useStyles = createStyles(({ colors, isDark, radii, shadows, sizes, spacing }) => ({
   chip: {
     minHeight: sizes.minTouchTarget,
     maxWidth: '100%',
@@ -45,6 +45,8 @@ const useStyles = createStyles(({ colors, radii, shadows, sizes, spacing }) => (
     alignItems: 'center',
     gap: spacing.sm - spacing.xxs,
     borderRadius: radii.pill,
+    borderWidth: isDark ? 1 : 0,
+    borderColor: colors.border,
     backgroundColor: colors.surface,
     ...shadows.floating,
   },

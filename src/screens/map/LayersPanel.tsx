@@ -1,20 +1,20 @@
 import { POI_TYPES, type PoiType } from '@keelway/domain/places';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { PlaceSymbol } from '../../components/PlaceSymbol';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Row } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { LimitedFontScale, Text } from '../../components/Text';
 import { Toggle } from '../../components/Toggle';
 import { Touchable } from '../../components/Touchable';
 import { useServices } from '../../services/ServicesContext';
 import { setChartVisibility, setTypeVisibility, useMapLayerStore } from '../../stores/mapLayerStore';
 import { updateSettings, useSettingsStore } from '../../stores/settingsStore';
-import { createStyles, useTheme } from '../../theme';
+import { createStyles } from '../../theme';
 import { AisToggleRow } from './ais/AisToggleRow';
 import { SheetRows } from './SheetRows';
 
@@ -25,15 +25,11 @@ const APPEARANCES = [
   { value: 'night', icon: 'eye-outline' },
 ] as const;
 
-/** Above this font scale, a type's name needs half of the sheet's width. */
-const MAX_THREE_COLUMN_FONT_SCALE = 1.15;
-
 function TypeTile({ type }: { type: PoiType }): ReactElement {
   const { t } = useTranslation();
   const { haptics } = useServices();
-  const { sizes } = useTheme();
   const styles = useStyles();
-  const flexBasis = useWindowDimensions().fontScale > MAX_THREE_COLUMN_FONT_SCALE ? '45%' : '30%';
+
   const isVisible = useMapLayerStore(layers => layers.visibleTypes.includes(type));
   return (
     <Touchable
@@ -44,13 +40,13 @@ function TypeTile({ type }: { type: PoiType }): ReactElement {
         haptics.play('selection');
         setTypeVisibility(type, !isVisible);
       }}
-      style={[styles.tile, { flexBasis }, isVisible && styles.visibleTile]}
+      style={[styles.tile, isVisible && styles.visibleTile]}
     >
       <Row style={styles.symbols}>
         <PlaceSymbol kind={type} isMuted={!isVisible} />
         <Icon
           name={isVisible ? 'check-circle' : 'circle-outline'}
-          size={sizes.iconSmall}
+          size="small"
           color={isVisible ? 'primaryText' : 'borderStrong'}
         />
       </Row>
@@ -74,11 +70,13 @@ export function LayersPanel(): ReactElement {
         value={appearance}
         onChange={value => updateSettings({ appearance: value })}
       />
-      <View style={styles.grid}>
-        {POI_TYPES.map(type => (
-          <TypeTile key={type} type={type} />
-        ))}
-      </View>
+      <LimitedFontScale>
+        <View style={styles.grid}>
+          {POI_TYPES.map(type => (
+            <TypeTile key={type} type={type} />
+          ))}
+        </View>
+      </LimitedFontScale>
       <SheetRows>
         <ListRow
           icon="lighthouse"
@@ -93,10 +91,11 @@ export function LayersPanel(): ReactElement {
   );
 }
 
-const useStyles = createStyles(({ colors, radii, spacing }) => ({
+const useStyles = createStyles(({ colors, isCompact, radii, spacing }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
     flexGrow: 1,
+    flexBasis: isCompact ? '45%' : '30%',
     padding: spacing.sm,
     gap: spacing.xxs,
     borderRadius: radii.control,

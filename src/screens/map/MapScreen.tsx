@@ -25,11 +25,12 @@ import { useServices } from '../../services/ServicesContext';
 import { saveMapCamera, selectMapCamera, useMapCameraStore } from '../../stores/mapCameraStore';
 import { useMapLayerStore } from '../../stores/mapLayerStore';
 import { setStop, usePlannerStore } from '../../stores/plannerStore';
+import { useTheme } from '../../theme';
 import type { PoiGroup } from '../../utils/poiClustering';
 import { AisMarkers } from './ais/AisMarkers';
 import { AisStatus } from './ais/AisStatus';
 import { BoatChip } from './BoatChip';
-import { type MapPanel, PLAN_PANEL } from './mapPanel';
+import { PLAN_PANEL } from './mapPanel';
 import { PlacePin } from './PlacePin';
 import { PoiMarkers } from './PoiMarkers';
 import { PoiStatus } from './PoiStatus';
@@ -48,6 +49,7 @@ function getPlaceZoom(kind: PlaceKind): number {
 export function MapScreen({ route }: TabScreenProps<'Map'>): ReactElement {
   const { t } = useTranslation();
   const { haptics } = useServices();
+  const { isCompact } = useTheme();
   const mapRef = useRef<MapHandle>(null);
   const { stops, refusal } = usePlannerStore();
   const [initialCamera] = useState(() => selectMapCamera(useMapCameraStore.getState()));
@@ -87,9 +89,9 @@ export function MapScreen({ route }: TabScreenProps<'Map'>): ReactElement {
     [zoom],
   );
 
-  // A POI's sheet leaves little of the map, so the search and boat controls make way.
-  const hasTallPanel = panel.kind === 'poiList' || Boolean(selectedPlace?.poiId);
-  const layersPanel: MapPanel = { kind: 'layers' };
+  // A tall sheet leaves little of the map, so the search and boat controls make way.
+  const hasTallPanel =
+    panel.kind === 'poiList' || Boolean(selectedPlace?.poiId) || (isCompact && panel.kind !== 'plan');
 
   return (
     <MapScaffold
@@ -120,7 +122,7 @@ export function MapScreen({ route }: TabScreenProps<'Map'>): ReactElement {
               icon={panel.kind === 'layers' ? 'layers' : 'layers-outline'}
               accessibilityLabel={t('layers.title')}
               isSelected={panel.kind === 'layers'}
-              onPress={() => setPanel(panel.kind === 'layers' ? PLAN_PANEL : layersPanel)}
+              onPress={() => setPanel(panel.kind === 'layers' ? PLAN_PANEL : { kind: 'layers' })}
             />
           }
         />

@@ -25,8 +25,8 @@ function getProgressKey(
 export function PlanSummary(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const stops = usePlannerStore(planner => planner.stops);
-  const progressKey = getProgressKey(stops[0] !== null, stops[stops.length - 1] !== null);
+  const { stops, refusal } = usePlannerStore();
+  const progressKey = refusal ? 'refused' : getProgressKey(stops[0] !== null, stops[stops.length - 1] !== null);
   const center = useMapCameraStore(state => selectMapCamera(state).center);
   const isPlanEmpty = progressKey === 'empty';
   const locality = usePositionDescription(center, isPlanEmpty)?.locality;

@@ -6,7 +6,8 @@ import { memo, type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { MarkerView } from '../../components/map/markerViews';
+import { Icon } from '../../components/Icon';
+import { MarkerView, ObstacleSymbol } from '../../components/map/markerViews';
 import { MAP_Z_INDEX } from '../../components/map/zIndex';
 import { Text } from '../../components/Text';
 import { useActiveBoat } from '../../hooks/useActiveBoat';
@@ -17,6 +18,7 @@ import { createStyles, useTheme } from '../../theme';
 import { growBounds } from '../../utils/mapCamera';
 import { getPlaceTitle, joinLabels, PLACE_ICONS } from '../../utils/placeLabels';
 import { groupPois, type PoiGroup } from '../../utils/poiClustering';
+import { getLimitedDimension } from './poiDetail/fitDescription';
 
 /** The map has at most 150 native markers: these, 40 vessels, 13 for the stops, the pin and the position. */
 const MAX_POI_MARKER_COUNT = 95;
@@ -36,7 +38,7 @@ function getPoiCaption(t: TFunction, { formatLimit }: Format, { limits }: Poi, b
   const { violations, isMovable, passage, clearanceM, closedClearanceM } = assessStructure(limits, boat);
   const violation = violations.at(0);
   if (violation && violation.available !== null) {
-    const dimension = violation.reason === 'width' || violation.reason === 'length' ? violation.reason : 'height';
+    const dimension = getLimitedDimension(violation);
     return {
       text: t(`poi.limitLabels.${dimension}`, { limit: formatLimit(violation.available).text }),
       isBlocked: true,
@@ -61,7 +63,7 @@ function SinglePoiMarker({ group, onPress }: GroupMarkerProps): ReactElement {
   const view = useMemo(
     () =>
       isBlocked ? (
-        <MarkerView icon="close-octagon" label={text} color={colors.dangerFill} contentColor={colors.onDangerFill} />
+        <ObstacleSymbol label={text} />
       ) : (
         <MarkerView icon={PLACE_ICONS[poi.type]} label={text} color={colors.poi[poi.type]} />
       ),
@@ -84,22 +86,28 @@ function ClusterMarker({ group, onPress }: GroupMarkerProps): ReactElement {
   const { t } = useTranslation();
   const { map } = useServices();
   const styles = useStyles();
-  const { poiCount } = group;
+  const { profile } = useActiveBoat();
+  const { poiCount, limitsList } = group;
+  const hasObstacle = limitsList.some(limits => assessStructure(limits, profile).fit === 'blocked');
   const view = useMemo(
     () => (
-      <View style={styles.cluster}>
-        <Text variant="footnoteStrong" maxFontSizeMultiplier={1.3} isTabular>
+      <View style={[styles.cluster, hasObstacle && styles.obstacleCluster]}>
+        {hasObstacle && <Icon name="close-octagon" size="badge" color="danger" />}
+        <Text variant="footnoteStrong" isTabular>
           {poiCount < THOUSAND ? poiCount : `${Math.round(poiCount / THOUSAND)}k`}
         </Text>
       </View>
     ),
-    [poiCount, styles],
+    [poiCount, hasObstacle, styles],
   );
   return (
     <map.Marker
       position={group.position}
       zIndex={MAP_Z_INDEX.minorMarker}
-      accessibilityLabel={t('poi.cluster', { count: poiCount })}
+      accessibilityLabel={joinLabels([
+        t('poi.cluster', { count: poiCount }),
+        hasObstacle ? t('poi.clusterObstacle') : null,
+      ])}
       onPress={() => onPress(group)}
     >
       {view}
@@ -136,6 +144,8 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
     minWidth: sizes.marker + spacing.xxs,
     minHeight: sizes.marker + spacing.xxs,
     paddingHorizontal: spacing.xs,
+    flexDirection: 'row',
+    gap: spacing.xxs,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,
@@ -143,4 +153,5 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
     borderColor: colors.poi.cluster,
     backgroundColor: colors.surface,
   },
+  obstacleCluster: { paddingRight: spacing.sm, borderColor: colors.danger },
 }));

@@ -5,17 +5,22 @@ import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { createStyles } from '../../theme';
+import { createStyles, useTheme } from '../../theme';
 
 export function SearchPill(): ReactElement {
   const { t } = useTranslation();
+  const { isCompact } = useTheme();
   const styles = useStyles();
   const navigation = useAppNavigation();
   return (
-    <Touchable onPress={() => navigation.navigate('Search', { purpose: 'map' })} style={styles.pill}>
+    <Touchable
+      aria-label={t('search.placeholder')}
+      onPress={() => navigation.navigate('Search', { purpose: 'map' })}
+      style={styles.pill}
+    >
       <Icon name="magnify" color="textSecondary" />
       <Text color="textSecondary" numberOfLines={1} style={styles.label}>
-        {t('search.placeholder')}
+        {t(isCompact ? 'search.title' : 'search.placeholder')}
       </Text>
     </Touchable>
   );

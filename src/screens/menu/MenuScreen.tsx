@@ -1,13 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { RowGroup } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
-import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { APP_VERSION } from '../../config/versions';
 import { useAccount } from '../../hooks/account/useAccount';
@@ -16,6 +14,7 @@ import { useEntitlementStatus } from '../../hooks/account/useEntitlementStatus';
 import { useActiveBoat } from '../../hooks/useActiveBoat';
 import type { TabScreenProps } from '../../navigation/types';
 import { useSettingsStore } from '../../stores/settingsStore';
+import { useTheme } from '../../theme';
 import { DeleteAccountDialog, SignOutDialog } from './AccountDialogs';
 
 /** Such as "Marlin and 2 more"; undefined without a boat. */
@@ -28,6 +27,7 @@ function useBoatsSummary(): string | undefined {
 
 export function MenuScreen({ navigation }: TabScreenProps<'Menu'>): ReactElement {
   const { t } = useTranslation();
+  const { isCompact } = useTheme();
   const account = useAccount();
   const displayName = useAccountData('profile').data?.displayName;
   const routeCount = useAccountData('routes').data?.length;
@@ -43,7 +43,8 @@ export function MenuScreen({ navigation }: TabScreenProps<'Menu'>): ReactElement
       <RowGroup isInset={false}>
         <ListRow
           isEmphasized
-          leading={<Avatar name={displayName ?? account?.email ?? null} />}
+          icon="account-outline"
+          leading={isCompact ? undefined : <Avatar name={displayName ?? account?.email ?? null} />}
           title={account ? (displayName ?? t('account.title')) : t('menu.signIn')}
           subtitle={account?.email ?? t('menu.signInNote')}
           onPress={() => navigation.navigate(account ? 'Account' : 'SignIn')}
@@ -51,14 +52,9 @@ export function MenuScreen({ navigation }: TabScreenProps<'Menu'>): ReactElement
         <ListRow
           icon="star-four-points-outline"
           title={t('premium.name')}
-          value={plan.tone === 'neutral' ? plan.label : undefined}
-          trailing={
-            plan.tone !== 'neutral' && (
-              <Row style={styles.planBadge}>
-                <Badge tone={plan.tone} label={plan.label} />
-              </Row>
-            )
-          }
+          subtitle={isCompact ? plan.label : undefined}
+          value={!isCompact && plan.tone === 'neutral' ? plan.label : undefined}
+          trailing={!isCompact && plan.tone !== 'neutral' && <Badge tone={plan.tone} label={plan.label} />}
           onPress={() => navigation.navigate('Premium')}
         />
       </RowGroup>
@@ -115,6 +111,3 @@ export function MenuScreen({ navigation }: TabScreenProps<'Menu'>): ReactElement
     </Screen>
   );
 }
-
-// The badge takes only the width that the row's title leaves, so large text wraps the badge and not the title.
-const styles = StyleSheet.create({ planBadge: { flexBasis: 0, flexGrow: 100, justifyContent: 'flex-end' } });

@@ -14,10 +14,9 @@ import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { CachedCopyBadge } from '../../components/CachedCopyBadge';
 import { Card, RowGroup } from '../../components/Card';
-import { ErrorState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
+import { QueryPlaceholder } from '../../components/QueryPlaceholder';
 import { Screen } from '../../components/Screen';
-import { SkeletonCard } from '../../components/Skeleton';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useNotice } from '../../hooks/queries/useNews';
@@ -89,11 +88,7 @@ export function NewsDetailScreen({ navigation, route }: StackScreenProps<'NewsDe
   if (!notice) {
     return (
       <Screen>
-        {query.isError ? (
-          <ErrorState title={t('news.detailLoadError')} error={query.error} onRetry={() => void query.refetch()} />
-        ) : (
-          <SkeletonCard />
-        )}
+        <QueryPlaceholder query={query} errorTitle={t('news.detailLoadError')} />
       </Screen>
     );
   }

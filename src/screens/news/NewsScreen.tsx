@@ -8,7 +8,6 @@ import { CachedCopyBadge } from '../../components/CachedCopyBadge';
 import { EmptyState, ErrorState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { SkeletonCard } from '../../components/Skeleton';
-import { Column } from '../../components/Stack';
 import { useNewsList } from '../../hooks/queries/useNews';
 import { useCurrentTimeMs } from '../../hooks/useCurrentTimeMs';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
@@ -70,11 +69,7 @@ export function NewsScreen(): ReactElement {
         contentContainerStyle={styles.list}
         // By default, FlashList inserts newer notices above the visible area.
         maintainVisibleContentPosition={{ disabled: true }}
-        ListHeaderComponent={
-          <Column style={styles.header}>
-            <CachedCopyBadge query={query} />
-          </Column>
-        }
+        ListHeaderComponent={<CachedCopyBadge query={query} style={styles.header} />}
         ListFooterComponent={
           query.hasNextPage ? (
             <Button
@@ -92,5 +87,5 @@ export function NewsScreen(): ReactElement {
 
 const useStyles = createStyles(({ spacing }) => ({
   list: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-  header: { paddingTop: spacing.sm, marginBottom: -spacing.sm },
+  header: { marginTop: spacing.lg },
 }));

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, Divider } from '../../components/Card';
 import { DepartureFields, getDeviceUtcOffsetMin } from '../../components/DepartureFields';
-import { IconLabel } from '../../components/feeds/IconLabel';
+import { IconLabel } from '../../components/IconLabel';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Column } from '../../components/Stack';
 import { useCurrentTimeMs } from '../../hooks/useCurrentTimeMs';

@@ -9,7 +9,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { Offer } from '../../services/billing';
 import { useServices } from '../../services/ServicesContext';
-import { createStyles, useTheme } from '../../theme';
+import { createStyles } from '../../theme';
 import { formatPrice, getMonthlyPrice, getSavingPercent } from './offerPricing';
 
 interface OfferCardsProps {
@@ -21,7 +21,6 @@ interface OfferCardsProps {
 export function OfferCards({ offers, selectedTerm, onSelect }: OfferCardsProps): ReactElement {
   const { t, i18n } = useTranslation();
   const { haptics } = useServices();
-  const { sizes } = useTheme();
   const styles = useStyles();
   const bestSavingPercent = Math.max(...offers.map(offer => getSavingPercent(offer, offers)));
   return (
@@ -48,7 +47,7 @@ export function OfferCards({ offers, selectedTerm, onSelect }: OfferCardsProps):
               </View>
             )}
             <Row gap="xxs">
-              {isSelected && <Icon name="check-circle" size={sizes.iconBadge} color="primaryText" />}
+              {isSelected && <Icon name="check-circle" size="badge" color="primaryText" />}
               <Text variant="subheadStrong" color={isSelected ? 'primaryText' : 'text'}>
                 {t('premium.months', { count: MONTH_COUNT_BY_TERM[offer.term] })}
               </Text>

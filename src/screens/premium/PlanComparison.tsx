@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { RowGroup } from '../../components/Card';
 import { Icon } from '../../components/Icon';
-import { Text } from '../../components/Text';
+import { LimitedFontScale, Text } from '../../components/Text';
 import { createStyles } from '../../theme';
 
 const FREE_FEATURES = ['planning', 'weather'] as const;
@@ -24,8 +24,10 @@ function ComparisonRow({ accessibilityLabel, title, free, premium }: ComparisonR
   return (
     <View accessible aria-label={accessibilityLabel} style={styles.row}>
       <View style={styles.titleCell}>{title}</View>
-      <View style={[styles.cell, styles.freeCell]}>{free}</View>
-      <View style={[styles.cell, styles.premiumCell]}>{premium}</View>
+      <LimitedFontScale>
+        <View style={[styles.cell, styles.freeCell]}>{free}</View>
+        <View style={[styles.cell, styles.premiumCell]}>{premium}</View>
+      </LimitedFontScale>
     </View>
   );
 }
@@ -57,8 +59,8 @@ export function PlanComparison(): ReactElement {
         key={feature}
         accessibilityLabel={t(isFree ? 'premium.inBothPlans' : 'premium.inPremiumOnly', { feature: title })}
         title={<Text variant="subhead">{title}</Text>}
-        free={<Icon name={isFree ? 'check-bold' : 'minus'} size={18} color="textSecondary" />}
-        premium={<Icon name="check-bold" size={18} color="primaryText" />}
+        free={<Icon name={isFree ? 'check-bold' : 'minus'} size="small" color="textSecondary" />}
+        premium={<Icon name="check-bold" size="small" color="primaryText" />}
       />
     );
   }

@@ -1,11 +1,12 @@
 import { FREE_SAVED_ROUTE_LIMIT } from '@keelway/domain/entitlement';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Banner } from '../../components/Banner';
 import { CachedCopyBadge } from '../../components/CachedCopyBadge';
+import { IconButton } from '../../components/IconButton';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { Column } from '../../components/Stack';
 import { useAccountData } from '../../hooks/account/useAccountData';
@@ -19,33 +20,43 @@ import { PurchasePanel } from './PurchasePanel';
 export function PremiumScreen({ navigation, route }: StackScreenProps<'Premium'>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
+  const { top, right } = useSafeAreaInsets();
   const { isPremium } = useEntitlement();
   const entitlementQuery = useAccountData('entitlement');
   return (
-    <SafeAreaView edges={['top', 'left', 'right']} style={styles.screen}>
-      <ScrollView style={styles.scrollView} contentContainerStyle={{ paddingBottom: bottom }}>
-        <PremiumHero onClose={navigation.goBack} />
-        <Column gap="md" style={styles.content}>
-          <OfflineBanner />
-          <CachedCopyBadge query={entitlementQuery} />
-          {route.params?.reason === 'routeLimit' && !isPremium && (
-            <Banner
-              tone="info"
-              title={t('premium.routeLimitTitle', { limit: FREE_SAVED_ROUTE_LIMIT })}
-              message={t('premium.routeLimitMessage')}
-            />
-          )}
-          <PlanComparison />
-          <PurchasePanel />
-        </Column>
+    <View style={[styles.screen, { paddingTop: top }]}>
+      <ScrollView style={styles.scrollView}>
+        <PremiumHero />
+        <SafeAreaView edges={['left', 'right', 'bottom']}>
+          <Column gap="md" style={styles.content}>
+            <OfflineBanner />
+            <CachedCopyBadge query={entitlementQuery} />
+            {route.params?.reason === 'routeLimit' && !isPremium && (
+              <Banner
+                tone="info"
+                title={t('premium.routeLimitTitle', { limit: FREE_SAVED_ROUTE_LIMIT })}
+                message={t('premium.routeLimitMessage')}
+              />
+            )}
+            <PlanComparison />
+            <PurchasePanel />
+          </Column>
+        </SafeAreaView>
       </ScrollView>
-    </SafeAreaView>
+      <IconButton
+        variant="header"
+        icon="close"
+        accessibilityLabel={t('common.close')}
+        onPress={navigation.goBack}
+        style={[styles.close, { top, right }]}
+      />
+    </View>
   );
 }
 
-const useStyles = createStyles(({ colors, sizes, spacing }) => ({
+const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   screen: { flex: 1, backgroundColor: colors.header },
   scrollView: { backgroundColor: colors.background },
+  close: { position: 'absolute', margin: spacing.xs, borderRadius: radii.pill, backgroundColor: colors.header },
   content: { width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center', padding: spacing.lg },
 }));

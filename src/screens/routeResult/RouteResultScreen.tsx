@@ -1,7 +1,7 @@
 import { getBounds, getRouteLine, type LatLng } from '@keelway/domain/geo';
 import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { BackButton } from '../../components/map/BackButton';
@@ -16,6 +16,7 @@ import { RouteStructureMarkers } from '../../components/map/RouteStructureMarker
 import { StopMarkers } from '../../components/map/StopMarkers';
 import { PackDetails } from '../../components/offlinePack/PackDetails';
 import { PackLayer } from '../../components/offlinePack/PackLayer';
+import { Column } from '../../components/Stack';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { type PlannedRoute, usePlannedRouteStore } from '../../stores/plannedRouteStore';
 import { fitCamera } from '../../utils/mapCamera';
@@ -66,10 +67,10 @@ function RouteResult({ route }: { route: PlannedRoute }): ReactElement {
         <MapControlRow start={<BackButton />} end={<RouteMenuButtons route={timedRoute} editing={editing} />} />
       }
       bottomControls={
-        <>
+        <Column gap="xxs" style={styles.mapNotes}>
           <RouteLegend response={response} />
-          <MapCredits hasSampleLabel={false} />
-        </>
+          <MapCredits isSampleData={response.isSampleData} />
+        </Column>
       }
       sheet={{
         ref: sheetRef,
@@ -131,3 +132,5 @@ export function RouteResultScreen(): ReactElement | null {
   }, [route, navigation]);
   return route && <RouteResult route={route} />;
 }
+
+const styles = StyleSheet.create({ mapNotes: { pointerEvents: 'none' } });

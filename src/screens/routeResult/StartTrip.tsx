@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, type ButtonProps } from '../../components/Button';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useServices } from '../../services/ServicesContext';
 import type { PlannedRoute } from '../../stores/plannedRouteStore';
@@ -37,29 +38,31 @@ export function StartTripReason({ route }: { route: PlannedRoute }): ReactElemen
   if (obstacle === null) {
     return null;
   }
+  const remedies = {
+    blocked: null,
+    premium: { label: t('live.unavailable.seePremium'), onPress: () => navigation.navigate('Premium') },
+    location: { label: t('map.openSettings'), onPress: () => location.openSettings() },
+  };
+  const remedy = remedies[obstacle];
   return (
     <Row isWrapping style={styles.row}>
-      <Text variant="footnote" color="textSecondary" style={styles.text}>
+      <Text variant="footnote" color="textSecondary" isCentered style={styles.text}>
         {t(`live.unavailable.${obstacle}`)}
       </Text>
-      {obstacle === 'premium' && (
-        <Button
-          variant="text"
-          label={t('live.unavailable.seePremium')}
-          onPress={() => navigation.navigate('Premium')}
-          style={styles.remedy}
-        />
-      )}
-      {obstacle === 'location' && (
-        <Button variant="text" label={t('map.openSettings')} onPress={location.openSettings} style={styles.remedy} />
+      {remedy && (
+        <Touchable onPress={remedy.onPress} style={styles.remedy}>
+          <Text variant="footnoteStrong" color="primaryText">
+            {remedy.label}
+          </Text>
+        </Touchable>
       )}
     </Row>
   );
 }
 
-// The text button's touch target is taller than its line, so the row gives that height back.
-const useStyles = createStyles(({ spacing }) => ({
-  row: { justifyContent: 'center' },
-  remedy: { marginVertical: -spacing.md },
+// The remedy's touch target is taller than its line, so the row gives that height back.
+const useStyles = createStyles(({ sizes, spacing }) => ({
+  row: { justifyContent: 'center', columnGap: spacing.sm },
+  remedy: { minHeight: sizes.minTouchTarget, justifyContent: 'center', marginVertical: -spacing.md },
   text: { flexShrink: 1 },
 }));

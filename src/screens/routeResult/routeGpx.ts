@@ -9,7 +9,7 @@ import { describeWarning, getFindingName } from '../../utils/findingText';
 import { getRouteTitle, getStopName } from '../../utils/routeLabels';
 import { describeVerdict, getStructureKind } from '../../utils/routeVerdict';
 import { getStopRoleLabel } from '../../utils/stopLabels';
-import { describeStructure } from './passage/structureText';
+import { describePassage } from './passage/passageText';
 
 const MAX_FILE_NAME_LENGTH = 60;
 
@@ -25,7 +25,7 @@ function listWaypoints(t: TFunction, format: Format, route: PlannedRoute): GpxWa
     ...structures.map(structure => ({
       position: structure.position,
       name: getFindingName(t, structure.name, structure.kind),
-      description: describeStructure(t, format, structure),
+      description: describePassage(t, format, structure),
       type: structure.kind,
     })),
   ];

@@ -9,7 +9,7 @@ import { showToast } from '../../components/ToastHost';
 import { type RoutePlan, useRouteCalculation } from '../../hooks/queries/useRouteCalculation';
 import { useActiveBoat } from '../../hooks/useActiveBoat';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { type PlannedRoute, setPlannedRoute } from '../../stores/plannedRouteStore';
+import { type PlannedRoute, revisePlannedRoute } from '../../stores/plannedRouteStore';
 import { replaceStops, setDeparture } from '../../stores/plannerStore';
 import { getErrorMessage } from '../../utils/errorMessage';
 
@@ -41,7 +41,7 @@ export function useRouteEditing(route: PlannedRoute): RouteEditing {
     const plan = { ...(pendingPlan ?? shownPlan), ...changes };
     calculation.mutate(plan, {
       onSuccess(newRoute) {
-        setPlannedRoute(newRoute);
+        revisePlannedRoute(newRoute);
         replaceStops(newRoute.stops);
       },
       onError: error => showToast({ tone: 'danger', title: t('trip.editFailed'), message: getErrorMessage(t, error) }),
@@ -67,7 +67,7 @@ export function useRouteEditing(route: PlannedRoute): RouteEditing {
       if (retimed.needsNewRoute || pendingPlan) {
         recalculate({ departureMs });
       } else {
-        setPlannedRoute({ ...route, response: retimed.route, isRetimed: true });
+        revisePlannedRoute({ ...route, response: retimed.route });
       }
     },
     changeBoat() {

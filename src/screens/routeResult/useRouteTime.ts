@@ -23,3 +23,8 @@ export function useRouteTime(route: RouteResponse): (distanceKm: number, epochMs
     return { time, weekday, isDepartureDay, text: isDepartureDay ? time : `${weekday} ${time}` };
   };
 }
+
+/** The arrival's time, preceded by its weekday when that is not the weekday of `departure`. */
+export function formatArrival(departure: RouteTime, arrival: RouteTime): string {
+  return arrival.weekday === departure.weekday ? arrival.time : `${arrival.weekday} ${arrival.time}`;
+}

@@ -12,7 +12,7 @@ import { useRouteCalculation } from '../../hooks/queries/useRouteCalculation';
 import { useActiveBoat } from '../../hooks/useActiveBoat';
 import { useLocationPermission } from '../../hooks/useLocationPermission';
 import { useServices } from '../../services/ServicesContext';
-import { type PlannedRoute, setPlannedRoute } from '../../stores/plannedRouteStore';
+import { type PlannedRoute, revisePlannedRoute } from '../../stores/plannedRouteStore';
 import { startTrip } from '../../stores/tripStore';
 import { getBoatName } from '../../utils/boatLabels';
 import { getErrorMessage } from '../../utils/errorMessage';
@@ -60,7 +60,7 @@ export function useTripStart(route: PlannedRoute): { start: () => Promise<void>;
       beginTrip(response);
       return;
     }
-    setPlannedRoute({ ...route, boat, response });
+    revisePlannedRoute({ ...route, boat, response });
     showToast(
       response.navigability === 'blocked'
         ? { tone: 'danger', title: t('live.recheck.blocked', names) }

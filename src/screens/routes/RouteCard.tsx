@@ -15,7 +15,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { createStyles, useTheme } from '../../theme';
 import { getBoatName } from '../../utils/boatLabels';
 import { RouteThumbnail } from './RouteThumbnail';
-import { describeFigures, describeVerdict, getPlannedBoat } from './savedRouteText';
+import { describeFigures, describeSavedVerdict, getPlannedBoat } from './savedRouteText';
 
 interface RouteCardProps {
   route: SavedRoute;
@@ -44,7 +44,7 @@ export function RouteCard({ route, isOpening, onOpen, onShowMenu }: RouteCardPro
             {`${boatName} · ${format.formatDate(Date.parse(route.createdAt))}`}
           </Text>
           <Row gap="xs" isWrapping style={styles.badges}>
-            <Badge {...describeVerdict(t, route, boatState)} />
+            <Badge {...describeSavedVerdict(t, route, boatState)} />
             <PackBadge routeId={route.id} />
           </Row>
         </Column>

@@ -6,6 +6,7 @@ import type { Format } from '../../hooks/useFormat';
 import type { PlanningBoat } from '../../stores/plannedRouteStore';
 import type { Tone } from '../../theme';
 import { getBoatName } from '../../utils/boatLabels';
+import { joinLabels } from '../../utils/placeLabels';
 import { NAVIGABILITY_TONES } from '../../utils/routeVerdict';
 
 export function getPlannedBoat(route: SavedRoute): PlanningBoat {
@@ -14,16 +15,14 @@ export function getPlannedBoat(route: SavedRoute): PlanningBoat {
 
 /** Such as "3:40 h · 15.0 km · 2 locks". */
 export function describeFigures(t: TFunction, format: Format, route: SavedRoute): string {
-  return [
-    route.durationMin !== null && `${format.formatDuration(route.durationMin)}\u00a0${t('units.h')}`,
+  return joinLabels([
+    route.durationMin === null ? null : `${format.formatDuration(route.durationMin)}\u00a0${t('units.h')}`,
     format.formatDistance(route.distanceKm).text,
-    route.lockCount > 0 && t('routes.lockCount', { count: route.lockCount }),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+    route.lockCount > 0 ? t('routes.lockCount', { count: route.lockCount }) : null,
+  ]);
 }
 
-function describeDataGaps(t: TFunction, { unknownClearanceCount, hasUnknownDepth }: SavedRoute): string {
+function describeRequiredCheck(t: TFunction, { unknownClearanceCount, hasUnknownDepth }: SavedRoute): string {
   if (unknownClearanceCount > 0) {
     return t('routes.verdicts.checkHeights', { count: unknownClearanceCount });
   }
@@ -31,7 +30,7 @@ function describeDataGaps(t: TFunction, { unknownClearanceCount, hasUnknownDepth
 }
 
 /** The stored verdict, or the reason why it no longer holds. */
-export function describeVerdict(
+export function describeSavedVerdict(
   t: TFunction,
   route: SavedRoute,
   { status, boat }: PlannedBoatState,
@@ -44,7 +43,7 @@ export function describeVerdict(
     return { tone, label: t('routes.verdicts.blocked', { context: route.blockingReason ?? undefined }) };
   }
   if (route.navigability === 'unverified') {
-    return { tone, label: describeDataGaps(t, route) };
+    return { tone, label: describeRequiredCheck(t, route) };
   }
   return status === 'current'
     ? { tone, label: t('result.fits') }

@@ -8,7 +8,7 @@ import { FeatureRow } from '../../components/FeatureRow';
 import { BrandMark } from '../../components/illustrations/BrandMark';
 import { ChartBackdrop } from '../../components/illustrations/ChartBackdrop';
 import { Column } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { LimitedFontScale, Text } from '../../components/Text';
 import { SAFETY_ACK_VERSION } from '../../config/versions';
 import type { StackScreenProps } from '../../navigation/types';
 import { updateSettings } from '../../stores/settingsStore';
@@ -32,12 +32,14 @@ export function SafetyNoticeScreen({ navigation }: StackScreenProps<'SafetyNotic
           <ChartBackdrop />
           <Column gap="sm" style={[styles.column, styles.heroContent]}>
             <BrandMark />
-            <Column>
-              <Text variant="metric" color="onHeader" role="heading">
-                {t('common.appName')}
-              </Text>
-              <Text color="onHeaderSecondary">{t('safety.tagline')}</Text>
-            </Column>
+            <LimitedFontScale>
+              <Column>
+                <Text variant="metric" color="onHeader" role="heading">
+                  {t('common.appName')}
+                </Text>
+                <Text color="onHeaderSecondary">{t('safety.tagline')}</Text>
+              </Column>
+            </LimitedFontScale>
           </Column>
         </View>
         <Column gap="lg" style={[styles.column, styles.content]}>
@@ -57,8 +59,10 @@ export function SafetyNoticeScreen({ navigation }: StackScreenProps<'SafetyNotic
           />
         </Column>
       </ScrollView>
-      <View style={[styles.column, styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>
-        <Button label={t('safety.accept')} onPress={() => updateSettings({ safetyAckVersion: SAFETY_ACK_VERSION })} />
+      <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
+        <View style={styles.column}>
+          <Button label={t('safety.accept')} onPress={() => updateSettings({ safetyAckVersion: SAFETY_ACK_VERSION })} />
+        </View>
       </View>
     </View>
   );
@@ -71,5 +75,5 @@ const useStyles = createStyles(({ colors, sizes, spacing }) => ({
   heroContent: { paddingVertical: spacing.xl },
   column: { width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center', paddingHorizontal: spacing.xl },
   content: { paddingTop: spacing.xl },
-  footer: { paddingTop: spacing.sm },
+  footer: { paddingTop: spacing.md, borderTopWidth: 1, borderColor: colors.border },
 }));

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Stack';
-import { createStyles, useTheme } from '../../theme';
+import { createStyles, MAX_FONT_SCALE, useTheme } from '../../theme';
 
 interface SearchBarProps {
   text: string;
@@ -19,7 +19,7 @@ interface SearchBarProps {
 /** The Search screen's header. */
 export function SearchBar({ text, onChangeText, onSubmit, onBack }: SearchBarProps): ReactElement {
   const { t } = useTranslation();
-  const { colors, isDark } = useTheme();
+  const { colors, isCompact, isDark } = useTheme();
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
   return (
@@ -32,9 +32,10 @@ export function SearchBar({ text, onChangeText, onSubmit, onBack }: SearchBarPro
             autoFocus
             role="searchbox"
             aria-label={t('search.title')}
-            placeholder={t('search.placeholder')}
+            placeholder={t(isCompact ? 'search.title' : 'search.placeholder')}
             placeholderTextColor={colors.textDisabled}
             keyboardAppearance={isDark ? 'dark' : 'light'}
+            maxFontSizeMultiplier={MAX_FONT_SCALE.limited}
             autoCorrect={false}
             autoComplete="off"
             enterKeyHint="search"

@@ -63,6 +63,8 @@ export function SearchSuggestions({ origin, onSearch, onChoose }: SearchSuggesti
 
 const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   chip: {
+    flexGrow: 1,
+    minWidth: '45%',
     minHeight: sizes.minTouchTarget,
     paddingLeft: spacing.sm - spacing.xxs,
     paddingRight: spacing.md,

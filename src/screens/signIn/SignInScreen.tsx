@@ -11,7 +11,7 @@ import { useAccount } from '../../hooks/account/useAccount';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { StackScreenProps } from '../../navigation/types';
-import { createStyles } from '../../theme';
+import { createStyles, useTheme } from '../../theme';
 import { CodeForm } from './CodeForm';
 import { CredentialsForm, type CredentialsMode } from './CredentialsForm';
 
@@ -19,6 +19,7 @@ const METHODS = ['password', 'code'] as const;
 
 export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();
+  const { isCompact } = useTheme();
   const styles = useStyles();
   const isOnline = useIsOnline();
   const isSignedIn = useAccount() !== null;
@@ -42,7 +43,7 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactE
   return (
     <Screen>
       <Column gap="xs" style={styles.hero}>
-        <BrandMark />
+        {!isCompact && <BrandMark />}
         <Text variant="largeTitle" role="heading" isCentered style={styles.title}>
           {t(`signIn.steps.${step}.title`)}
         </Text>

@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
 import { RowGroup, Section } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
+import { openLink } from '../../components/openLink';
 import { Screen } from '../../components/Screen';
 import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { showToast } from '../../components/ToastHost';
-import { useTheme } from '../../theme';
 
 const SECTIONS = [
   'service',
@@ -35,11 +33,6 @@ const LINKS = [
 
 export function TermsScreen(): ReactElement {
   const { t } = useTranslation();
-  const { sizes } = useTheme();
-
-  function openLink(url: string): void {
-    Linking.openURL(url).catch(() => showToast({ tone: 'danger', title: t('terms.linkFailed'), message: url }));
-  }
 
   return (
     <Screen>
@@ -60,9 +53,9 @@ export function TermsScreen(): ReactElement {
               key={name}
               title={t(`terms.links.${name}.title`)}
               subtitle={t(`terms.links.${name}.subtitle`)}
-              trailing={<Icon name="open-in-new" size={sizes.iconSmall} color="textSecondary" />}
+              trailing={<Icon name="open-in-new" size="small" color="textSecondary" />}
               hasChevron={false}
-              onPress={() => openLink(url)}
+              onPress={() => openLink(t, url)}
             />
           ))}
         </RowGroup>

@@ -6,14 +6,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, Divider } from '../../components/Card';
-import { IconLabel } from '../../components/feeds/IconLabel';
 import { Figure } from '../../components/Figure';
+import { IconLabel } from '../../components/IconLabel';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
 import { createStyles } from '../../theme';
+import { UNKNOWN_FIGURE } from '../../utils/guidanceText';
 import { describeSky } from '../../utils/sky';
-import { describeSkyAndTemperature, describeWind, UNKNOWN_VALUE } from './weatherText';
+import { describeSkyAndTemperature, describeWind } from './weatherText';
 import { WindCompass } from './WindCompass';
 
 /** Visibility is shown once it is moderate or worse: under 5 nautical miles. */
@@ -36,7 +37,7 @@ function SunLabels({ forecast: { position, utcOffsets }, nowMs }: Omit<Condition
     return <IconLabel icon="weather-night" label={t('weather.polarNight')} />;
   }
   const [sunrise, sunset] = [sun.sunriseMs, sun.sunsetMs].map(timeMs => ({
-    time: timeMs === null ? UNKNOWN_VALUE : formatTime(timeMs, getUtcOffsetMin(utcOffsets, timeMs)),
+    time: timeMs === null ? UNKNOWN_FIGURE : formatTime(timeMs, getUtcOffsetMin(utcOffsets, timeMs)),
   }));
   return (
     <>
@@ -78,7 +79,7 @@ export function ConditionsCard({ name, forecast, nowMs }: ConditionsCardProps): 
           </Text>
           <Figure
             variant="display"
-            {...(windKmh === null ? { value: UNKNOWN_VALUE } : format.formatSpeed(windKmh, 0))}
+            {...(windKmh === null ? { value: UNKNOWN_FIGURE } : format.formatSpeed(windKmh, 0))}
           />
           <Text variant="subhead">{describeWind(t, format, conditions)}</Text>
         </Column>

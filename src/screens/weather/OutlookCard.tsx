@@ -2,32 +2,33 @@ import { getUtcOffsetMin } from '@keelway/domain/time';
 import type { Conditions, Forecast } from '@keelway/domain/weather';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { CardHeader } from '../../components/feeds/cardParts';
+import { WindArrow } from '../../components/feeds/WindArrow';
 import { Icon } from '../../components/Icon';
 import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
-import { createStyles, useTheme } from '../../theme';
+import { createStyles } from '../../theme';
+import { UNKNOWN_FIGURE } from '../../utils/guidanceText';
 import { describeSky } from '../../utils/sky';
 import { listForecastSteps } from './ForecastCards';
-import { describeSkyAndTemperature, describeWind, UNKNOWN_VALUE } from './weatherText';
+import { describeSkyAndTemperature, describeWind } from './weatherText';
 
 const STEP_INTERVAL_HOURS = 3;
 
 function OutlookStep({ forecast, step }: { forecast: Forecast; step: Conditions }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { sizes } = useTheme();
   const styles = useStyles();
   const { timeMs, temperatureC, windKmh, windFromDeg, gustKmh } = step;
   const offsetMin = getUtcOffsetMin(forecast.utcOffsets, timeMs);
   const weekday = format.formatWeekday(timeMs, offsetMin);
   const time = format.formatTime(timeMs, offsetMin);
   const sky = describeSky(step, forecast.position);
-  const wind = windKmh === null ? UNKNOWN_VALUE : format.formatSpeed(windKmh, 0).text;
+  const wind = windKmh === null ? UNKNOWN_FIGURE : format.formatSpeed(windKmh, 0).text;
   const label = `${weekday} ${time}: ${describeSkyAndTemperature(t, format, step, sky)}, ${wind}, ${describeWind(t, format, step)}`;
 
   return (
@@ -37,15 +38,16 @@ function OutlookStep({ forecast, step }: { forecast: Forecast; step: Conditions 
       </Text>
       <Icon name={sky.icon} />
       <Text variant="subheadStrong">
-        {temperatureC === null ? UNKNOWN_VALUE : format.formatTemperature(temperatureC)}
+        {temperatureC === null ? UNKNOWN_FIGURE : format.formatTemperature(temperatureC)}
       </Text>
-      {/* Unrotated, the arrow shows a north wind, which blows down the screen. */}
-      <View style={{ transform: [{ rotate: `${windFromDeg ?? 0}deg` }] }}>
-        <Icon name={windFromDeg === null ? 'help' : 'arrow-down'} size={sizes.iconSmall} color="primaryText" />
-      </View>
+      {windFromDeg === null ? (
+        <Icon name="help" size="small" color="primaryText" />
+      ) : (
+        <WindArrow windFromDeg={windFromDeg} isSmall />
+      )}
       <Text variant="footnoteStrong">{wind}</Text>
       <Text variant="footnote" color="warning">
-        {gustKmh === null ? UNKNOWN_VALUE : format.formatSpeed(gustKmh, 0).text}
+        {gustKmh === null ? UNKNOWN_FIGURE : format.formatSpeed(gustKmh, 0).text}
       </Text>
     </Column>
   );

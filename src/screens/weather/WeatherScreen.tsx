@@ -10,6 +10,7 @@ import { RefreshControl } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { QueryCard } from '../../components/feeds/QueryCard';
+import { SourceNotes } from '../../components/feeds/SourceNotes';
 import { Screen } from '../../components/Screen';
 import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
@@ -74,8 +75,11 @@ export function WeatherScreen({ navigation, route }: TabScreenProps<'Weather'>):
   const notes = [
     t('weather.localTimeNote'),
     ...(forecast ? [t('weather.credit')] : []),
+    ...(station ? [t('tides.predictionNote')] : []),
+  ];
+  const sourceNotes = [
     ...(forecast?.waveStatus === 'available' ? [t('weather.marineCredit')] : []),
-    ...(station ? [t('tides.credit', { attribution: station.attribution })] : []),
+    ...(station ? [station.attribution] : []),
   ];
 
   return (
@@ -119,12 +123,11 @@ export function WeatherScreen({ navigation, route }: TabScreenProps<'Weather'>):
             {({ levels }) => <WaterLevelsCard levels={levels} position={position} />}
           </QueryCard>
         )}
-        <Column gap="sm">
-          {notes.map(note => (
-            <Text key={note} variant="footnote" color="textSecondary">
-              {note}
-            </Text>
-          ))}
+        <Column>
+          <Text variant="footnote" color="textSecondary">
+            {notes.join(' ')}
+          </Text>
+          {sourceNotes.length > 0 && <SourceNotes notes={sourceNotes} />}
         </Column>
       </Column>
     </Screen>

@@ -5,7 +5,7 @@ import Svg, { Circle, G, Line, Path } from 'react-native-svg';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
 import { createStyles, useTheme } from '../../theme';
-import { UNKNOWN_VALUE } from './weatherText';
+import { UNKNOWN_FIGURE } from '../../utils/guidanceText';
 
 export const COMPASS_SIZE = 104;
 const RADIUS = COMPASS_SIZE / 2;
@@ -61,7 +61,7 @@ export function WindCompass({ windFromDeg }: { windFromDeg: number | null }): Re
         );
       })}
       <Text variant="subheadStrong" allowFontScaling={false}>
-        {windFromDeg === null ? UNKNOWN_VALUE : formatCompassPoint(windFromDeg)}
+        {windFromDeg === null ? UNKNOWN_FIGURE : formatCompassPoint(windFromDeg)}
       </Text>
     </View>
   );

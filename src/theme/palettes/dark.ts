@@ -33,9 +33,7 @@ export const darkPalette: Palette = {
   map: {
     land: '#151D2C',
     urban: '#171F2F',
-    grass: '#15212C',
     park: '#16282E',
-    building: '#1E2839',
     water: '#1F4A80',
     waterMinor: '#193252',
     waterNearshore: '#1F4475',

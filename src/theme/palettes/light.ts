@@ -31,9 +31,7 @@ export const lightPalette = {
   map: {
     land: '#F4F2ED',
     urban: '#EFECE6',
-    grass: '#E5EED8',
     park: '#D3E7C3',
-    building: '#E3DFD6',
     water: '#86C3F4',
     waterMinor: '#B9DBF6',
     waterNearshore: '#A9D4F5',

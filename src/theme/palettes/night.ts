@@ -34,9 +34,7 @@ export const nightPalette: Palette = {
   map: {
     land: '#000000',
     urban: '#000000',
-    grass: '#050000',
     park: '#080100',
-    building: '#130201',
     water: '#3D0906',
     waterMinor: '#240403',
     waterNearshore: '#3D0906',

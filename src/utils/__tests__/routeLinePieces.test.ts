@@ -18,13 +18,17 @@ function createObstacle(startKm: number, endKm = startKm) {
   return { isBlocking: true, startKm, endKm, position: { lat: 54.05, lon: 10 } } as Warning;
 }
 
-function listStyles(route: RouteResponse) {
+function listStyles(route: RouteResponse, traveledM = 0) {
   const model = createRouteLineModel(route);
-  return model.getPieces(getBounds(model.points), 12, 20).pieces.map(piece => piece.style);
+  return model.getPieces(getBounds(model.points), 12, 20, traveledM).pieces.map(piece => piece.style);
 }
 
 test('the line is marked around a blocking bridge', () => {
   expect(listStyles({ ...shortRoute, warnings: [createObstacle(5)] })).toEqual(['waterway', 'blocked', 'waterway']);
+});
+
+test('the line behind the boat has its own style', () => {
+  expect(listStyles(shortRoute, 3000)).toEqual(['traveled', 'waterway']);
 });
 
 test('open water has its own style', () => {

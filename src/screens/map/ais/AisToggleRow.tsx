@@ -25,7 +25,7 @@ export function AisToggleRow(): ReactElement {
     <ListRow
       icon="radar"
       title={title}
-      trailing={<Badge tone="info" icon="lock" label={t('ais.premium')} />}
+      trailing={<Badge tone="info" icon="lock" label={t('premium.name')} />}
       hasChevron={false}
       onPress={() => navigation.navigate('Premium')}
     />

@@ -5,9 +5,11 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Row } from '../../../components/Stack';
 import { canAddVia, getCompleteStops, type StopTarget, usePlannerStore } from '../../../stores/plannerStore';
+import { useTheme } from '../../../theme';
 
 export function PoiActions({ onChoose }: { onChoose: (target: StopTarget) => void }): ReactElement {
   const { t } = useTranslation();
+  const { isCompact } = useTheme();
   const stops = usePlannerStore(planner => planner.stops);
   return (
     <>
@@ -20,7 +22,7 @@ export function PoiActions({ onChoose }: { onChoose: (target: StopTarget) => voi
         />
         <Button
           label={t('poi.routeTo')}
-          icon="directions"
+          icon={isCompact ? undefined : 'directions'}
           onPress={() => onChoose('destination')}
           style={styles.button}
         />

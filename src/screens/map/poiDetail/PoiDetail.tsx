@@ -42,7 +42,7 @@ export function PoiHeader({ place, markerPoi, onClose }: PoiDetailProps & { onCl
   return (
     <SheetHeader
       title={getPlaceTitle(t, place)}
-      subtitle={joinLabels([kind, detail?.waterwayName, detail?.locality ?? place.locality])}
+      subtitle={joinLabels([kind, ...new Set([detail?.waterwayName, detail?.locality ?? place.locality])])}
       onClose={onClose}
     />
   );

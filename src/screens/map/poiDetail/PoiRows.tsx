@@ -2,18 +2,18 @@ import type { Poi } from '@keelway/domain/places';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
 import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
+import { openLink } from '../../../components/openLink';
 import { Text } from '../../../components/Text';
 import { showToast } from '../../../components/ToastHost';
 import { useFormat } from '../../../hooks/useFormat';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useServices } from '../../../services/ServicesContext';
 import { createStyles } from '../../../theme';
-import { SheetRows } from '../SheetRows';
 import { formatVhfChannels } from '../../../utils/placeLabels';
+import { SheetRows } from '../SheetRows';
 
 const WEB_SCHEME_PATTERN = /^https?:\/\//i;
 
@@ -40,10 +40,6 @@ export function PoiRows({ poi }: { poi: Poi }): ReactElement {
   const coordinates = useFormat().formatCoordinates(position);
   const { name, vhf, fuels, website } = poi;
   const phone = poi.phone?.split(';')[0];
-
-  function openUrl(url: string): void {
-    Linking.openURL(url).catch(() => showToast({ tone: 'danger', title: t('poi.linkFailed') }));
-  }
 
   function copyCoordinates(): void {
     clipboard.setText(coordinates);
@@ -81,21 +77,21 @@ export function PoiRows({ poi }: { poi: Poi }): ReactElement {
       />
       <ListRow
         icon="weather-partly-cloudy"
-        title={t('poi.weather')}
+        title={t('weather.title')}
         onPress={() => navigation.navigate('Tabs', { screen: 'Weather', params: { position, name } })}
       />
       {phone && (
         <ListRow
           icon="phone-outline"
           title={phone}
-          onPress={() => openUrl(`tel:${phone.replace(/\(0\)|[^\d+]/g, '')}`)}
+          onPress={() => openLink(t, `tel:${phone.replace(/\(0\)|[^\d+]/g, '')}`)}
         />
       )}
       {website && (
         <ListRow
           icon="web"
           title={website.replace(WEB_SCHEME_PATTERN, '')}
-          onPress={() => openUrl(getWebUrl(website))}
+          onPress={() => openLink(t, getWebUrl(website))}
         />
       )}
     </SheetRows>

@@ -1,4 +1,10 @@
-import { assessStructure, getRequiredM, SAFETY_MARGIN_M, type StructureLimits } from '@keelway/domain/navigability';
+import {
+  type Violation,
+  assessStructure,
+  getRequiredM,
+  SAFETY_MARGIN_M,
+  type StructureLimits,
+} from '@keelway/domain/navigability';
 import type { TFunction } from 'i18next';
 
 import type { PlanningBoat } from '../../../stores/plannedRouteStore';
@@ -10,6 +16,12 @@ interface FitDescription {
   tone: Tone;
   title: string;
   message: string;
+}
+
+type StructureDimension = 'height' | 'width' | 'length';
+
+export function getLimitedDimension({ reason }: Violation): StructureDimension {
+  return reason === 'width' || reason === 'length' ? reason : 'height';
 }
 
 /** Puts the domain's verdict on a structure into words, with the numbers behind it. */
@@ -24,15 +36,13 @@ export function describeFit(
   const names = { boat: getBoatName(t, boat) };
   const airDraft = formatBoatDimension(profile.airDraftM).text;
 
-  function describeNeed(dimension: 'height' | 'width' | 'length'): string {
+  function describeNeed(dimension: StructureDimension): string {
     const required = formatBoatDimension(getRequiredM(profile, dimension)).text;
     return t(`poi.needs.${dimension}`, { required, airDraft, margin: formatBoatDimension(SAFETY_MARGIN_M).text });
   }
 
   if (fit === 'blocked') {
-    const needs = violations.map(({ reason }) =>
-      describeNeed(reason === 'width' || reason === 'length' ? reason : 'height'),
-    );
+    const needs = violations.map(getLimitedDimension).map(describeNeed);
     return { tone: 'danger', title: t('poi.verdicts.blocked', names), message: needs.join('\n') };
   }
   if (passage === 'lock') {

@@ -3,11 +3,11 @@ import type { DataGap, RouteResponse } from '@keelway/domain/route';
 import { Fragment, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../components/Button';
 import { RowGroup, Section } from '../../../components/Card';
 import { NoticeLink } from '../../../components/feeds/NoticeLink';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
+import { ShowMoreButton } from '../../../components/ShowMoreButton';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePagedItems } from '../../../hooks/usePagedItems';
 import { describeDataGaps, getFindingName, STRUCTURE_ICONS } from '../../../utils/findingText';
@@ -31,7 +31,7 @@ function DataGapGroup({ gaps, response, onShowPosition }: DataGapListProps & { g
       <FindingRow
         tone="warning"
         {...describeDataGaps(t, format, gaps)}
-        trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={20} color="textSecondary" />}
+        trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size="medium" color="textSecondary" />}
         isExpanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
       />
@@ -50,9 +50,7 @@ function DataGapGroup({ gaps, response, onShowPosition }: DataGapListProps & { g
             </Fragment>
           );
         })}
-      {isExpanded && hiddenCount > 0 && (
-        <Button variant="text" label={t('result.showMore', { count: hiddenCount })} onPress={showMore} />
-      )}
+      {isExpanded && hiddenCount > 0 && <ShowMoreButton hiddenCount={hiddenCount} onPress={showMore} />}
     </>
   );
 }

@@ -3,9 +3,9 @@ import type { RouteResponse } from '@keelway/domain/route';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../components/Button';
 import { RowGroup, Section } from '../../../components/Card';
 import { NoticeLink } from '../../../components/feeds/NoticeLink';
+import { ShowMoreButton } from '../../../components/ShowMoreButton';
 import { Text } from '../../../components/Text';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePagedItems } from '../../../hooks/usePagedItems';
@@ -51,9 +51,7 @@ export function WarningList({ response, onShowPosition }: WarningListProps): Rea
             <NoticeLink noticeId={warning.noticeId} />
           </Fragment>
         ))}
-        {hiddenCount > 0 && (
-          <Button variant="text" label={t('result.showMore', { count: hiddenCount })} onPress={showMore} />
-        )}
+        {hiddenCount > 0 && <ShowMoreButton hiddenCount={hiddenCount} onPress={showMore} />}
       </RowGroup>
     </Section>
   );

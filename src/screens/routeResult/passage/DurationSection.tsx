@@ -20,7 +20,7 @@ interface DurationSectionProps {
 export function DurationSection({ response, cruiseKmh }: DurationSectionProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatDuration, formatSignedDuration, formatSpeed } = useFormat();
-  const { colors, sizes } = useTheme();
+  const { colors } = useTheme();
   const styles = useStyles();
   const breakdown = getDurationBreakdown(response, cruiseKmh);
   if (!breakdown) {
@@ -75,7 +75,7 @@ export function DurationSection({ response, cruiseKmh }: DurationSectionProps): 
           ({ icon, tint, label, minutes }, index) =>
             (index === 0 || Math.round(minutes) !== 0) && (
               <Row key={icon} gap="sm" accessible>
-                <Icon name={icon} size={sizes.iconSmall} tint={tint} />
+                <Icon name={icon} size="small" tint={tint} />
                 <Text variant="subhead" style={styles.label}>
                   {label}
                 </Text>

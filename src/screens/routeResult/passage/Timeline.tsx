@@ -5,20 +5,20 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge } from '../../../components/Badge';
-import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
-import { MarkerView, StopSymbol } from '../../../components/map/markerViews';
+import { MarkerView, StopSymbol, StructureSymbol } from '../../../components/map/markerViews';
+import { ShowMoreButton } from '../../../components/ShowMoreButton';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePagedItems } from '../../../hooks/usePagedItems';
 import type { PlannedRoute } from '../../../stores/plannedRouteStore';
 import { useTheme } from '../../../theme';
-import { getFindingName, STRUCTURE_ICONS } from '../../../utils/findingText';
+import { getFindingName } from '../../../utils/findingText';
 import { getStopName } from '../../../utils/routeLabels';
 import { getStopRoleLabel } from '../../../utils/stopLabels';
 import { DetailSection } from '../DetailSection';
 import { getStageEndName } from '../schedule/stageEndName';
 import { useRouteTime } from '../useRouteTime';
-import { describeStructure, listStructureBadges } from './structureText';
+import { describePassage, listStructureBadges } from './passageText';
 import { TimelineRow, type TimelineRowContent } from './TimelineRow';
 
 const FIRST_PAGE_SIZE = 25;
@@ -65,20 +65,15 @@ export function Timeline({ route, trip, onShowPosition }: TimelineProps): ReactE
           symbol: <MarkerView icon="dots-vertical" color={colors.poi.bridge} />,
           title: t('trip.timeline.easyRun', { count: entry.entries.length }),
           subtitle: t('trip.timeline.easyRunSpare', { height: format.formatLimit(entry.minSpareHeightM).text }),
-          badge: <Icon name="chevron-down" size={20} color="textSecondary" />,
+          badge: <Icon name="chevron-down" size="medium" color="textSecondary" />,
           onPress: () => setExpandedRunsKm([...expandedRunsKm, entry.distanceKm]),
         };
       case 'structure': {
         const { structure } = entry;
         return {
-          symbol: (
-            <MarkerView
-              icon={STRUCTURE_ICONS[structure.kind]}
-              color={structure.kind === 'lock' ? colors.poi.lock : colors.poi.bridge}
-            />
-          ),
+          symbol: <StructureSymbol kind={structure.kind} />,
           title: getFindingName(t, structure.name, structure.kind),
-          subtitle: describeStructure(t, format, structure),
+          subtitle: describePassage(t, format, structure),
           badge: listStructureBadges(t, format, entry).map(badge => <Badge key={badge.label} {...badge} />),
           onPress: () => onShowPosition(structure.position),
         };
@@ -100,9 +95,7 @@ export function Timeline({ route, trip, onShowPosition }: TimelineProps): ReactE
           />
         ))}
       </View>
-      {hiddenCount > 0 && (
-        <Button variant="secondary" label={t('result.showMore', { count: hiddenCount })} onPress={showMore} />
-      )}
+      {hiddenCount > 0 && <ShowMoreButton hiddenCount={hiddenCount} onPress={showMore} />}
     </DetailSection>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Column, Row } from '../../../components/Stack';
-import { Text } from '../../../components/Text';
+import { LimitedFontScale, Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { createStyles } from '../../../theme';
 import type { RouteTime } from '../useRouteTime';
@@ -37,21 +37,23 @@ export function TimelineRow({
   const styles = useStyles();
   return (
     <Touchable onPress={onPress} style={styles.row}>
-      <Column style={styles.times}>
-        {time && !time.isDepartureDay && (
-          <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.2}>
-            {time.weekday}
+      <LimitedFontScale>
+        <Column style={styles.times}>
+          {time && !time.isDepartureDay && (
+            <Text variant="caption" color="textSecondary">
+              {time.weekday}
+            </Text>
+          )}
+          {time && (
+            <Text variant="subheadStrong" isTabular>
+              {time.time}
+            </Text>
+          )}
+          <Text variant="caption" color="textSecondary">
+            {positionLabel}
           </Text>
-        )}
-        {time && (
-          <Text variant="subheadStrong" isTabular maxFontSizeMultiplier={1.2}>
-            {time.time}
-          </Text>
-        )}
-        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.2}>
-          {positionLabel}
-        </Text>
-      </Column>
+        </Column>
+      </LimitedFontScale>
       <View style={styles.rail}>
         <View style={[styles.line, isFirst && styles.hidden]} />
         {symbol}
@@ -72,7 +74,7 @@ export function TimelineRow({
 
 const useStyles = createStyles(({ colors, sizes, spacing }) => ({
   row: { flexDirection: 'row', minHeight: sizes.listRowMinHeight, gap: spacing.sm },
-  times: { width: 62, alignItems: 'flex-end', justifyContent: 'center' },
+  times: { width: 66, alignItems: 'flex-end', justifyContent: 'center' },
   rail: { alignItems: 'center' },
   line: { flex: 1, width: 3, backgroundColor: colors.primary },
   hidden: { opacity: 0 },

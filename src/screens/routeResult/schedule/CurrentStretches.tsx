@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '../../../components/Badge';
-import { Button } from '../../../components/Button';
 import { RowGroup } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
+import { ShowMoreButton } from '../../../components/ShowMoreButton';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePagedItems } from '../../../hooks/usePagedItems';
 import { getFindingName } from '../../../utils/findingText';
@@ -54,9 +54,7 @@ export function CurrentStretches({ segments }: { segments: RouteSegment[] }): Re
             />
           );
         })}
-        {hiddenCount > 0 && (
-          <Button variant="text" label={t('result.showMore', { count: hiddenCount })} onPress={showMore} />
-        )}
+        {hiddenCount > 0 && <ShowMoreButton hiddenCount={hiddenCount} onPress={showMore} />}
       </RowGroup>
     </DetailSection>
   );

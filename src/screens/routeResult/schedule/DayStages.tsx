@@ -5,20 +5,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '../../../components/Badge';
-import { Card, RowGroup } from '../../../components/Card';
-import { ErrorState } from '../../../components/EmptyState';
+import { RowGroup } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
-import { PlaceSymbol } from '../../../components/PlaceSymbol';
 import { StopSymbol } from '../../../components/map/markerViews';
-import { SkeletonCard } from '../../../components/Skeleton';
+import { PlaceSymbol } from '../../../components/PlaceSymbol';
+import { QueryPlaceholder } from '../../../components/QueryPlaceholder';
 import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { Toggle } from '../../../components/Toggle';
 import { useFormat } from '../../../hooks/useFormat';
 import { createStyles } from '../../../theme';
 import { DetailSection } from '../DetailSection';
-import { useRouteTime } from '../useRouteTime';
+import { formatArrival, useRouteTime } from '../useRouteTime';
 import type { TripPlanning } from '../useTrip';
 import { getStageEndName } from './stageEndName';
 
@@ -49,7 +48,7 @@ export function DayStages({ planning, onShowPosition }: DayStagesProps): ReactEl
     const departure = getRouteTime(startKm, departureMs);
     const arrival = getRouteTime(end.distanceKm, arrivalMs);
     const date = format.formatDate(departureMs, getRouteUtcOffsetMin(trip.route, startKm, departureMs));
-    const arrivalTime = arrival.weekday === departure.weekday ? arrival.time : `${arrival.weekday} ${arrival.time}`;
+    const arrivalTime = formatArrival(departure, arrival);
     return (
       <Column key={index}>
         <ListRow
@@ -68,24 +67,6 @@ export function DayStages({ planning, onShowPosition }: DayStagesProps): ReactEl
           </Row>
         )}
       </Column>
-    );
-  }
-
-  function renderStages(): ReactElement {
-    if (mooringQuery.data) {
-      return <RowGroup>{trip.stages.map(renderStage)}</RowGroup>;
-    }
-    return mooringQuery.isError ? (
-      <Card>
-        <ErrorState
-          title={t('trip.stages.failed')}
-          error={mooringQuery.error}
-          onRetry={() => void mooringQuery.refetch()}
-          isRetrying={mooringQuery.isFetching}
-        />
-      </Card>
-    ) : (
-      <SkeletonCard />
     );
   }
 
@@ -120,7 +101,11 @@ export function DayStages({ planning, onShowPosition }: DayStagesProps): ReactEl
               onPress={() => setHoursPerDay(hoursPerDay + 1)}
             />
           </Row>
-          {renderStages()}
+          {mooringQuery.data ? (
+            <RowGroup>{trip.stages.map(renderStage)}</RowGroup>
+          ) : (
+            <QueryPlaceholder query={mooringQuery} errorTitle={t('trip.stages.failed')} />
+          )}
         </>
       )}
     </DetailSection>

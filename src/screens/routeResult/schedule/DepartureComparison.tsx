@@ -13,14 +13,15 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native-gesture-handler';
 
 import { Banner } from '../../../components/Banner';
-import { IconLabel } from '../../../components/feeds/IconLabel';
+import { IconLabel, type IconLabelProps } from '../../../components/IconLabel';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useCurrentTimeMs } from '../../../hooks/useCurrentTimeMs';
 import { useFormat } from '../../../hooks/useFormat';
 import { createStyles } from '../../../theme';
+import { joinLabels } from '../../../utils/placeLabels';
 import { DetailSection } from '../DetailSection';
-import { useRouteTime } from '../useRouteTime';
+import { formatArrival, useRouteTime } from '../useRouteTime';
 import type { TripPlanning } from '../useTrip';
 
 interface DepartureComparisonProps {
@@ -53,12 +54,7 @@ export function DepartureComparison({
   );
   const best = findBestDeparture(options);
 
-  function listFacts({
-    waitMin,
-    darkMin,
-    maxWindKmh,
-    hasWeatherCaution,
-  }: DepartureOption): Parameters<typeof IconLabel>[0][] {
+  function listFacts({ waitMin, darkMin, maxWindKmh, hasWeatherCaution }: DepartureOption): IconLabelProps[] {
     const isDark = Math.round(darkMin) > 0;
     return [
       {
@@ -76,7 +72,7 @@ export function DepartureComparison({
       {
         icon: hasWeatherCaution ? 'alert' : 'weather-windy',
         color: hasWeatherCaution ? 'warning' : 'text',
-        label: maxWindKmh === null ? t('trip.wind.unknown') : formatSpeed(maxWindKmh, 0).text,
+        label: maxWindKmh === null ? t('weather.windUnknown') : formatSpeed(maxWindKmh, 0).text,
       },
     ];
   }
@@ -105,7 +101,7 @@ export function DepartureComparison({
           <>
             <Text variant="footnote" color="textSecondary">
               {t('trip.compare.arrive', {
-                time: arrival.weekday === departure.weekday ? arrival.time : `${arrival.weekday} ${arrival.time}`,
+                time: formatArrival(departure, arrival),
               })}
             </Text>
             {listFacts(option).map(fact => (
@@ -125,9 +121,7 @@ export function DepartureComparison({
           tone="info"
           icon="star"
           title={t('trip.compare.best', { time: `${bestTime.weekday} ${bestTime.time}` })}
-          message={listFacts(best)
-            .map(fact => fact.label)
-            .join(' · ')}
+          message={joinLabels(listFacts(best).map(fact => fact.label))}
           onPress={() => onChoose(best.departureMs)}
         />
       ) : (

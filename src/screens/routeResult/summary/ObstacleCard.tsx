@@ -43,8 +43,8 @@ export function ObstacleCard({ route, warning, onPress, onChangeBoat }: Obstacle
   return (
     <Card>
       <Touchable onPress={onPress} accessibilityHint={t('result.showOnMap')} style={styles.heading}>
-        <Row gap="sm" style={styles.titleRow}>
-          <Text variant="bodyStrong" color="danger" style={styles.flexibleText}>
+        <Row isWrapping style={styles.titleRow}>
+          <Text variant="bodyStrong" color="danger" style={styles.title}>
             {title}
           </Text>
           <Text variant="footnoteStrong" color="danger">
@@ -71,9 +71,9 @@ export function ObstacleCard({ route, warning, onPress, onChangeBoat }: Obstacle
 
 const useStyles = createStyles(({ colors, spacing }) => ({
   heading: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm, backgroundColor: colors.dangerSubtle },
-  titleRow: { alignItems: 'baseline' },
-  flexibleText: { flex: 1 },
+  titleRow: { alignItems: 'baseline', justifyContent: 'space-between', columnGap: spacing.sm },
+  title: { flexShrink: 1 },
   footer: { paddingLeft: spacing.md, paddingRight: spacing.xs },
-  actions: { flexShrink: 1 },
-  notes: { flexGrow: 1, flexBasis: 160, paddingVertical: spacing.xs },
+  actions: { flexShrink: 1, marginLeft: -spacing.sm },
+  notes: { flexGrow: 1, flexBasis: 160, paddingVertical: spacing.sm, paddingRight: spacing.sm },
 }));

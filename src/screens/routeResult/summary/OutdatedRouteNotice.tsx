@@ -11,7 +11,7 @@ import { useActiveBoat } from '../../../hooks/useActiveBoat';
 import { useCurrentTimeMs } from '../../../hooks/useCurrentTimeMs';
 import { useFormat } from '../../../hooks/useFormat';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { type PlannedRoute, setPlannedRoute } from '../../../stores/plannedRouteStore';
+import { type PlannedRoute, revisePlannedRoute } from '../../../stores/plannedRouteStore';
 import { describeBoat, getBoatName } from '../../../utils/boatLabels';
 
 const MAX_DEPARTURE_AGE_MS = MS_PER_HOUR;
@@ -58,7 +58,7 @@ export function OutdatedRouteNotice({ route }: { route: PlannedRoute }): ReactEl
           label={t('routes.outdated.recalculate', { name: getBoatName(t, activeBoat) })}
           isLoading={isPending}
           isDisabled={!isOnline}
-          onPress={() => mutate(plan, { onSuccess: setPlannedRoute })}
+          onPress={() => mutate(plan, { onSuccess: revisePlannedRoute })}
         />
       )}
     </>

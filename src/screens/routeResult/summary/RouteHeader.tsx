@@ -7,9 +7,11 @@ import { Icon } from '../../../components/Icon';
 import { SheetHeader } from '../../../components/SheetHeader';
 import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
+import { useAccountData } from '../../../hooks/account/useAccountData';
 import { useCurrentTimeMs } from '../../../hooks/useCurrentTimeMs';
 import { useFormat } from '../../../hooks/useFormat';
 import type { PlannedRoute } from '../../../stores/plannedRouteStore';
+import { useTheme } from '../../../theme';
 import { getBoatName } from '../../../utils/boatLabels';
 import { getRouteTitle } from '../../../utils/routeLabels';
 
@@ -22,13 +24,15 @@ interface RouteHeaderProps {
 export function RouteHeader({ route, stageCount, onClose }: RouteHeaderProps): ReactElement {
   const { t } = useTranslation();
   const { formatDay, formatDuration, formatTime } = useFormat();
+  const { isCompact } = useTheme();
   const nowMs = useCurrentTimeMs();
+  const savedName = useAccountData('routes').data?.find(({ id }) => id === route.savedRouteId)?.name;
   const { navigability, durationMin, waitMin, departureAt, departureUtcOffsetMin } = route.response;
 
   if (navigability === 'blocked' || durationMin === null) {
     const title = (
       <Row gap="sm">
-        <Icon name="close-octagon" color="danger" size={28} />
+        <Icon name="close-octagon" color="danger" size="large" />
         <Text variant="largeTitle" color="danger" role="heading">
           {t('result.blocked')}
         </Text>
@@ -47,7 +51,7 @@ export function RouteHeader({ route, stageCount, onClose }: RouteHeaderProps): R
   const title = (
     <Row gap="sm" isWrapping style={styles.title}>
       <View accessible aria-label={`${t('result.duration')}: ${duration} ${t('units.h')}`}>
-        <Figure variant="display" value={duration} unit={t('units.h')} />
+        <Figure variant={isCompact ? 'metric' : 'display'} value={duration} unit={t('units.h')} />
       </View>
       {Math.round(waitMin) > 0 && (
         <Text variant="subheadStrong" color="warning">
@@ -60,7 +64,7 @@ export function RouteHeader({ route, stageCount, onClose }: RouteHeaderProps): R
   const day = formatDay(departureMs, nowMs, departureUtcOffsetMin);
   const time = formatTime(departureMs, departureUtcOffsetMin);
   const facts = [
-    getRouteTitle(t, route),
+    savedName ?? getRouteTitle(t, route),
     day === t('time.today') ? t('result.leaveAt', { time }) : `${day} ${time}`,
     ...(stageCount > 1 ? [t('trip.stages.dayCount', { count: stageCount })] : []),
   ];

@@ -4,18 +4,19 @@ import { useTranslation } from 'react-i18next';
 
 import { type Statistic, StatisticRow } from '../../../components/Figure';
 import { useFormat } from '../../../hooks/useFormat';
-
-const NO_VALUE = '–';
+import { useTheme } from '../../../theme';
+import { UNKNOWN_FIGURE } from '../../../utils/guidanceText';
 
 export function RouteStatistics({ response }: { response: RouteResponse }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const { isCompact } = useTheme();
   const { arrivalAt, arrivalUtcOffsetMin, departureAt, departureUtcOffsetMin, durationMin, minClearanceM } = response;
 
   // A blocked route has no arrival, and its headline is the verdict, so its duration stands here.
   function getTimeStatistic(): Statistic {
     if (durationMin === null || arrivalAt === null) {
-      return { label: t('result.duration'), value: NO_VALUE };
+      return { label: t('result.duration'), value: UNKNOWN_FIGURE };
     }
     if (response.navigability === 'blocked') {
       return { label: t('result.duration'), value: format.formatDuration(durationMin), unit: t('units.h') };
@@ -30,9 +31,10 @@ export function RouteStatistics({ response }: { response: RouteResponse }): Reac
   }
 
   const hasUnknownClearance = response.dataGaps.some(gap => gap.kind === 'clearance');
-  const missingClearance = { value: hasUnknownClearance ? '?' : NO_VALUE };
+  const missingClearance = { value: hasUnknownClearance ? '?' : UNKNOWN_FIGURE };
   return (
     <StatisticRow
+      variant={isCompact ? 'headline' : 'title'}
       statistics={[
         { label: t('result.distance'), ...format.formatDistance(response.distanceKm) },
         getTimeStatistic(),

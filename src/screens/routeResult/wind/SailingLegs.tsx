@@ -4,9 +4,9 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '../../../components/Badge';
-import { Button } from '../../../components/Button';
 import { RowGroup } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
+import { ShowMoreButton } from '../../../components/ShowMoreButton';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePagedItems } from '../../../hooks/usePagedItems';
 import { DetailSection } from '../DetailSection';
@@ -16,7 +16,7 @@ const FIRST_PAGE_SIZE = 10;
 function PointOfSailBadge({ pointOfSail }: { pointOfSail: PointOfSail | null }): ReactElement {
   const { t } = useTranslation();
   if (pointOfSail === null) {
-    return <Badge icon="help-circle-outline" label={t('trip.wind.unknown')} />;
+    return <Badge icon="help-circle-outline" label={t('weather.windUnknown')} />;
   }
   const canSail = pointOfSail !== 'tooClose' && pointOfSail !== 'tooCalm';
   return (
@@ -57,9 +57,7 @@ export function SailingLegs({ trip, forecasts, onShowPosition }: SailingLegsProp
             onPress={() => onShowPosition(leg.position)}
           />
         ))}
-        {hiddenCount > 0 && (
-          <Button variant="text" label={t('result.showMore', { count: hiddenCount })} onPress={showMore} />
-        )}
+        {hiddenCount > 0 && <ShowMoreButton hiddenCount={hiddenCount} onPress={showMore} />}
       </RowGroup>
     </DetailSection>
   );

@@ -2,18 +2,17 @@ import { getRouteConditions, type RouteForecast, type Trip } from '@keelway/doma
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { WindArrow } from '../../../components/feeds/WindArrow';
+import { LabelMarker } from '../../../components/map/LabelMarker';
 import { MapLabel } from '../../../components/map/MapLabel';
 import { useMapViewport } from '../../../components/map/MapViewportContext';
 import { MAP_Z_INDEX } from '../../../components/map/zIndex';
 import { useFormat } from '../../../hooks/useFormat';
-import { useServices } from '../../../services/ServicesContext';
-import { useTheme } from '../../../theme';
 import { thinMarkers } from '../../../utils/markerThinning';
-import { WindArrow } from './WindArrow';
 
 const MARKER_RADIUS = 30;
 /** Beside the line, which stays visible. */
-const ANCHOR = { x: -0.15, y: 0.5 };
+const LABEL_OFFSET = 12;
 
 interface WindMarkersProps {
   forecasts: RouteForecast[];
@@ -24,8 +23,7 @@ interface WindMarkersProps {
 export function WindMarkers({ forecasts, trip: { route, timing } }: WindMarkersProps): ReactElement {
   const { t } = useTranslation();
   const { formatCompassPoint, formatSpeed } = useFormat();
-  const { map } = useServices();
-  const { sizes } = useTheme();
+
   const viewport = useMapViewport();
   const openWater = route.segments.filter(segment => segment.kind === 'openWater');
   const openWaterForecasts = forecasts.filter(({ distanceKm }) =>
@@ -43,19 +41,16 @@ export function WindMarkers({ forecasts, trip: { route, timing } }: WindMarkersP
         thinMarkers(candidates, viewport, candidates.length).map(({ distanceKm, position, windKmh, windFromDeg }) => {
           const speed = formatSpeed(windKmh, 0).text;
           return (
-            <map.Marker
+            <LabelMarker
               key={distanceKm}
               position={position}
-              anchor={ANCHOR}
+              placement="right"
+              offset={LABEL_OFFSET}
               zIndex={MAP_Z_INDEX.minorMarker}
               accessibilityLabel={t('trip.wind.from', { speed, direction: formatCompassPoint(windFromDeg) })}
             >
-              <MapLabel
-                color="text"
-                text={speed}
-                leading={<WindArrow windFromDeg={windFromDeg} size={sizes.iconBadge} />}
-              />
-            </map.Marker>
+              <MapLabel color="text" text={speed} leading={<WindArrow windFromDeg={windFromDeg} isSmall />} />
+            </LabelMarker>
           );
         })}
     </>

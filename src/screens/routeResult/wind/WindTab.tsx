@@ -13,17 +13,17 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../../components/Banner';
 import { CachedCopyBadge } from '../../../components/CachedCopyBadge';
-import { Card, RowGroup } from '../../../components/Card';
-import { ErrorState } from '../../../components/EmptyState';
+import { RowGroup } from '../../../components/Card';
+import { WindArrow } from '../../../components/feeds/WindArrow';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
-import { SkeletonCard } from '../../../components/Skeleton';
+import { QueryPlaceholder } from '../../../components/QueryPlaceholder';
 import { useFormat } from '../../../hooks/useFormat';
+import { joinLabels } from '../../../utils/placeLabels';
 import { DetailSection } from '../DetailSection';
 import { useRouteTime } from '../useRouteTime';
 import { SailingLegs } from './SailingLegs';
 import type { RouteWind } from './useRouteWind';
-import { WindArrow } from './WindArrow';
 
 interface WindTabProps {
   trip: Trip;
@@ -39,18 +39,7 @@ export function WindTab({ trip, wind, boatType, onShowPosition }: WindTabProps):
   const { query, forecasts, assessment } = wind;
 
   if (!forecasts || !assessment) {
-    return query.isError ? (
-      <Card>
-        <ErrorState
-          title={t('trip.wind.failed')}
-          error={query.error}
-          onRetry={() => void query.refetch()}
-          isRetrying={query.isFetching}
-        />
-      </Card>
-    ) : (
-      <SkeletonCard />
-    );
+    return <QueryPlaceholder query={query} errorTitle={t('trip.wind.failed')} />;
   }
 
   function renderCaution({ factor, value, distanceKm, timeMs }: WeatherPeak): ReactElement {
@@ -82,10 +71,10 @@ export function WindTab({ trip, wind, boatType, onShowPosition }: WindTabProps):
         isEmphasized
         icon="help-circle-outline"
         leading={windFromDeg === null ? undefined : <WindArrow windFromDeg={windFromDeg} />}
-        title={windKmh === null ? t('trip.wind.unknown') : `${direction}${format.formatSpeed(windKmh, 0).text}`}
-        subtitle={facts.join(' · ') || undefined}
+        title={windKmh === null ? t('weather.windUnknown') : `${direction}${format.formatSpeed(windKmh, 0).text}`}
+        subtitle={joinLabels(facts) || undefined}
         value={`${getRouteTime(distanceKm, timeMs).text}\n${format.formatRoutePosition(distanceKm)}`}
-        trailing={isCaution && <Icon name="alert" size={20} color="warning" />}
+        trailing={isCaution && <Icon name="alert" size="medium" color="warning" />}
       />
     );
   }

@@ -1,4 +1,5 @@
 import type { BoatType } from '@keelway/domain/boat';
+import { MS_PER_MINUTE } from '@keelway/domain/time';
 import { createPositionLookup } from '@keelway/domain/timing';
 import {
   assessRouteWind,
@@ -13,7 +14,7 @@ import { useMemo } from 'react';
 
 import { useEndpointQuery } from '../../../hooks/queries/useEndpointQuery';
 
-const FORECAST_STALE_TIME_MS = 15 * 60_000;
+const FORECAST_STALE_TIME_MS = 15 * MS_PER_MINUTE;
 
 export interface RouteWind {
   query: UseQueryResult;

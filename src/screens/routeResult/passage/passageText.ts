@@ -9,7 +9,7 @@ import type { Tone } from '../../../theme';
 import { formatVhfChannels } from '../../../utils/placeLabels';
 
 /** Such as "Opens · 1.5 m closed · VHF 18". */
-export function describeStructure(t: TFunction, format: Format, structure: RouteStructure): string {
+export function describePassage(t: TFunction, format: Format, structure: RouteStructure): string {
   const { kind, passage, clearanceM, closedClearanceM, vhf } = structure;
   const parts: string[] = [];
   if (passage === 'open') {
@@ -24,7 +24,7 @@ export function describeStructure(t: TFunction, format: Format, structure: Route
     }
   }
   if (vhf !== null && passage !== 'under') {
-    parts.push(t('trip.timeline.vhf', { channel: formatVhfChannels(vhf) }));
+    parts.push(t('live.structure.vhf', { channel: formatVhfChannels(vhf) }));
   }
   return parts.join('\u00a0· ');
 }

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useTheme } from '../../theme';
-import { Icon, type IconName } from '../Icon';
-import { Row } from '../Stack';
-import { Text, type TextProps } from '../Text';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Stack';
+import { Text, type TextProps } from './Text';
 
-interface IconLabelProps extends Pick<TextProps, 'variant' | 'color'> {
+export interface IconLabelProps extends Pick<TextProps, 'variant' | 'color'> {
   icon: IconName;
   label: string;
   accessibilityLabel?: string;
@@ -19,10 +18,9 @@ export function IconLabel({
   variant = 'subheadStrong',
   color,
 }: IconLabelProps): ReactElement {
-  const { sizes } = useTheme();
   return (
     <Row gap="xs" accessible aria-label={accessibilityLabel} style={styles.shrinkable}>
-      <Icon name={icon} size={sizes.iconSmall} color="textSecondary" />
+      <Icon name={icon} size="small" color={color === 'warning' ? color : 'textSecondary'} />
       <Text variant={variant} color={color} style={styles.shrinkable}>
         {label}
       </Text>
