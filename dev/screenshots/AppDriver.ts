@@ -5,7 +5,7 @@ import { formatInstant, MS_PER_DAY } from '@keelway/domain/time';
 import type { TFunction } from 'i18next';
 import type { Locator, Page } from 'playwright-core';
 
-import { type Device, EXTRA_DEVICES, PHONE } from './devices';
+import { type Device, PHONE, type Variant } from './devices';
 
 const SETTLE_MS = 500;
 const CONTROL_SELECTOR = ['button', 'radio', 'switch', 'checkbox', 'link', 'tab']
@@ -16,9 +16,9 @@ const CONTROL_SELECTOR = ['button', 'radio', 'switch', 'checkbox', 'link', 'tab'
 interface AppDriverOptions {
   page: Page;
   t: TFunction;
-  language: string;
   outputDirectory: string;
-  hasExtraDevices: boolean;
+  /** They all have the run's language. */
+  variants: Variant[];
   emulateDevice: (device: Device) => Promise<void>;
 }
 
@@ -43,6 +43,10 @@ export class AppDriver {
     await this.getControl(name).click();
   }
 
+  async openTab(tab: 'map' | 'routes' | 'weather' | 'news' | 'menu'): Promise<void> {
+    await this.page.getByRole('tab', { name: this.t(`tabs.${tab}`) }).click();
+  }
+
   /** Selects the option whose label is exactly `name`. */
   async choose(name: string): Promise<void> {
     await this.page.getByRole('radio', { name, exact: true }).last().click();
@@ -50,6 +54,10 @@ export class AppDriver {
 
   async fill(label: string, text: string): Promise<void> {
     await this.page.getByRole('textbox', { name: label }).last().fill(text);
+  }
+
+  async search(query: string): Promise<void> {
+    await this.page.getByRole('searchbox').fill(query);
   }
 
   async waitForText(text: string | RegExp): Promise<void> {
@@ -83,15 +91,23 @@ export class AppDriver {
   /** Drags the map's sheet to its full height. */
   async expandSheet(): Promise<void> {
     await this.waitUntilSettled();
-    await this.page
-      .getByRole('slider', { name: /handle/i })
-      .filter({ visible: true })
-      .last()
-      .hover();
-    await this.page.mouse.down();
-    await this.page.mouse.move(PHONE.width / 2, 0, { steps: 6 });
-    await this.page.mouse.up();
+    await this.drag(
+      this.page
+        .getByRole('slider', { name: /handle/i })
+        .filter({ visible: true })
+        .last(),
+      0,
+    );
     await this.waitUntilSettled();
+  }
+
+  /** Drags `handle` straight up or down, to `targetY` on the screen. */
+  async drag(handle: Locator, targetY: number): Promise<void> {
+    await handle.hover();
+    const x = await handle.evaluate(element => element.getBoundingClientRect().x + element.clientWidth / 2);
+    await this.page.mouse.down();
+    await this.page.mouse.move(x, targetY, { steps: 6 });
+    await this.page.mouse.up();
   }
 
   async scrollToText(text: string): Promise<void> {
@@ -120,25 +136,18 @@ export class AppDriver {
     await this.page.unrouteAll({ behavior: 'ignoreErrors' });
   }
 
-  /** Saves the current state as `<name>.<variant>.png`, in light and dark and on the scene's other devices. */
+  /** Saves the current state as `<name>.<variant>.png`, once for each variant. */
   async capture(name: string): Promise<void> {
-    const { language, hasExtraDevices, emulateDevice } = this.options;
+    const { variants, outputDirectory, emulateDevice } = this.options;
     await this.assertControlsAreLabelled(name);
-    if (language !== 'en') {
-      await this.saveScreenshot(`${name}.${language}`);
-      return;
-    }
-    await this.saveScreenshot(`${name}.light`);
-    await this.page.emulateMedia({ colorScheme: 'dark' });
-    await this.saveScreenshot(`${name}.dark`);
-    await this.page.emulateMedia({ colorScheme: 'light' });
-    if (hasExtraDevices) {
-      for (const [deviceName, device] of Object.entries(EXTRA_DEVICES)) {
-        await emulateDevice(device);
-        await this.saveScreenshot(`${name}.${deviceName}`);
-      }
-      await emulateDevice(PHONE);
+    for (const variant of variants) {
+      await emulateDevice(variant.device);
       await this.waitUntilSettled();
+      await this.page.screenshot({ path: path.join(outputDirectory, `${name}.${variant.name}.png`) });
+    }
+    if (variants.at(-1)?.device !== PHONE) {
+      await emulateDevice(PHONE);
+      await this.page.waitForTimeout(SETTLE_MS);
     }
   }
 
@@ -148,11 +157,6 @@ export class AppDriver {
       await this.page.waitForTimeout(SETTLE_MS);
       await this.page.waitForFunction(() => window.preview.map.isIdle() && document.fonts.status === 'loaded');
     }
-  }
-
-  private async saveScreenshot(fileName: string): Promise<void> {
-    await this.waitUntilSettled();
-    await this.page.screenshot({ path: path.join(this.options.outputDirectory, `${fileName}.png`) });
   }
 
   private async assertControlsAreLabelled(name: string): Promise<void> {

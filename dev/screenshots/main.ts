@@ -11,6 +11,7 @@ import { buildDevNetwork } from '../network/buildDevNetwork';
 import { getPreviewPort } from '../ports';
 import { startPreview } from '../preview/startPreview';
 import { runSession, type Session } from '../process/session';
+import { ALL_VARIANTS, BASIC_VARIANTS } from './devices';
 import { findChromium } from './findChromium';
 import { runScene } from './runScene';
 import type { Scene } from './scene';
@@ -22,14 +23,12 @@ const program = new Command('screenshots')
   .option('--output <directory>', 'where the PNG files go', 'screenshots')
   .option('--attach', 'use the running "npm run dev" instead of starting a backend')
   .option('--quick', 'capture only the phone, in light and dark, at half the resolution')
-  .option('--scenes <file>', 'take the scenes from this module instead of dev/screenshots/scenes')
+  .option('--variants <pattern>', 'capture only the variants that match, such as "dark|large-text"', '')
   .parse();
-const options = program.opts<{ output: string; attach?: true; quick?: true; scenes?: string }>();
+const options = program.opts<{ output: string; attach?: true; quick?: true; variants: string }>();
 
 async function loadScenes(pattern: RegExp): Promise<Scene[]> {
-  const files = options.scenes
-    ? [path.resolve(options.scenes)]
-    : (await readdir(SCENE_DIRECTORY)).map(name => path.join(SCENE_DIRECTORY, name));
+  const files = (await readdir(SCENE_DIRECTORY)).map(name => path.join(SCENE_DIRECTORY, name));
   const modules: { scenes: Scene[] }[] = await Promise.all(files.map(file => import(file)));
   return modules.flatMap(module => module.scenes).filter(scene => pattern.test(scene.name));
 }
@@ -54,16 +53,18 @@ void runSession(async session => {
 
   let failedCount = 0;
   for (const scene of scenes) {
-    const hasExtraDevices = scene.isMain === true && !options.quick;
+    const variants = (scene.isMain && !options.quick ? ALL_VARIANTS : BASIC_VARIANTS).filter(({ name }) =>
+      new RegExp(options.variants).test(name),
+    );
     const failures = [];
-    for (const language of hasExtraDevices ? ['en', 'de'] : ['en']) {
+    for (const language of new Set(variants.map(variant => variant.language))) {
       failures.push(
         ...(await runScene(scene, {
           browser,
           previewUrl,
           outputDirectory,
           language,
-          hasExtraDevices,
+          variants: variants.filter(variant => variant.language === language),
           scaleFactor: options.quick ? 1 : 2,
         })),
       );

@@ -4,7 +4,7 @@ import type { Browser } from 'playwright-core';
 
 import { createI18n } from '../../src/i18n';
 import { AppDriver } from './AppDriver';
-import { createDeviceEmulator, PHONE } from './devices';
+import { createDeviceEmulator, PHONE, type Variant } from './devices';
 import type { Scene } from './scene';
 
 const ACTION_TIMEOUT_MS = 90_000;
@@ -17,7 +17,7 @@ export interface SceneRunOptions {
   outputDirectory: string;
   language: string;
   scaleFactor: number;
-  hasExtraDevices: boolean;
+  variants: Variant[];
 }
 
 /** Runs `scene` in a fresh browser profile. Returns its failures: an exception, or an error in the console. */
@@ -43,8 +43,8 @@ export async function runScene(scene: Scene, { browser, previewUrl, ...options }
   });
   try {
     const emulateDevice = await createDeviceEmulator(page);
-    await emulateDevice(PHONE);
     await page.goto(`${previewUrl}?noControls`);
+    await emulateDevice(PHONE);
     const { t } = createI18n([options.language]);
     const app = new AppDriver({ ...options, page, t, emulateDevice });
     if (!scene.showsSafetyNotice) {

@@ -1,7 +1,5 @@
-import 'maplibre-gl/dist/maplibre-gl.css';
-import './preview.css';
-
 import { browserLocalPersistence } from 'firebase/auth';
+import 'maplibre-gl/dist/maplibre-gl.css';
 import { createRoot } from 'react-dom/client';
 
 import { App } from '../../../App';
@@ -11,8 +9,10 @@ import { createFakeServices, type FakeServices } from '../../fakes/createFakeSer
 import type { EmulatorAddresses } from '../../fakes/emulatorBackend';
 import { type AccountDriver, createAccountDriver } from './accountDriver';
 import { type BoatDriver, createBoatDriver } from './boatDriver';
+import { emulateFontScale } from './fontScale';
 import { previewMap } from './map';
 import { type MapDriver, mapDriver } from './map/mapDriver';
+import './preview.css';
 
 /** Defined by `startPreview`. */
 declare const EMULATOR_ADDRESSES: EmulatorAddresses;
@@ -20,7 +20,13 @@ declare const EMULATOR_ADDRESSES: EmulatorAddresses;
 declare global {
   interface Window {
     /** Lets the screenshot scenes and the browser console control the fake device. */
-    preview: { services: FakeServices; map: MapDriver; accounts: AccountDriver; boat: BoatDriver };
+    preview: {
+      services: FakeServices;
+      map: MapDriver;
+      accounts: AccountDriver;
+      boat: BoatDriver;
+      setFontScale(fontScale: number): void;
+    };
   }
 }
 
@@ -36,6 +42,7 @@ window.preview = {
   map: mapDriver,
   accounts: createAccountDriver(EMULATOR_ADDRESSES, services.backend.auth),
   boat: createBoatDriver(services.location),
+  setFontScale: emulateFontScale(),
 };
 
 // The screenshot scenes move the boat themselves and show the app alone.

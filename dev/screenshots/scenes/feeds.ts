@@ -12,17 +12,6 @@ const WUERZBURG = { lat: 49.8, lon: 9.92 };
 const SEHESTEDT = { lat: 54.364, lon: 9.821 };
 const FLEMHUDE_ANCHORAGE = { lat: 54.3365, lon: 9.9655 };
 
-async function openTab(app: AppDriver, name: 'map' | 'weather' | 'news'): Promise<void> {
-  await app.page.getByRole('tab', { name: app.t(`tabs.${name}`) }).click();
-}
-
-async function scrollTo(app: AppDriver, text: string): Promise<void> {
-  await app.page
-    .getByText(text)
-    .last()
-    .evaluate(element => element.scrollIntoView());
-}
-
 /** Vessels move and can overlap, so this does not go by the pointer's position. */
 async function tapMarker(app: AppDriver, name: string): Promise<void> {
   await app.getControl(name).dispatchEvent('click');
@@ -36,11 +25,11 @@ export const scenes: Scene[] = [
       await app.moveMap(CUXHAVEN, 12);
       await app.waitForText(app.t('weather.shortCredit'));
       await app.capture('weather-on-map');
-      await openTab(app, 'weather');
+      await app.openTab('weather');
       await app.waitForText(app.t('tides.showWeek'));
       await app.waitForText(app.t('waterLevels.title'));
       await app.capture('weather');
-      await scrollTo(app, app.t('weather.outlook'));
+      await app.scrollToText(app.t('weather.outlook'));
       await app.capture('weather-details');
     },
   },
@@ -50,39 +39,54 @@ export const scenes: Scene[] = [
       await app.moveMap(MOELLN, 12);
       await app.breakFunction('weather', 'unanswered');
       await app.breakFunction('tides', 'unreachable');
-      await openTab(app, 'weather');
+      await app.openTab('weather');
       await app.waitForText(app.t('tides.loadError'));
       await app.capture('weather-loading-and-error');
       await app.restoreFunctions();
 
-      await openTab(app, 'map');
+      await app.openTab('map');
       await app.moveMap(WUERZBURG, 12);
       await app.waitUntilSettled();
-      await openTab(app, 'weather');
+      await app.openTab('weather');
       await app.waitForText(app.t('tides.noStation'));
       await app.capture('weather-inland');
 
-      await openTab(app, 'map');
+      await app.openTab('map');
       await app.moveMap(KIEL_FJORD, 12);
       await app.waitUntilSettled();
-      await openTab(app, 'weather');
+      await app.openTab('weather');
       await app.tap(app.t('tides.showWeek'));
-      await scrollTo(app, app.t('weather.forecast'));
+      await app.scrollToText(app.t('weather.forecast'));
       await app.capture('weather-tide-week');
 
       await app.setTime(new Date(Date.now() + 5 * MS_PER_HOUR).toISOString());
       await app.setOnline(false);
-      await openTab(app, 'map');
-      await openTab(app, 'weather');
+      await app.openTab('map');
+      await app.openTab('weather');
       await app.page.getByText(app.t('weather.forecast')).evaluate(element => element.scrollIntoView({ block: 'end' }));
       await app.capture('weather-offline');
+    },
+  },
+  {
+    name: 'weather-search',
+    async run(app) {
+      await app.openTab('weather');
+      await app.tap(app.t('weather.search'));
+      await app.capture('search-weather');
+      await app.search('Cuxhaven');
+      await app.tap(app.t('placeKinds.town'));
+      await app.page.getByRole('heading', { name: 'Cuxhaven' }).waitFor();
+      await app.waitForText(app.t('tides.showWeek'));
+      await app.capture('weather-chosen-place');
+      await app.tap(app.t('weather.useMapCenter'));
+      await app.page.getByRole('heading', { name: 'Cuxhaven' }).waitFor({ state: 'hidden' });
     },
   },
   {
     name: 'news',
     isMain: true,
     async run(app) {
-      await openTab(app, 'news');
+      await app.openTab('news');
       await app.waitForText(app.t('news.thisWeek'));
       await app.capture('news');
       await app.tap('Rathausschleuse');
@@ -92,8 +96,9 @@ export const scenes: Scene[] = [
   {
     name: 'news-states',
     async run(app) {
-      await app.breakFunction('news', 'unreachable');
-      await openTab(app, 'news');
+      await app.breakFunction('news', 'unanswered');
+      await app.openTab('news');
+      await app.capture('news-loading');
       await app.waitForText(app.t('news.loadError'));
       await app.capture('news-error');
       await app.restoreFunctions();

@@ -5,15 +5,15 @@ const KIEL_FJORD = { lat: 54.375, lon: 10.175 };
 const KIEL_APPROACH = { lat: 54.44, lon: 10.225 };
 const LUEBECK = { lat: 53.872, lon: 10.688 };
 
-async function typeQuery(app: AppDriver, query: string): Promise<void> {
-  await app.page.getByRole('searchbox').fill(query);
+async function openPlaceSheet(app: AppDriver, name: string): Promise<void> {
+  await app.tap(app.t('search.placeholder'));
+  await app.search(name);
+  await app.page.getByText(app.t('search.nearby')).waitFor({ state: 'hidden' });
+  await app.tap(name);
 }
 
 async function openPlace(app: AppDriver, name: string): Promise<void> {
-  await app.tap(app.t('search.placeholder'));
-  await typeQuery(app, name);
-  await app.page.getByText(app.t('search.nearby')).waitFor({ state: 'hidden' });
-  await app.tap(name);
+  await openPlaceSheet(app, name);
   await app.getControl(app.t('poi.copyCoordinates')).waitFor();
 }
 
@@ -70,9 +70,29 @@ export const scenes: Scene[] = [
       await app.tap(app.t('poi.routeTo'));
       await app.tap(app.t('planner.choosePoint'));
       await app.capture('search-start');
-      await typeQuery(app, 'kiel');
+      await app.search('kiel');
       await app.waitForText('Schleuse Kiel-Holtenau');
       await app.capture('search-results');
+    },
+  },
+  {
+    name: 'map-states',
+    async run(app) {
+      await app.moveMap(LUEBECK, 12);
+      await app.getControl(app.t('poi.clusterObstacle')).waitFor();
+      await app.capture('map-clusters');
+      await app.longPressMap(LUEBECK);
+      await app.capture('map-pressed-point');
+      await app.tap(app.t('common.close'));
+      await app.page.evaluate(() => window.preview.services.location.setPermission('blocked'));
+      await app.tap(app.t('map.locate'));
+      await app.waitForText(app.t('map.locationOffTitle'));
+      await app.capture('map-location-off');
+      await app.tap(app.t('common.cancel'));
+      await app.breakFunction('pois', 'unreachable');
+      await openPlaceSheet(app, 'Schleuse Büssau');
+      await app.waitForText(app.t('poi.detailFailed'));
+      await app.capture('poi-error');
     },
   },
   {
@@ -81,11 +101,11 @@ export const scenes: Scene[] = [
       await app.moveMap(LUEBECK, 13.4);
       await app.getControl('Holstenbrücke').waitFor();
       await app.tap(app.t('search.placeholder'));
-      await typeQuery(app, 'xyzzyq');
+      await app.search('xyzzyq');
       await app.waitForText(app.t('search.emptyTitle'));
       await app.capture('search-empty');
       await app.setOnline(false);
-      await typeQuery(app, 'laboe');
+      await app.search('laboe');
       await app.waitForText(app.t('search.errorTitle'));
       await app.capture('search-offline');
       await app.tap(app.t('common.back'));

@@ -1,4 +1,5 @@
 import { SAMPLE_TRIPS } from '../../sampleRegion';
+import type { AppDriver } from '../AppDriver';
 import { setStops } from '../planning';
 import type { Scene } from '../scene';
 
@@ -6,21 +7,42 @@ const { start, end } = SAMPLE_TRIPS.luebeckToBerkenthin;
 const LUEBECK_OLD_TOWN = { lat: 53.8745, lon: 10.6895 };
 const DRY_LAND = { lat: 53.78, lon: 10.5 };
 
+async function setThreeStops(app: AppDriver): Promise<void> {
+  await app.longPressMap(end);
+  await app.tap(app.t('map.setDestination'));
+  await app.longPressMap(LUEBECK_OLD_TOWN);
+  await app.tap(app.t('map.addVia'));
+  await app.longPressMap(start);
+  await app.tap(app.t('map.setStart'));
+}
+
 export const scenes: Scene[] = [
   {
     name: 'planner',
     isMain: true,
     async run(app) {
-      await app.longPressMap(LUEBECK_OLD_TOWN);
-      await app.tap(app.t('map.setDestination'));
-      await app.longPressMap(LUEBECK_OLD_TOWN);
-      await app.tap(app.t('map.addVia'));
-      await app.longPressMap(end);
-      await app.tap(app.t('map.setDestination'));
-      await app.longPressMap(start);
-      await app.tap(app.t('map.setStart'));
+      await setThreeStops(app);
       await app.tap(app.t('trip.departure.later'));
       await app.capture('planner');
+    },
+  },
+  {
+    name: 'planner-stops',
+    async run(app) {
+      await setThreeStops(app);
+      await app.drag(app.getControl(app.t('planner.reorder', { stop: app.t('planner.destination') })), 0);
+
+      await app.page.getByRole('button', { name: new RegExp(`${app.t('planner.start')}.*Berkenthin`) }).waitFor();
+      await app.capture('planner-reordered');
+      await app.tap(app.t('planner.reorder', { stop: app.t('planner.via', { number: 1 }) }));
+      await app.capture('planner-reorder-menu');
+      await app.tap(app.t('common.close'));
+      await app.tap(app.t('planner.addVia'));
+      await app.tap(app.t('search.chooseOnMap'));
+      await app.capture('stop-picker');
+      await app.tap(app.t('common.close'));
+      await app.tap(app.t('boatPicker.presets.motor'));
+      await app.capture('boat-picker');
     },
   },
   {

@@ -59,6 +59,17 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'result-unreachable',
+    async run(app) {
+      await app.breakFunction('weather', 'unreachable');
+      await planRoute(app, luebeckToBerkenthin.start, luebeckToBerkenthin.end);
+      await app.expandSheet();
+      await app.choose(app.t('trip.tabs.wind'));
+      await app.waitForText(app.t('trip.wind.failed'));
+      await app.capture('result-wind-error');
+    },
+  },
+  {
     name: 'result-schedule',
     async run(app) {
       await app.setNextMorning();

@@ -1,5 +1,3 @@
-import { MS_PER_DAY } from '@keelway/domain/time';
-
 import type { BoatHold } from '../../preview/client/boatDriver';
 import { SAMPLE_TRIPS } from '../../sampleRegion';
 import { signIn } from '../account';
@@ -14,16 +12,10 @@ const SAVED_ROUTES = [
 ];
 const BOATS = [{ name: 'Marlin' }];
 
-/** Sets the clock to tomorrow's noon in the sample region, so that the colours do not depend on the hour of the run. */
-async function setNoon(app: AppDriver): Promise<void> {
-  const tomorrow = new Date(Date.now() + MS_PER_DAY).toISOString().slice(0, 10);
-  await app.setTime(`${tomorrow}T10:30:00Z`);
-}
-
-async function startTrip(app: AppDriver, { start, end } = CANAL_TRIP): Promise<void> {
+async function startTrip(app: AppDriver): Promise<void> {
   await signIn(app, { isPremium: true, boats: BOATS });
-  await setNoon(app);
-  await planRoute(app, start, end);
+  await app.setNextMorning();
+  await planRoute(app, CANAL_TRIP.start, CANAL_TRIP.end);
   await app.tap(app.t('live.start'));
   await app.waitForText(app.t('live.speed'));
 }
@@ -45,19 +37,20 @@ export const scenes: Scene[] = [
       await startTrip(app);
       await holdBoat(app, { beforeStructure: 'lock', distanceM: 270 });
       await app.capture('live-routing');
+      await app.tap(app.t('live.structures'));
+      await app.capture('live-structures');
     },
   },
   {
     name: 'live-states',
     async run(app) {
       await startTrip(app);
+      await app.capture('live-searching');
       await holdBoat(app, { beforeStructure: 'bridge', distanceM: 320 });
       await app.tap(app.t('live.nightOn'));
       await app.capture('live-night');
       await app.tap(app.t('live.nightOff'));
-      await app.tap(app.t('live.structures'));
-      await app.capture('live-structures');
-      await app.tap(app.t('live.backToMap'));
+
       await app.setOnline(false);
       await holdBoat(app, { beforeStructure: 'lock', distanceM: 900, offsetM: 220 });
       await app.waitForText(app.t('live.offRoute'));
@@ -73,8 +66,11 @@ export const scenes: Scene[] = [
   {
     name: 'live-unavailable',
     async run(app) {
+      await signIn(app, { isPremium: true });
+      await app.page.evaluate(() => window.preview.services.location.setPermission('blocked'));
       await planRoute(app, CANAL_TRIP.start, CANAL_TRIP.end);
-      await app.capture('live-needs-premium');
+      await app.waitForText(app.t('live.unavailable.location'));
+      await app.capture('live-needs-location');
     },
   },
   {
@@ -82,7 +78,7 @@ export const scenes: Scene[] = [
     async run(app) {
       const [canalRoute, fjordRoute] = SAVED_ROUTES;
       await signIn(app, { isPremium: true, boats: BOATS, routes: SAVED_ROUTES });
-      await app.tap(app.t('tabs.routes'));
+      await app.openTab('routes');
       await downloadRoute(app, fjordRoute.name);
       await app.waitForText(new RegExp(`^${app.t('offlinePack.badge')}$`));
       await app.breakFunction('createOfflinePack', 'unanswered');
@@ -95,9 +91,10 @@ export const scenes: Scene[] = [
       await app.page.getByText(fjordRoute.name).click();
       await app.waitForText(app.t('result.distance'));
       await app.capture('offline-route');
-      await app.page.getByText(app.t('offlinePack.places')).scrollIntoViewIfNeeded();
+      await app.expandSheet();
+      await app.scrollToText(app.t('common.sources'));
       await app.capture('offline-route-details');
-      await setNoon(app);
+      await app.setNextMorning();
       await app.tap(app.t('live.start'));
       await app.waitForText(app.t('live.speed'));
       await holdBoat(app, { beforeStructure: 'lock', distanceM: 600 });
