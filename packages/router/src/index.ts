@@ -1,2 +1,2 @@
 export { loadNetwork, type Network } from './network';
-export { type PlanOptions, planRoute } from './planning/planRoute';
+export { planRoute } from './planning/planRoute';

@@ -8,7 +8,7 @@ import type { SegmentDraft } from './segments';
 /** Findings of one kind merge across an interruption up to this long, such as a lock chamber. */
 const MAX_INTERRUPTION_KM = 0.25;
 
-export type FindingLocation = Pick<Warning, 'segmentIndex' | 'structureIndex' | 'startKm' | 'endKm' | 'name'>;
+type FindingLocation = Pick<Warning, 'segmentIndex' | 'structureIndex' | 'startKm' | 'endKm' | 'name'>;
 /** NIGHT warnings come complete from the timing pass. */
 export type WarningDraft = Omit<Warning, 'position' | 'message' | 'reason'> & Pick<Violation, 'reason'>;
 export type GapDraft = Omit<DataGap, 'position'>;

@@ -17,7 +17,7 @@ export interface TileShape extends Omit<ChartShape, 'paths'> {
   paths: TilePoint[][];
 }
 
-export interface TileFeatures {
+interface TileFeatures {
   symbols: TileSymbol[];
   shapes: TileShape[];
 }

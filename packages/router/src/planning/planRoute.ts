@@ -11,7 +11,7 @@ import type { TimedRoute } from './timeDraft';
 
 const NO_NOTICES: readonly Notice[] = [];
 
-export interface PlanOptions {
+interface PlanOptions {
   /** The departure of a request that names none. */
   nowMs: number;
   /** Positions are resolved once for each array, so pass the same array until the notices change. */

@@ -9,7 +9,7 @@ export interface Path {
   legs: Leg[];
 }
 
-export type LegFinder = (from: Snap, to: Snap) => Leg | null;
+type LegFinder = (from: Snap, to: Snap) => Leg | null;
 
 function createNoRouteError(legIndex: number): ApiError {
   return new ApiError('NO_ROUTE', `No waterway leads from stop ${legIndex + 1} to stop ${legIndex + 2}`, { legIndex });

@@ -4,7 +4,7 @@ import Flatbush from 'flatbush';
 /** Places are indexed on an integer Web Mercator grid of this width, whose unit is under 4 cm. */
 export const GRID_SIZE = 2 ** 30;
 
-export type GridPoint = [x: number, y: number];
+type GridPoint = [x: number, y: number];
 export type GridBox = [minX: number, minY: number, maxX: number, maxY: number];
 
 export function projectToGrid(position: LatLng): GridPoint {

@@ -28,7 +28,7 @@ const MAX_SHRINK_COUNT = 8;
 const EXPOSURE_STEP_M = 200;
 
 /** How well a point or the worst point of a leg keeps off the shore. */
-export interface Verdict {
+interface Verdict {
   /** The distance from the shore divided by the required one, at most 1. */
   ratio: number;
   /** The worst point and the place to move it to; null if `ratio` is 1. */
