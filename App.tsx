@@ -13,7 +13,7 @@ import { AccountSync } from './src/services/account/AccountSync';
 import type { AppServices } from './src/services/AppServices';
 import { QueryProvider } from './src/services/QueryProvider';
 import { ServicesContext } from './src/services/ServicesContext';
-import { loadPersistedStores } from './src/stores/createStore';
+import { loadPersistedStores } from './src/stores/persistedStore';
 import { ThemeProvider } from './src/theme';
 
 export function App({ services }: { services: AppServices }): ReactElement | null {

@@ -5,8 +5,8 @@ import type { FixListener, LocationPermission, LocationService } from '../../src
 
 interface FakeLocationOptions {
   permission?: LocationPermission;
-  /** The user's answer to the system prompt. */
-  promptAnswer?: LocationPermission;
+  /** The user's choice in the system prompt. */
+  promptResult?: LocationPermission;
   /** The position that a new watch receives at once. */
   position?: LatLng;
   getNowMs?: () => number;
@@ -14,7 +14,7 @@ interface FakeLocationOptions {
 
 export interface FakeLocation extends LocationService {
   setPermission(permission: LocationPermission): void;
-  setPromptAnswer(permission: LocationPermission): void;
+  setPromptResult(permission: LocationPermission): void;
   /** Sends a fix to every watch. It is accurate, stationary and current unless `overrides` says otherwise. */
   emitFix(position: LatLng, overrides?: Partial<LocationFix>): void;
   getOpenSettingsCount(): number;
@@ -23,7 +23,7 @@ export interface FakeLocation extends LocationService {
 
 export function createFakeLocation(options: FakeLocationOptions = {}): FakeLocation {
   const { getNowMs = Date.now } = options;
-  let { permission = 'granted', promptAnswer = 'granted', position: lastPosition } = options;
+  let { permission = 'granted', promptResult = 'granted', position: lastPosition } = options;
   let openSettingsCount = 0;
   const foregroundListeners = new Set<FixListener>();
   const backgroundListeners = new Set<FixListener>();
@@ -46,7 +46,7 @@ export function createFakeLocation(options: FakeLocationOptions = {}): FakeLocat
     getPermission: async () => permission,
     async requestPermission() {
       if (permission === 'undetermined' || permission === 'denied') {
-        permission = promptAnswer;
+        permission = promptResult;
       }
       return permission;
     },
@@ -58,8 +58,8 @@ export function createFakeLocation(options: FakeLocationOptions = {}): FakeLocat
     setPermission(value) {
       permission = value;
     },
-    setPromptAnswer(value) {
-      promptAnswer = value;
+    setPromptResult(value) {
+      promptResult = value;
     },
     emitFix(position, overrides) {
       lastPosition = position;

@@ -1,7 +1,7 @@
 import type { NotificationService, NotificationText, TripAlert } from '../../src/services/notifications';
 
 export interface FakeNotifications extends NotificationService {
-  isPermitted: boolean;
+  setPermitted(isPermitted: boolean): void;
   /** The foreground service's notification; null while the service is stopped. */
   tripStatus: NotificationText | null;
   /** Every alert that was shown, in order. */
@@ -10,12 +10,16 @@ export interface FakeNotifications extends NotificationService {
 }
 
 export function createFakeNotifications(): FakeNotifications {
+  let isPermitted = true;
   const fake: FakeNotifications = {
-    isPermitted: true,
     tripStatus: null,
     shownAlerts: [],
     scheduledAlerts: new Map(),
-    prepare: async () => fake.isPermitted,
+    prepare: async () => {},
+    isPermitted: async () => isPermitted,
+    setPermitted(value) {
+      isPermitted = value;
+    },
     async showTripStatus(status) {
       fake.tripStatus = status;
     },

@@ -6,5 +6,9 @@ export interface FakeSharing extends SharingService {
 
 export function createFakeSharing(): FakeSharing {
   const sharedFiles: SharedFile[] = [];
-  return { sharedFiles, shareFile: async file => void sharedFiles.push(file) };
+  return {
+    sharedFiles,
+    shareFile: async file => void sharedFiles.push(file),
+    deleteSharedFiles: async () => void sharedFiles.splice(0),
+  };
 }

@@ -4,7 +4,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
-import { useStorageFaultStore } from '../stores/createStore';
+import { useStorageFaultStore } from '../stores/deviceStorage';
 import { createStyles, type Tone, useTheme } from '../theme';
 import { Banner } from './Banner';
 

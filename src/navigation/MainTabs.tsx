@@ -9,6 +9,7 @@ import { NewsScreen } from '../screens/news/NewsScreen';
 import { RoutesScreen } from '../screens/routes/RoutesScreen';
 import { WeatherScreen } from '../screens/weather/WeatherScreen';
 import { WeatherSearchButton } from '../screens/weather/WeatherSearchButton';
+import { useSignOutCountStore } from '../stores/accountStore';
 import { useTheme } from '../theme';
 import { TabIcon } from './TabIcon';
 import type { TabParamList } from './types';
@@ -21,6 +22,7 @@ export function MainTabs(): ReactElement {
   const { colors, sizes, typography } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const headerOptions = useHeaderOptions();
+  const signOutCount = useSignOutCountStore(state => state.signOutCount);
   return (
     <Tab.Navigator
       screenOptions={({ route }) => ({
@@ -36,17 +38,20 @@ export function MainTabs(): ReactElement {
         tabBarStyle: { height: sizes.tabBarHeight + bottom, backgroundColor: colors.surface },
       })}
     >
-      <Tab.Screen name="Map" component={MapScreen} options={{ title: t('tabs.map'), headerShown: false }} />
-      <Tab.Screen name="Routes" component={RoutesScreen} options={{ title: t('tabs.routes') }} />
-      <Tab.Screen
-        name="Weather"
-        component={WeatherScreen}
-        options={{
-          title: t('tabs.weather'),
-          headerTitle: t('weather.title'),
-          headerRight: () => <WeatherSearchButton />,
-        }}
-      />
+      {/* These tabs hold the places that the user has looked at. */}
+      <Tab.Group navigationKey={String(signOutCount)}>
+        <Tab.Screen name="Map" component={MapScreen} options={{ title: t('tabs.map'), headerShown: false }} />
+        <Tab.Screen name="Routes" component={RoutesScreen} options={{ title: t('tabs.routes') }} />
+        <Tab.Screen
+          name="Weather"
+          component={WeatherScreen}
+          options={{
+            title: t('tabs.weather'),
+            headerTitle: t('weather.title'),
+            headerRight: () => <WeatherSearchButton />,
+          }}
+        />
+      </Tab.Group>
       <Tab.Screen name="News" component={NewsScreen} options={{ title: t('tabs.news') }} />
       <Tab.Screen name="Menu" component={MenuScreen} options={{ title: t('tabs.menu') }} />
     </Tab.Navigator>

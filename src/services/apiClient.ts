@@ -1,17 +1,9 @@
-import {
-  ApiError,
-  type Endpoint,
-  errorDetailsSchema,
-  hasErrorCode,
-  type RequestInput,
-  type ResponseOf,
-} from '@keelway/domain/api';
+import { ApiError, type Endpoint, errorDetailsSchema, type RequestInput, type ResponseOf } from '@keelway/domain/api';
 import axios, { type AxiosResponse } from 'axios';
 import { z } from 'zod';
 
-import type { ConnectivityService } from './connectivity';
-import type { IdTokenSource } from './idToken';
-import { DEFAULT_TIMEOUT_MS, withTimeout } from './withTimeout';
+import { type RequestDependencies, runAuthenticatedRequest } from './authenticatedRequest';
+import { DEFAULT_TIMEOUT_MS } from './withTimeout';
 
 const HTTP_OK = 200;
 const HTTP_UNAUTHORIZED = 401;
@@ -31,10 +23,8 @@ export interface ApiClient {
   call<T extends Endpoint>(endpoint: T, request: RequestInput<T>, options?: CallOptions): Promise<ResponseOf<T>>;
 }
 
-interface ApiClientDependencies {
+interface ApiClientDependencies extends RequestDependencies {
   functionsUrl: string;
-  connectivity: ConnectivityService;
-  getIdToken: IdTokenSource;
 }
 
 function createResponseError({ status, data }: AxiosResponse): ApiError {
@@ -43,7 +33,7 @@ function createResponseError({ status, data }: AxiosResponse): ApiError {
     const { code, ...context } = body.error.details;
     return new ApiError(code, body.error.message, context);
   }
-  // The platform answers these two itself, before or instead of our handler.
+  // The platform sends these two statuses itself, before or instead of our handler.
   if (status === HTTP_UNAUTHORIZED) {
     return new ApiError('UNAUTHENTICATED', 'HTTP status 401');
   }
@@ -62,15 +52,10 @@ function parseResponse<T extends Endpoint>(endpoint: T, response: AxiosResponse)
   return result.data;
 }
 
-export function createApiClient({ functionsUrl, connectivity, getIdToken }: ApiClientDependencies): ApiClient {
+export function createApiClient({ functionsUrl, ...dependencies }: ApiClientDependencies): ApiClient {
   return {
-    async call(endpoint, request, { signal, timeoutMs = DEFAULT_TIMEOUT_MS, onDownloadProgress } = {}) {
-      if (!connectivity.isOnline()) {
-        throw new ApiError('NETWORK', 'The device is offline');
-      }
-
-      async function postRequest(forceRefresh: boolean): Promise<ResponseOf<typeof endpoint>> {
-        const idToken = await getIdToken({ forceRefresh });
+    call(endpoint, request, { signal, timeoutMs = DEFAULT_TIMEOUT_MS, onDownloadProgress } = {}) {
+      async function postRequest(idToken: string): Promise<ResponseOf<typeof endpoint>> {
         const response = await axios
           .post(
             `${functionsUrl}/${endpoint.name}`,
@@ -89,10 +74,7 @@ export function createApiClient({ functionsUrl, connectivity, getIdToken }: ApiC
         return parseResponse(endpoint, response);
       }
 
-      const attempts = postRequest(false).catch((error: unknown) =>
-        hasErrorCode(error, 'UNAUTHENTICATED') ? postRequest(true) : Promise.reject(error),
-      );
-      return withTimeout(attempts, timeoutMs);
+      return runAuthenticatedRequest(dependencies, postRequest, timeoutMs);
     },
   };
 }

@@ -1,10 +1,10 @@
-import { type FirebaseApp, type FirebaseOptions, initializeApp } from 'firebase/app';
+import { type FirebaseOptions, initializeApp } from 'firebase/app';
 import { type Auth, initializeAuth, type Persistence } from 'firebase/auth';
 import { type Firestore, getFirestore } from 'firebase/firestore/lite';
 
 import { type ApiClient, createApiClient } from './apiClient';
 import type { ConnectivityService } from './connectivity';
-import { createIdTokenSource } from './idToken';
+import { createIdTokenSource, type IdTokenSource } from './idToken';
 
 export interface BackendConfig {
   firebaseOptions: FirebaseOptions;
@@ -13,10 +13,10 @@ export interface BackendConfig {
 }
 
 export interface Backend {
-  firebaseApp: FirebaseApp;
   auth: Auth;
   firestore: Firestore;
   functionsUrl: string;
+  getIdToken: IdTokenSource;
   api: ApiClient;
 }
 
@@ -27,11 +27,12 @@ export function createBackend(
 ): Backend {
   const firebaseApp = initializeApp(firebaseOptions);
   const auth = initializeAuth(firebaseApp, { persistence: authPersistence });
+  const getIdToken = createIdTokenSource(auth);
   return {
-    firebaseApp,
     auth,
     firestore: getFirestore(firebaseApp),
     functionsUrl,
-    api: createApiClient({ functionsUrl, connectivity, getIdToken: createIdTokenSource(auth) }),
+    getIdToken,
+    api: createApiClient({ functionsUrl, connectivity, getIdToken }),
   };
 }

@@ -1,6 +1,9 @@
 import type { LocationFix } from '@keelway/domain/guidance';
 
-/** After `denied` the system can ask again; after `blocked` only its settings can grant the permission. */
+/**
+ * Only precise location counts as `granted`. After `denied` the system can ask again; after `blocked` only its settings
+ * can grant the permission.
+ */
 export type LocationPermission = 'undetermined' | 'granted' | 'denied' | 'blocked';
 
 export type FixListener = (fix: LocationFix) => void;

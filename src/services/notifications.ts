@@ -14,8 +14,10 @@ export interface TripAlert extends NotificationText {
 export type ChannelNames = Record<'status' | 'alerts' | 'mutedAlerts', string>;
 
 export interface NotificationService {
-  /** Registers the channels and asks for permission. Resolves to whether notifications can be shown. */
-  prepare(channelNames: ChannelNames): Promise<boolean>;
+  /** Registers the channels and asks for permission. */
+  prepare(channelNames: ChannelNames): Promise<void>;
+  /** Whether the system shows the app's alerts. The user can change this in the settings at any time. */
+  isPermitted(): Promise<boolean>;
   /**
    * On Android, starts or updates the foreground service that keeps location updates and timers running in the
    * background. The first call needs the location permission and the app in the foreground.

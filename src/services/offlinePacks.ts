@@ -6,6 +6,7 @@ import {
 } from '@keelway/domain/offlinePack';
 import { MS_PER_SECOND } from '@keelway/domain/time';
 
+import { useSessionStore } from '../stores/accountStore';
 import {
   getPackRecord,
   type PackRecord,
@@ -45,11 +46,18 @@ async function storePack(files: FileService, pack: OfflinePack, nowMs: number): 
   }
 }
 
-/** Downloads and stores a route's pack. Rejects with an `ApiError`, a `DiskFullError` or the file system's error. */
+/**
+ * Downloads and stores a route's pack, unless that download is already running. Rejects with an `ApiError`, a
+ * `DiskFullError` or the file system's error.
+ */
 export async function downloadPack(
   { backend, clock, files }: Pick<AppServices, 'backend' | 'clock' | 'files'>,
   routeId: string,
 ): Promise<void> {
+  if (usePackDownloadStore.getState().downloadsByRouteId[routeId]) {
+    return;
+  }
+  const uid = useSessionStore.getState().account?.uid;
   let isDownloading = true;
   setPackDownload(routeId, { loadedBytes: 0 });
   try {
@@ -63,7 +71,10 @@ export async function downloadPack(
           isDownloading && setPackDownload(routeId, { loadedBytes, totalBytes }),
       },
     );
-    await storePack(files, pack, clock.getTimeMs());
+    // The user can sign out during the download.
+    if (useSessionStore.getState().account?.uid === uid) {
+      await storePack(files, pack, clock.getTimeMs());
+    }
   } finally {
     isDownloading = false;
     setPackDownload(routeId, undefined);

@@ -3,8 +3,9 @@ import { boatSchema } from '@keelway/domain/boat';
 import { entitlementSchema } from '@keelway/domain/entitlement';
 import { savedRouteSchema } from '@keelway/domain/savedRoute';
 import { z } from 'zod';
+import { create } from 'zustand';
 
-import { createPersistedStore } from './createStore';
+import { createPersistedStore } from './persistedStore';
 
 const sessionSchema = z.object({
   /** Null for a guest. It mirrors Firebase Authentication, which may wait for the network before it names its user. */
@@ -58,7 +59,11 @@ export function storeAccountCopy<Name extends AccountDataName>(
   }));
 }
 
-export function clearAccountStores(): void {
+/** Screens that use this count as their key lose their state at each sign-out, and keep it at a sign-in. */
+export const useSignOutCountStore = create(() => ({ signOutCount: 0 }));
+
+export function endSession(): void {
+  useSignOutCountStore.setState(({ signOutCount }) => ({ signOutCount: signOutCount + 1 }));
   useAccountCopyStore.setState(useAccountCopyStore.getInitialState(), true);
   useSessionStore.setState(useSessionStore.getInitialState(), true);
 }

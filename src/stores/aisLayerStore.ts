@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { createPersistedStore } from './createStore';
+import { createPersistedStore } from './persistedStore';
 
 const aisLayerSchema = z.object({ isVisible: z.boolean() });
 

@@ -1,7 +1,7 @@
 import { latLngSchema } from '@keelway/domain/geo';
 import { z } from 'zod';
 
-import { createPersistedStore } from './createStore';
+import { createPersistedStore } from './persistedStore';
 
 const mapCameraStateSchema = z.object({
   /** The last viewed area of the Map tab; null until the map has moved once. */
@@ -26,4 +26,8 @@ export function selectMapCamera(state: MapCameraState): StoredCamera {
 
 export function saveMapCamera({ center, zoom }: StoredCamera): void {
   useMapCameraStore.setState({ camera: { center, zoom } });
+}
+
+export function clearMapCamera(): void {
+  useMapCameraStore.setState({ camera: null });
 }

@@ -1,7 +1,7 @@
 import { POI_TYPES, type PoiType } from '@keelway/domain/places';
 import { z } from 'zod';
 
-import { createPersistedStore } from './createStore';
+import { createPersistedStore } from './persistedStore';
 
 const mapLayersSchema = z.object({
   /** In the order of POI_TYPES, so that equal sets give equal cache keys. */

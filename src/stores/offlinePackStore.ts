@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { createMemoryStore, createPersistedStore } from './createStore';
+import { createMemoryStore } from './memoryStore';
+import { createPersistedStore } from './persistedStore';
 
 /** A pack exists once its record names a completely written file. */
 const packRecordSchema = z.object({

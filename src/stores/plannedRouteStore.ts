@@ -1,7 +1,7 @@
 import type { BoatProfile } from '@keelway/domain/boat';
 import type { RouteContent } from '@keelway/domain/savedRoute';
 
-import { createMemoryStore } from './createStore';
+import { createMemoryStore } from './memoryStore';
 
 /** The boat that a route is planned with. `id` and `name` are null for a preset. */
 export interface PlanningBoat {

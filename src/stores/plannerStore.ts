@@ -3,7 +3,7 @@ import type { LatLng } from '@keelway/domain/geo';
 import { MAX_VIA_COUNT } from '@keelway/domain/route';
 import type { RouteContent } from '@keelway/domain/savedRoute';
 
-import { createMemoryStore } from './createStore';
+import { createMemoryStore } from './memoryStore';
 
 export type Stop = RouteContent['stops'][number];
 

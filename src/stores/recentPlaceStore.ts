@@ -2,7 +2,7 @@ import { type Place, placeSchema } from '@keelway/domain/places';
 import { z } from 'zod';
 
 import { getPlaceKey } from '../utils/placeLabels';
-import { createPersistedStore } from './createStore';
+import { createPersistedStore } from './persistedStore';
 
 const MAX_RECENT_PLACE_COUNT = 8;
 

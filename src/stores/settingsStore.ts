@@ -1,7 +1,7 @@
 import { BOAT_TYPES } from '@keelway/domain/boat';
 import { z } from 'zod';
 
-import { createPersistedStore } from './createStore';
+import { createPersistedStore } from './persistedStore';
 
 const settingsSchema = z.object({
   units: z.enum(['metric', 'imperial']),

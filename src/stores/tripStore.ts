@@ -9,7 +9,7 @@ import type { RouteTiming } from '@keelway/domain/timing';
 import { z } from 'zod';
 import { create } from 'zustand';
 
-import { createPersistedStore } from './createStore';
+import { createPersistedStore } from './persistedStore';
 import type { TripPlan } from './tripPlan';
 
 /** The outcome of the latest recalculation of the current deviation. A blocked route is reported, never followed. */

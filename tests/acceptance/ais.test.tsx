@@ -6,7 +6,7 @@ import { SAMPLE_TRIPS } from '../../dev/sampleRegion';
 import { encodeName, encodePosition } from '../../functions/src/feeds/__tests__/sentences';
 import {
   addresses,
-  failFunction,
+  injectFault,
   launchApp,
   launchSignedIn,
   moveMap,
@@ -17,9 +17,6 @@ import {
 
 const POSITION = { lat: 54.75, lon: 10.25 };
 const SAVED_ROUTE = { name: 'Kiel Canal', ...SAMPLE_TRIPS.kielToRendsburg };
-
-// Some tests wait for several 15-second polls.
-jest.setTimeout(120_000);
 
 beforeEach(() => {
   const sentences = [
@@ -82,7 +79,7 @@ test('values that a vessel reports as not available are shown as unknown', async
 
 test('while the polls fail, a vessel turns stale after 3 minutes and goes after 10', async () => {
   const services = await showVessels();
-  failFunction(services, 'ais');
+  injectFault('ais');
 
   services.clock.advance(3.1 * MS_PER_MINUTE);
   expect(await screen.findByLabelText('NORDLICHT, old position')).toBeOnTheScreen();

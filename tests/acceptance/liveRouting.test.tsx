@@ -6,7 +6,7 @@ import { fakeMap } from '../../dev/fakes/map';
 import { SAMPLE_TRIPS } from '../../dev/sampleRegion';
 import { useAccountCopyStore } from '../../src/stores/accountStore';
 import { getTrip } from '../../src/stores/tripStore';
-import { launchApp, launchSignedIn, planRoute, pressButton } from './support';
+import { launchApp, launchSignedIn, planRoute, pressButton, returnToForeground, spyOnRequests } from './support';
 import { getAlertTitles, placeBoat, startLiveRouting } from './support/underway';
 
 /** On a straight stretch of the Kiel Canal, far from any structure. */
@@ -26,11 +26,6 @@ async function startTrip(launchOptions = {}) {
 
 function getStartButton() {
   return screen.getByRole('button', { name: 'Start live routing' });
-}
-
-function spyOnRouteRequests(services) {
-  const call = jest.spyOn(services.backend.api, 'call');
-  return () => call.mock.calls.filter(([endpoint]) => endpoint.name === 'route');
 }
 
 describe('starting', () => {
@@ -54,7 +49,7 @@ describe('starting', () => {
 
   it('leads to the settings when location is refused', async () => {
     const services = await showRoute({ isPremium: true });
-    services.location.setPromptAnswer('blocked');
+    services.location.setPromptResult('blocked');
     await pressButton('Start live routing');
     await pressButton('Open settings');
     expect(getStartButton()).toBeDisabled();
@@ -77,10 +72,10 @@ describe('leaving the route', () => {
     { offsetM: 140, durationSec: 60 },
   ])('acceptance 7: $offsetM m off route for $durationSec s does not recalculate', async deviation => {
     const services = await startTrip();
-    const getRouteRequests = spyOnRouteRequests(services);
+    const requestSpy = spyOnRequests('route');
     await placeBoat(services, CANAL_DISTANCE_M);
     await placeBoat(services, CANAL_DISTANCE_M, deviation);
-    expect(getRouteRequests()).toEqual([]);
+    expect(requestSpy).not.toHaveBeenCalled();
   });
 
   it('keeps the route while offline', async () => {
@@ -120,6 +115,15 @@ describe('under way', () => {
     expect(Polyline).not.toHaveBeenCalled();
     // Only the boat and its label are drawn again.
     expect(new Set(Marker.mock.calls.map(([props]) => props.position))).toEqual(new Set([position]));
+  });
+
+  it('says that notifications are off until the user returns from allowing them', async () => {
+    const services = await startTrip({ setUp: fakes => fakes.notifications.setPermitted(false) });
+    await placeBoat(services, CANAL_DISTANCE_M);
+    await pressButton(/Notifications are off/);
+    services.notifications.setPermitted(true);
+    await act(async () => returnToForeground());
+    expect(screen.queryByText('Notifications are off')).toBeNull();
   });
 
   it('continues when the subscription expires', async () => {

@@ -1,6 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { launchToMap, pressButton } from './support';
+import { killApp, launchApp, launchToMap, pressButton } from './support';
 
 const renderError = new Error('Simulated render error');
 
@@ -31,4 +32,19 @@ test('restarting from the recovery screen returns to the map', async () => {
   await crashApp(await launchToMap());
   await pressButton('Restart Keelway');
   expect(await screen.findByTestId('map')).toBeOnTheScreen();
+});
+
+test('a cached response that cannot be rendered does not crash the app again after the restart', async () => {
+  await launchToMap();
+  await waitFor(async () => expect(await AsyncStorage.getItem('keelway.queries')).toContain('"credits":'));
+  await killApp();
+  const cacheText = await AsyncStorage.getItem('keelway.queries');
+  await AsyncStorage.setItem('keelway.queries', cacheText.replace('"credits":', '"renamed":'));
+  const consoleSpy = jest.spyOn(console, 'error').mockImplementation(() => {});
+  await launchApp();
+
+  await pressButton('Restart Keelway');
+
+  consoleSpy.mockRestore();
+  expect(await screen.findByTestId('map-tiles')).toBeOnTheScreen();
 });

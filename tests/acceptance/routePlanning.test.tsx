@@ -89,3 +89,12 @@ test('choosing another boat on a blocked route calculates it again', async () =>
 
   expect(await screen.findByText('Your boat fits')).toBeOnTheScreen();
 });
+
+test('Calculate is disabled when the connection is lost', async () => {
+  const { connectivity } = await launchToMap();
+  await setStops(kielToRendsburg.start, kielToRendsburg.end);
+
+  connectivity.setOnline(false);
+
+  expect(await screen.findByRole('button', { name: 'Calculate', disabled: true })).toBeOnTheScreen();
+});

@@ -5,9 +5,11 @@ import { SAMPLE_TRIPS } from '../../dev/sampleRegion/trips';
 import { readSavedRoutes } from '../../src/services/account/savedRouteRepository';
 import {
   addresses,
-  breakFirestore,
-  dropNextAnswer,
+  chooseRouteAction,
+  dropResponse,
   goBack,
+  injectFault,
+  injectFaultOnce,
   launchSignedIn,
   launchToMap,
   openMenuRow,
@@ -41,8 +43,7 @@ async function openRoute(name: string) {
 
 async function deleteRoute(name: string) {
   openTab('Routes');
-  await pressButton(`Options for ${name}`);
-  await pressButton('Delete');
+  await chooseRouteAction(name, 'Delete');
 }
 
 describe('saving', () => {
@@ -69,9 +70,9 @@ describe('saving', () => {
     expect(await readRouteNames({ services, account })).toEqual(['<b>{{name}}</b>']);
   });
 
-  test('a retry after a lost answer, tapped twice, saves one route', async () => {
+  test('a retry after a lost response, tapped twice, saves one route', async () => {
     const session = await launchSignedIn();
-    dropNextAnswer(session.services, 'saveRoute');
+    injectFaultOnce('saveRoute', dropResponse);
 
     await planAndStartSaving();
     await pressButton('Save route');
@@ -174,8 +175,7 @@ describe('the list', () => {
     const session = await launchSignedIn({ routes: [KIEL_ROUTE] });
     openTab('Routes');
 
-    await pressButton('Options for Kiel Canal');
-    await pressButton(/Rename/);
+    await chooseRouteAction('Kiel Canal', /Rename/);
     await typeText('Name', 'Summer trip');
     await pressButton('Save');
 
@@ -196,7 +196,7 @@ describe('the list', () => {
 
   test('a deletion that fails says so and brings the route back', async () => {
     await launchSignedIn({ routes: [KIEL_ROUTE] });
-    breakFirestore();
+    injectFault('firestore');
 
     await deleteRoute('Kiel Canal');
 

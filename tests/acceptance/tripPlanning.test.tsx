@@ -7,14 +7,15 @@ import moment from 'moment';
 import { SAMPLE_TRIPS } from '../../dev/sampleRegion';
 import {
   chooseBoat,
-  failFunction,
-  insertFaultProxy,
+  injectFault,
   launchSignedIn,
   launchToMap,
   longPressMap,
   planRoute,
   pressButton,
   setStops,
+  spyOnRequests,
+  stallRequest,
 } from './support';
 
 const { lauenburgToMoelln, luebeckToBerkenthin, towardGeesthachtWeir } = SAMPLE_TRIPS;
@@ -35,7 +36,7 @@ async function enterDeparture(text: string) {
 
 /** Plans the trip through the closed lock for a day after the closure, and opens the When tab. */
 async function planAfterClosure() {
-  const services = await launchToMap();
+  await launchToMap();
   await setStops(THROUGH_CLOSED_LOCK.start, THROUGH_CLOSED_LOCK.end);
   await chooseBoat('Rowing boat');
   chooseOption('Leave at');
@@ -43,7 +44,6 @@ async function planAfterClosure() {
   await pressButton('Calculate');
   await screen.findByLabelText(/^Duration:/);
   chooseOption('When');
-  return services;
 }
 
 test('the timeline gives a lock its time and distance', async () => {
@@ -63,15 +63,15 @@ test('tapping a bar of the height chart moves the map to its bridge', async () =
 });
 
 test('another departure time is applied on the phone, without a request', async () => {
-  const services = await launchToMap();
+  await launchToMap();
   await planRoute(SAMPLE_TRIPS.kielToRendsburg.start, SAMPLE_TRIPS.upTheSchwentine.end);
-  const proxy = await insertFaultProxy(services, 'route');
+  const requestSpy = spyOnRequests('route');
   chooseOption('When');
 
   await enterDeparture(`${getDateInDays(1)} 12:00`);
 
   expect(await screen.findByText(/Tomorrow 12:00|leave at 12:00/)).toBeOnTheScreen();
-  expect(proxy.requestCount).toBe(0);
+  expect(requestSpy).not.toHaveBeenCalled();
 });
 
 test('moving the departure into a closure asks for a new route', async () => {
@@ -83,8 +83,8 @@ test('moving the departure into a closure asks for a new route', async () => {
 });
 
 test('no verdict is shown while the new route is being calculated', async () => {
-  const proxy = await insertFaultProxy(await planAfterClosure(), 'route');
-  proxy.faults.push(() => undefined);
+  await planAfterClosure();
+  injectFault('route', stallRequest);
 
   await enterDeparture(`${getDateInDays(2)} 12:00`);
 
@@ -93,7 +93,8 @@ test('no verdict is shown while the new route is being calculated', async () => 
 });
 
 test('when the new route fails, the shown route keeps its own departure', async () => {
-  failFunction(await planAfterClosure(), 'route');
+  await planAfterClosure();
+  injectFault('route');
   const plannedDate = screen.getByRole('button', { name: /^Departure date/ }).props.accessibilityLabel;
 
   await enterDeparture(`${getDateInDays(2)} 12:00`);
@@ -194,6 +195,7 @@ test('the exported GPX file has the route and its named locks', async () => {
 
   await pressButton('Export as GPX');
 
+  await waitFor(() => expect(sharing.sharedFiles).toHaveLength(1));
   const [{ fileName, text }] = sharing.sharedFiles;
   const properties = gpx(new DOMParser().parseFromString(text, 'text/xml')).features.map(feature => feature.properties);
   expect(fileName).toMatch(/^[\p{L}\d-]+\.gpx$/u);

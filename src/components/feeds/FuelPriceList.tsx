@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useEndpointQuery } from '../../hooks/queries/useEndpointQuery';
 import { useFormat } from '../../hooks/useFormat';
-import { PERSISTED_QUERY_OPTIONS } from '../../services/QueryProvider';
+import { PERSISTED_QUERY_OPTIONS } from '../../services/queryPersistence';
 import { Banner } from '../Banner';
 import { Card } from '../Card';
 import { StatisticRow } from '../Figure';

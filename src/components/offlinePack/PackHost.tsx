@@ -1,22 +1,20 @@
 import { useEffect } from 'react';
 
-import { useAccount } from '../../hooks/account/useAccount';
 import { useAccountData } from '../../hooks/account/useAccountData';
 import { checkPacks } from '../../services/offlinePacks';
 import { useServices } from '../../services/ServicesContext';
 
-/** Keeps the device's packs in step with the account's saved routes; a guest has none. Renders nothing. */
+/** Checks the device's packs whenever the account's saved routes change. Renders nothing. */
 export function PackHost(): null {
   const { crashReporter, files } = useServices();
-  const isGuest = useAccount() === null;
   const routes = useAccountData('routes').data;
 
   useEffect(() => {
-    const routeIds = isGuest ? [] : routes?.map(route => route.id);
-    if (routeIds) {
+    if (routes) {
+      const routeIds = routes.map(route => route.id);
       checkPacks(files, routeIds).catch(crashReporter.captureError);
     }
-  }, [crashReporter, files, isGuest, routes]);
+  }, [crashReporter, files, routes]);
 
   return null;
 }

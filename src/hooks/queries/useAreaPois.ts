@@ -5,7 +5,7 @@ import { type Query, type QueryClient, useQueries, useQueryClient, type UseQuery
 import { useCallback, useEffect, useMemo, useState } from 'react';
 
 import type { MapViewport } from '../../services/map';
-import { PERSISTED_QUERY_OPTIONS } from '../../services/QueryProvider';
+import { PERSISTED_QUERY_OPTIONS } from '../../services/queryPersistence';
 import { useServices } from '../../services/ServicesContext';
 import { type AreaRequest, findCoveringArea, pruneCachedAreas } from './areaPoiCache';
 

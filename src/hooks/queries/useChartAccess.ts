@@ -3,7 +3,7 @@ import { createTileTokenEndpoint } from '@keelway/domain/places';
 import { MS_PER_MINUTE } from '@keelway/domain/time';
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { PERSISTED_QUERY_OPTIONS } from '../../services/QueryProvider';
+import { PERSISTED_QUERY_OPTIONS } from '../../services/queryPersistence';
 import { useEndpointQuery } from './useEndpointQuery';
 
 /** A token lasts at least an hour. Refreshing by interval does not depend on the device's clock being right. */

@@ -1,7 +1,7 @@
 import { isPoiType, type Place, type PoiDetail, poiDetailEndpoint } from '@keelway/domain/places';
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { PERSISTED_QUERY_OPTIONS } from '../../services/QueryProvider';
+import { PERSISTED_QUERY_OPTIONS } from '../../services/queryPersistence';
 import { useEndpointQuery } from './useEndpointQuery';
 
 export function usePoiDetail({ poiId, kind, position }: Place): UseQueryResult<PoiDetail> {

@@ -8,7 +8,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { PERSISTED_QUERY_OPTIONS } from '../../services/QueryProvider';
+import { PERSISTED_QUERY_OPTIONS } from '../../services/queryPersistence';
 import { useServices } from '../../services/ServicesContext';
 
 /** A cached copy for a position this close stands in when a read fails. */

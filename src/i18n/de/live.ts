@@ -31,7 +31,7 @@ export const live: Translation<typeof english> = {
     noSignal: 'Kein GPS-Signal',
     noSignalMessage: 'Deine Position ist veraltet. Achte selbst auf Schleusen und Brücken.',
     locationOff: 'Standort ist aus',
-    locationOffMessage: 'Erlaube ihn in den Einstellungen, um fortzufahren.',
+    locationOffMessage: 'Erlaube den genauen Standort in den Einstellungen, um fortzufahren.',
     notificationsOff: 'Mitteilungen sind aus',
     notificationsOffMessage: 'Bei ausgeschaltetem Bildschirm bekommst du keine Hinweise.',
     wrongWay: 'Wenden',
@@ -86,7 +86,7 @@ export const live: Translation<typeof english> = {
     unavailable: {
       blocked: 'Die Navigation braucht eine Route, die dein Boot fahren kann.',
       premium: 'Die Live-Navigation gehört zu Premium.',
-      location: 'Die Navigation braucht deinen Standort.',
+      location: 'Die Navigation braucht deinen genauen Standort.',
       seePremium: 'Zu Premium',
     },
     recheck: {

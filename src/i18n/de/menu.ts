@@ -14,6 +14,8 @@ export const menu: Translation<typeof english> = {
     signOutFailed: 'Nicht abgemeldet',
     signOutMessage:
       'Deine Boote, Routen und Downloads werden von diesem Gerät entfernt. Boote und Routen bleiben in deinem Konto.',
+    signedOutTitle: 'Du bist abgemeldet',
+    signedOutMessage: 'Bis du dich wieder anmeldest, werden Routen für ein typisches Boot geplant.',
     deleteAccount: 'Konto löschen',
     deleteTitle: 'Dein Konto löschen?',
     deleteMessage:

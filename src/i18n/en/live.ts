@@ -28,7 +28,7 @@ export const live = {
     noSignal: 'No GPS signal',
     noSignalMessage: 'Your position is out of date. Keep a lookout for locks and bridges.',
     locationOff: 'Location is off',
-    locationOffMessage: 'Allow it in the settings to continue.',
+    locationOffMessage: 'Allow precise location in the settings to continue.',
     notificationsOff: 'Notifications are off',
     notificationsOffMessage: 'You get no alerts with the screen off.',
     wrongWay: 'Turn around',
@@ -79,7 +79,7 @@ export const live = {
     unavailable: {
       blocked: 'Live routing needs a route that your boat can take.',
       premium: 'Live routing is part of Premium.',
-      location: 'Live routing needs your location.',
+      location: 'Live routing needs your precise location.',
       seePremium: 'See Premium',
     },
     recheck: {

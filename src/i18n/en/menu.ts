@@ -11,6 +11,8 @@ export const menu = {
     signOutFailed: 'Not signed out',
     signOutMessage:
       'Your boats, routes and downloads are removed from this device. Boats and routes stay in your account.',
+    signedOutTitle: 'You are signed out',
+    signedOutMessage: 'Routes are planned for a typical boat until you sign in again.',
     deleteAccount: 'Delete account',
     deleteTitle: 'Delete your account?',
     deleteMessage: 'This removes your account, boats, routes and support messages for good. It cannot be undone.',

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
+import { deleteStoredQueries } from '../../services/queryPersistence';
 import { useServices } from '../../services/ServicesContext';
 import { RecoveryScreen } from './RecoveryScreen';
 
@@ -10,6 +11,8 @@ export function CrashBoundary({ children }: { children: ReactNode }): ReactEleme
   return (
     <ErrorBoundary
       onError={error => crashReporter.captureError(error)}
+      // A cached response that causes the error would cause it again at every launch.
+      onReset={() => deleteStoredQueries().catch(crashReporter.captureError)}
       fallbackRender={({ resetErrorBoundary }) => <RecoveryScreen onRestart={() => resetErrorBoundary()} />}
     >
       {children}

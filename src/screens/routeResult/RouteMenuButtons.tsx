@@ -7,6 +7,7 @@ import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { Row } from '../../components/Stack';
 import { showToast } from '../../components/ToastHost';
+import { useExclusiveMutation } from '../../hooks/useExclusiveMutation';
 import { useFormat } from '../../hooks/useFormat';
 import { useServices } from '../../services/ServicesContext';
 import type { PlannedRoute } from '../../stores/plannedRouteStore';
@@ -26,20 +27,16 @@ export function RouteMenuButtons({ route, editing }: RouteMenuButtonsProps): Rea
   const format = useFormat();
   const { sharing } = useServices();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const gpxExport = useExclusiveMutation({
+    mutationFn: () => sharing.shareFile(createGpxFile(t, format, route)),
+    onError: () => showToast({ tone: 'danger', title: t('trip.exportFailed'), message: t('trip.exportFailedMessage') }),
+  });
 
   function closeMenuAndRun(action: () => void): () => void {
     return () => {
       setIsMenuOpen(false);
       action();
     };
-  }
-
-  function exportGpx(): void {
-    sharing
-      .shareFile(createGpxFile(t, format, route))
-      .catch(() =>
-        showToast({ tone: 'danger', title: t('trip.exportFailed'), message: t('trip.exportFailedMessage') }),
-      );
   }
 
   return (
@@ -54,7 +51,7 @@ export function RouteMenuButtons({ route, editing }: RouteMenuButtonsProps): Rea
         variant="floating"
         icon="export-variant"
         accessibilityLabel={t('trip.exportGpx')}
-        onPress={exportGpx}
+        onPress={() => gpxExport.mutate()}
       />
       {isMenuOpen && (
         <Dialog title={t('result.edit')} subtitle={getRouteTitle(t, route)} onClose={() => setIsMenuOpen(false)}>

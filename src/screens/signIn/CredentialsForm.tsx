@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { emailSchema, MIN_PASSWORD_LENGTH, newPasswordSchema } from '@keelway/domain/account';
-import { signInWithEmailAndPassword } from 'firebase/auth';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -19,6 +18,7 @@ import {
   registerAccount,
   requestSignInCode,
   sendPasswordMail,
+  signInWithPassword,
 } from '../../services/account/authRequests';
 import { useServices } from '../../services/ServicesContext';
 import { createStyles } from '../../theme';
@@ -52,7 +52,7 @@ export function CredentialsForm({ mode, isHidden, onCodeSent }: CredentialsFormP
   });
 
   const requestByMode: Record<CredentialsMode, (credentials: Credentials) => Promise<unknown>> = {
-    password: ({ email, password }) => signInWithEmailAndPassword(auth, email, password),
+    password: credentials => signInWithPassword(auth, credentials),
     register: credentials => registerAccount(auth, credentials, i18n.language),
     code: ({ email }) => requestSignInCode(api, email, i18n.language).then(() => onCodeSent(email)),
     reset: ({ email }) => sendPasswordMail(auth, email, i18n.language),

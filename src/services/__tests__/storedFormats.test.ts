@@ -2,7 +2,7 @@ import { MS_PER_DAY, MS_PER_HOUR } from '@keelway/domain/time';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { createFakeFiles } from '../../../dev/fakes/files';
-import { loadPersistedStores } from '../../stores/createStore';
+import { loadPersistedStores } from '../../stores/persistedStore';
 import { getPackRecord } from '../../stores/offlinePackStore';
 import { endTrip, getTrip } from '../../stores/tripStore';
 import { checkPacks, readPack } from '../offlinePacks';

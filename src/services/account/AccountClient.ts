@@ -80,8 +80,9 @@ export class AccountClient {
 
   async runRequest<Result>(sendRequest: (database: AccountDatabase) => Promise<Result>): Promise<Result> {
     const { backend, connectivity } = this.services;
+    const { firestore, getIdToken } = backend;
     const uid = await this.ensureProfile();
-    return runFirestoreRequest(connectivity, () => sendRequest({ firestore: backend.firestore, uid }));
+    return runFirestoreRequest({ connectivity, getIdToken }, () => sendRequest({ firestore, uid }));
   }
 
   async readOrCreateProfile(): Promise<AccountData['profile']> {
@@ -98,7 +99,7 @@ export class AccountClient {
     return this.uid === useSessionStore.getState().account?.uid;
   }
 
-  /** An answer that arrives after its account has signed out is not stored. */
+  /** A response that arrives after its account has signed out is not stored. */
   private storeCopy<Name extends AccountDataName>(name: Name, value: AccountData[Name]): void {
     if (this.isSignedIn()) {
       storeAccountCopy(name, value, this.services.clock.getTimeMs());

@@ -1,7 +1,9 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { onIdTokenChanged, type User } from 'firebase/auth';
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { showToast } from '../../components/ToastHost';
 import { useAccountClient } from '../../hooks/account/useAccountData';
 import { usePreferenceSync } from '../../hooks/account/usePreferenceSync';
 import { useReceiptVerification } from '../../hooks/account/useReceiptVerification';
@@ -16,6 +18,7 @@ function toAccount(user: User | null): Account | null {
 }
 
 function useSessionSync(): void {
+  const { t } = useTranslation();
   const services = useServices();
   const queryClient = useQueryClient();
   useEffect(
@@ -24,11 +27,13 @@ function useSessionSync(): void {
         const account = toAccount(user);
         const previousAccount = useSessionStore.getState().account;
         if (previousAccount && previousAccount.uid !== account?.uid) {
-          clearUserData(queryClient);
+          clearUserData(services, queryClient).catch(services.crashReporter.captureError);
+          // The server can also end a session, and the user must learn that their boat is no longer the active one.
+          showToast({ tone: 'info', title: t('menu.signedOutTitle'), message: t('menu.signedOutMessage') });
         }
         useSessionStore.setState({ account });
       }),
-    [services, queryClient],
+    [services, queryClient, t],
   );
 }
 
@@ -43,7 +48,7 @@ function useStoreReceipts(): void {
   useEffect(() => billing.onEntitlementChange(receipt => verifyReceipt(receipt)), [billing, verifyReceipt]);
 }
 
-/** Keeps the device in step with Firebase Authentication, the account's documents and the store. Renders nothing. */
+/** Synchronises the device with Firebase Authentication, the account's documents and the store. Renders nothing. */
 export function AccountSync(): null {
   useSessionSync();
   useRefresh('profile');

@@ -7,26 +7,34 @@ import {
   sendEmailVerification,
   sendPasswordResetEmail,
   signInWithCustomToken,
+  signInWithEmailAndPassword,
 } from 'firebase/auth';
 
 import type { ApiClient } from '../apiClient';
 import type { Backend } from '../backend';
+import { withTimeout } from '../withTimeout';
+
+// On a phone, the SDK's own timeout is a minute, so each request here gets that of a function call.
 
 export interface Credentials {
   email: string;
   password: string;
 }
 
+export async function signInWithPassword(auth: Auth, { email, password }: Credentials): Promise<void> {
+  await withTimeout(signInWithEmailAndPassword(auth, email, password));
+}
+
 /** `language` is that of the mail, which Firebase Authentication sends. */
 export async function sendVerificationMail(auth: Auth, language: string): Promise<void> {
   auth.languageCode = language;
   if (auth.currentUser) {
-    await sendEmailVerification(auth.currentUser);
+    await withTimeout(sendEmailVerification(auth.currentUser));
   }
 }
 
 export async function registerAccount(auth: Auth, { email, password }: Credentials, language: string): Promise<void> {
-  await createUserWithEmailAndPassword(auth, email, password);
+  await withTimeout(createUserWithEmailAndPassword(auth, email, password));
   // The account works without this mail, and the Account screen offers to send it again.
   await sendVerificationMail(auth, language).catch(() => {});
 }
@@ -35,7 +43,7 @@ export async function registerAccount(auth: Auth, { email, password }: Credentia
 export async function sendPasswordMail(auth: Auth, email: string, language: string): Promise<void> {
   auth.languageCode = language;
   try {
-    await sendPasswordResetEmail(auth, email);
+    await withTimeout(sendPasswordResetEmail(auth, email));
   } catch (error) {
     if (!(error instanceof FirebaseError && error.code === AuthErrorCodes.USER_DELETED)) {
       throw error;
@@ -53,6 +61,6 @@ export async function signInWithCode(
   code: string,
 ): Promise<{ wasPasswordRemoved: boolean }> {
   const { customToken, wasPasswordRemoved } = await api.call(verifyCodeEndpoint, { email, code });
-  await signInWithCustomToken(auth, customToken);
+  await withTimeout(signInWithCustomToken(auth, customToken));
   return { wasPasswordRemoved };
 }

@@ -1,16 +1,22 @@
 import type { QueryClient } from '@tanstack/react-query';
 
-import { clearAccountStores } from '../../stores/accountStore';
-import { resetMemoryStores } from '../../stores/createStore';
+import { endSession } from '../../stores/accountStore';
+import { clearMapCamera } from '../../stores/mapCameraStore';
+import { resetMemoryStores } from '../../stores/memoryStore';
 import { clearRecentPlaces } from '../../stores/recentPlaceStore';
+import type { AppServices } from '../AppServices';
+import { checkPacks } from '../offlinePacks';
 import { ACCOUNT_QUERY_KEY } from './AccountClient';
 
-/** Removes from the device whatever belongs to the account that has signed out or was deleted. */
-export function clearUserData(queryClient: QueryClient): void {
-  clearAccountStores();
+/** Removes from the device whatever belongs to the account that has signed out, or tells where its user has been. */
+export async function clearUserData(
+  { files, sharing }: Pick<AppServices, 'files' | 'sharing'>,
+  queryClient: QueryClient,
+): Promise<void> {
+  endSession();
+  clearMapCamera();
   clearRecentPlaces();
   resetMemoryStores();
   queryClient.removeQueries({ queryKey: ACCOUNT_QUERY_KEY });
-  // The other queries tell where the user has been.
-  void queryClient.resetQueries();
+  await Promise.all([queryClient.resetQueries(), checkPacks(files, []), sharing.deleteSharedFiles()]);
 }

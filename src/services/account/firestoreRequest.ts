@@ -1,10 +1,8 @@
 import { ApiError, type ApiErrorCode } from '@keelway/domain/api';
 import { FirebaseError } from 'firebase/app';
 import { collection, doc, type Firestore, type FirestoreErrorCode } from 'firebase/firestore/lite';
-import { ZodError } from 'zod';
 
-import type { ConnectivityService } from '../connectivity';
-import { DEFAULT_TIMEOUT_MS, withTimeout } from '../withTimeout';
+import { type RequestDependencies, runAuthenticatedRequest } from '../authenticatedRequest';
 
 /** The documents of one account. */
 export interface AccountDatabase {
@@ -12,7 +10,7 @@ export interface AccountDatabase {
   uid: string;
 }
 
-// The SDK reports a request that got no HTTP response as `unknown`.
+// The SDK reports a request that got no readable HTTP response as `unknown`.
 const API_CODE_BY_FIRESTORE_CODE: Partial<Record<FirestoreErrorCode, ApiErrorCode>> = {
   unknown: 'NETWORK',
   unavailable: 'NETWORK',
@@ -22,27 +20,23 @@ const API_CODE_BY_FIRESTORE_CODE: Partial<Record<FirestoreErrorCode, ApiErrorCod
   unauthenticated: 'UNAUTHENTICATED',
 };
 
-function toApiError(error: unknown): unknown {
+function toApiError(error: unknown): ApiError {
   // The SDK resets the prototype of a FirestoreError, so it is an instance of FirebaseError only.
   if (error instanceof FirebaseError) {
     return new ApiError(API_CODE_BY_FIRESTORE_CODE[error.code as FirestoreErrorCode] ?? 'INTERNAL', error.message);
   }
-  return error instanceof ZodError ? new ApiError('INVALID_RESPONSE', error.message) : error;
+  // Any other error comes from parsing: the SDK's of the response, or ours of a document.
+  return error instanceof ApiError ? error : new ApiError('INVALID_RESPONSE', String(error));
 }
 
-/** Gives a Firestore request the timeout and the error codes of a function call. */
-export async function runFirestoreRequest<Result>(
-  connectivity: ConnectivityService,
+/** Gives a Firestore request the timeout, token refresh and error codes of a function call. The SDK adds the token. */
+export function runFirestoreRequest<Result>(
+  dependencies: RequestDependencies,
   sendRequest: () => Promise<Result>,
 ): Promise<Result> {
-  if (!connectivity.isOnline()) {
-    throw new ApiError('NETWORK', 'The device is offline');
-  }
-  try {
-    return await withTimeout(sendRequest(), DEFAULT_TIMEOUT_MS);
-  } catch (error) {
-    throw toApiError(error);
-  }
+  return runAuthenticatedRequest(dependencies, () =>
+    sendRequest().catch((error: unknown) => Promise.reject(toApiError(error))),
+  );
 }
 
 /** Returns a random document id without sending a request. */

@@ -32,7 +32,13 @@ export function createNativeServices(
     files: nativeFiles,
     haptics: nativeHaptics,
     keepAwake: nativeKeepAwake,
-    locale: { languageCodes: getLocales().map(locale => locale.languageCode), uses24HourClock: uses24HourClock() },
+    locale: {
+      // After a change of language, Android mounts the app again in the same process.
+      get languageCodes() {
+        return getLocales().map(locale => locale.languageCode);
+      },
+      uses24HourClock: uses24HourClock(),
+    },
     location: createNativeLocation(),
     map: googleMap,
     notifications: createNativeNotifications(),

@@ -23,6 +23,13 @@ function createDirectory(): Promise<void> {
   return mkdir(DIRECTORY, { NSURLIsExcludedFromBackupKey: true });
 }
 
+/** Deletes a file, or a directory with its content. The library rejects a path that does not exist. */
+export async function deletePath(path: string): Promise<void> {
+  if (await exists(path)) {
+    await unlink(path);
+  }
+}
+
 export const nativeFiles: FileService = {
   async listFileNames() {
     await createDirectory();
@@ -33,11 +40,7 @@ export const nativeFiles: FileService = {
     await createDirectory();
     await writeFile(getPath(fileName), text, 'utf8');
   },
-  async deleteFile(fileName) {
-    if (await exists(getPath(fileName))) {
-      await unlink(getPath(fileName));
-    }
-  },
+  deleteFile: fileName => deletePath(getPath(fileName)),
   getChecksum: fileName => hash(getPath(fileName), 'sha256'),
   getFreeBytes: async () => (await getFSInfo()).freeSpace,
 };

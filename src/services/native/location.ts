@@ -1,16 +1,10 @@
 import { type LocationFix, SIGNAL_TIMEOUT_MS } from '@keelway/domain/guidance';
 import Geolocation, { type GeolocationOptions, type GeolocationResponse } from '@react-native-community/geolocation';
 import { AppState, Platform } from 'react-native';
-import {
-  check,
-  openSettings,
-  PERMISSIONS,
-  request,
-  requestMultiple,
-  type PermissionStatus,
-} from 'react-native-permissions';
+import { openSettings } from 'react-native-permissions';
 
-import type { FixListener, LocationPermission, LocationService } from '../location';
+import type { FixListener, LocationService } from '../location';
+import { createLocationPermission } from './locationPermission';
 
 const KMH_PER_METER_PER_SECOND = 3.6;
 /** Android reports a heading of 0 when it has none, so a heading counts only above this speed. */
@@ -23,14 +17,6 @@ const WATCH_OPTIONS: GeolocationOptions = {
   distanceFilter: 0,
   interval: 1000,
   maximumAge: 0,
-};
-
-const PERMISSION_BY_STATUS: Record<PermissionStatus, LocationPermission> = {
-  granted: 'granted',
-  limited: 'granted',
-  denied: 'denied',
-  blocked: 'blocked',
-  unavailable: 'blocked',
 };
 
 /** iOS marks an unknown speed or course with a negative value. */
@@ -46,20 +32,6 @@ function convertToFix({ coords, timestamp }: GeolocationResponse): LocationFix {
   };
 }
 
-function checkStatus(): Promise<PermissionStatus> {
-  return check(Platform.OS === 'ios' ? PERMISSIONS.IOS.LOCATION_WHEN_IN_USE : PERMISSIONS.ANDROID.ACCESS_FINE_LOCATION);
-}
-
-async function requestStatus(): Promise<PermissionStatus> {
-  if (Platform.OS === 'ios') {
-    return request(PERMISSIONS.IOS.LOCATION_WHEN_IN_USE);
-  }
-  // Android 12 and later require fine and coarse location in one request.
-  const { ACCESS_COARSE_LOCATION, ACCESS_FINE_LOCATION } = PERMISSIONS.ANDROID;
-  const statuses = await requestMultiple([ACCESS_COARSE_LOCATION, ACCESS_FINE_LOCATION]);
-  return statuses[ACCESS_FINE_LOCATION];
-}
-
 export function createNativeLocation(): LocationService {
   const foregroundListeners = new Set<FixListener>();
   const backgroundListeners = new Set<FixListener>();
@@ -67,8 +39,6 @@ export function createNativeLocation(): LocationService {
   let watchId: number | null = null;
   let lastFix: LocationFix | null = null;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
-  // `check` answers "denied" before the first request and, on Android, after any refusal.
-  let lastRefusal: LocationPermission = 'undetermined';
 
   // Geolocation 3.4.0 drops `enableBackgroundLocationUpdates` on iOS. It enables background updates only in
   // `requestAuthorization` at the level "always", which `trackPosition` calls.
@@ -130,15 +100,7 @@ export function createNativeLocation(): LocationService {
   );
 
   return {
-    async getPermission() {
-      const status = await checkStatus();
-      return status === 'denied' ? lastRefusal : PERMISSION_BY_STATUS[status];
-    },
-    async requestPermission() {
-      const permission = PERMISSION_BY_STATUS[await requestStatus()];
-      lastRefusal = permission === 'granted' ? 'undetermined' : permission;
-      return permission;
-    },
+    ...createLocationPermission(),
     openSettings: () => openSettings('application'),
     watchPosition(listener) {
       if (lastFix && Date.now() - lastFix.timestampMs < SIGNAL_TIMEOUT_MS) {

@@ -64,8 +64,12 @@ export function createNativeNotifications(): NotificationService {
         { id: 'alerts', name: channelNames.alerts, ...alertOptions, sound: 'default' },
         { id: 'mutedAlerts', name: channelNames.mutedAlerts, ...alertOptions },
       ]);
-      const { authorizationStatus } = await notifee.requestPermission();
-      return authorizationStatus === AuthorizationStatus.AUTHORIZED;
+      await notifee.requestPermission();
+    },
+    async isPermitted() {
+      const { authorizationStatus } = await notifee.getNotificationSettings();
+      // Android also lets the user turn off a single channel.
+      return authorizationStatus === AuthorizationStatus.AUTHORIZED && !(await notifee.isChannelBlocked('alerts'));
     },
     async showTripStatus(status) {
       if (Platform.OS !== 'android') {

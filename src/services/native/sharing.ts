@@ -2,6 +2,7 @@ import { CachesDirectoryPath, mkdir, writeFile } from '@dr.pogodin/react-native-
 import Share from 'react-native-share';
 
 import type { SharingService } from '../sharing';
+import { deletePath } from './files';
 
 /** react-native-share's file provider on Android exposes the cache directory. */
 const DIRECTORY = `${CachesDirectoryPath}/shared`;
@@ -16,4 +17,5 @@ export const nativeSharing: SharingService = {
       failOnCancel: false,
     });
   },
+  deleteSharedFiles: () => deletePath(DIRECTORY),
 };

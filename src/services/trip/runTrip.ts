@@ -1,5 +1,6 @@
 import { advanceGuidance, type LocationFix, resumeGuidanceState, timeRemainingRoute } from '@keelway/domain/guidance';
 import { MS_PER_MINUTE, MS_PER_SECOND } from '@keelway/domain/time';
+import { AppState, type NativeEventSubscription } from 'react-native';
 
 import { getTrip, type Trip, updateTrip } from '../../stores/tripStore';
 import { recalculateTrip } from './recalculateTrip';
@@ -25,6 +26,7 @@ export function runTrip(dependencies: TripDependencies): () => void {
   let isRunning = true;
   let stopTracking: (() => void) | undefined;
   let timer: ReturnType<typeof setInterval> | undefined;
+  let appStateSubscription: NativeEventSubscription | undefined;
 
   function isRefreshDue(trip: Trip, nowMs: number): boolean {
     return (
@@ -82,17 +84,24 @@ export function runTrip(dependencies: TripDependencies): () => void {
       isRunning = false;
       clearInterval(timer);
       stopTracking?.();
+      appStateSubscription?.remove();
       notifications.hideTripStatus().catch(crashReporter.captureError);
     }
   }
 
-  function startGuidance(canNotify: boolean): void {
+  function checkNotificationPermission(): void {
+    notifications.isPermitted().then(canNotify => updateTrip({ canNotify }), crashReporter.captureError);
+  }
+
+  function startGuidance(): void {
     const trip = getTrip();
     if (trip && isRunning) {
       // The time spent in the permission prompt is not time without a signal.
-      updateTrip({ canNotify, guidance: resumeGuidanceState(trip.guidance, clock.getTimeMs()) });
+      updateTrip({ guidance: resumeGuidanceState(trip.guidance, clock.getTimeMs()) });
       timer = setInterval(() => advanceTrip(null), TICK_INTERVAL_MS);
       stopTracking = location.trackPosition(advanceTrip);
+      appStateSubscription = AppState.addEventListener('change', checkNotificationPermission);
+      checkNotificationPermission();
       advanceTrip(null);
     }
   }
@@ -104,9 +113,7 @@ export function runTrip(dependencies: TripDependencies): () => void {
       alerts: t('live.channels.alerts'),
       mutedAlerts: t('live.channels.mutedAlerts'),
     })
-    .then(startGuidance, (error: unknown) => {
-      crashReporter.captureError(error);
-      startGuidance(false);
-    });
+    .catch(crashReporter.captureError)
+    .then(startGuidance);
   return stopTrip;
 }

@@ -3,7 +3,7 @@ import { type RouteResponse, routeResponseSchema } from '@keelway/domain/route';
 import { MS_PER_DAY } from '@keelway/domain/time';
 import { z } from 'zod';
 
-import { createPersistedStore } from '../../stores/createStore';
+import { createPersistedStore } from '../../stores/persistedStore';
 import { tripPlanSchema } from '../../stores/tripPlan';
 import { getTrip, startTrip } from '../../stores/tripStore';
 import type { FileService } from '../files';

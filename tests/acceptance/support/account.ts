@@ -1,4 +1,4 @@
-import { waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   createDevAccount,
@@ -6,6 +6,8 @@ import {
   hasAccountData,
   signInDevAccount,
 } from '../../../dev/accounts/createDevAccount';
+import { pressButton } from './actions';
+import { openMenuRow, typeText } from './forms';
 import { addresses, launchToMap } from './launchApp';
 
 type LaunchOptions = NonNullable<Parameters<typeof launchToMap>[0]>;
@@ -22,4 +24,37 @@ export async function launchSignedIn(accountOptions: DevAccountOptions = {}, lau
   });
   await waitFor(() => expect(hasAccountData()).toBe(true));
   return { services, account };
+}
+
+export async function launchToSignIn() {
+  const services = await launchToMap();
+  await openMenuRow(/Sign in or register/);
+  return services;
+}
+
+export async function signOut() {
+  await openMenuRow(/Sign out/);
+  await pressButton('Sign out on this device');
+  await screen.findByText('Sign in or register');
+}
+
+/** Fills in the boat editor, with a decimal comma and stray spaces. `fields` replaces values by their label. */
+export async function fillBoatFields(fields = {}) {
+  const validFields = { Name: 'Marlin', Length: '9,2', Beam: ' 3.1 ', Draft: '0.9', 'Air draft': '2.4' };
+  for (const [label, text] of Object.entries({ ...validFields, ...fields })) {
+    await typeText(label, text);
+  }
+}
+
+/** Opens the editor for an account's first boat, and fills it in. */
+export async function fillNewBoat() {
+  await openMenuRow(/Boats/);
+  await pressButton('Add a boat');
+  await fillBoatFields();
+}
+
+/** Chooses an action in a saved route's menu, on the Routes tab. */
+export async function chooseRouteAction(routeName: string, actionName: string | RegExp) {
+  await pressButton(`Options for ${routeName}`);
+  await pressButton(actionName);
 }

@@ -5,6 +5,10 @@ export async function pressButton(name: string | RegExp) {
   fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
+export function getMapCamera() {
+  return screen.getByTestId('map').props.camera;
+}
+
 export function longPressMap(position: LatLng) {
   fireEvent(screen.getByTestId('map'), 'longPress', position);
 }
@@ -44,4 +48,9 @@ export function openTab(name: string) {
 
 export async function pressMarker(label: string | RegExp) {
   fireEvent.press(await screen.findByLabelText(label));
+}
+
+export async function searchFor(query: string) {
+  await pressButton(/Search places/);
+  fireEvent.changeText(await screen.findByLabelText('Search'), query);
 }

@@ -1,48 +1,53 @@
-import { ApiError } from '@keelway/domain/api';
-import { setLogLevel } from 'firebase/firestore/lite';
+import { type Fault, faultsByTarget } from './network';
 
-import type { FakeServices } from '../../../dev/fakes/createFakeServices';
+export const refuseConnection: Fault = () => Promise.reject(new TypeError('Network request failed'));
 
-/** Makes the app's calls to one function fail, until the returned function is called. */
-export function failFunction({ backend: { api } }: FakeServices, functionName: string) {
-  const callFunction = api.call;
-  api.call = (endpoint, ...callArguments) =>
-    endpoint.name === functionName
-      ? Promise.reject(new ApiError('TIMEOUT', `${functionName} was made to fail`))
-      : callFunction(endpoint, ...callArguments);
-  return () => {
-    api.call = callFunction;
-  };
+/** The request reaches the server, and its response is lost. */
+export const dropResponse: Fault = forwardRequest => forwardRequest().then(() => refuseConnection(forwardRequest));
+
+export const stallRequest: Fault = () => new Promise(() => {});
+
+export function createResponseFault(status: number, body: string): Fault {
+  return async () => new Response(body, { status });
 }
 
-/** Lets the next call to a function reach the server, and fails it as if its answer was lost. */
-export function dropNextAnswer({ backend: { api } }: FakeServices, functionName: string) {
-  const callFunction = api.call;
-  api.call = async (endpoint, ...callArguments) => {
-    const answer = await callFunction(endpoint, ...callArguments);
-    if (endpoint.name !== functionName) {
-      return answer;
-    }
-    api.call = callFunction;
-    throw new ApiError('TIMEOUT', `The answer of ${functionName} was dropped`);
-  };
+/** Applies `fault` to the app's requests to `firestore`, `auth` or a function, until the returned function is called. */
+export function injectFault(target: string, fault = refuseConnection) {
+  faultsByTarget.set(target, fault);
+  return () => void faultsByTarget.delete(target);
 }
 
-/** Makes the app's Firestore requests fail while the device counts as online. Returns a function that ends the outage. */
-export function breakFirestore() {
-  const { fetch } = globalThis;
-  const spy = jest
-    .spyOn(globalThis, 'fetch')
-    .mockImplementation((url, init) =>
-      String(url).includes('/databases/') ? Promise.reject(new TypeError('Network request failed')) : fetch(url, init),
-    );
-  // The SDK logs every failed request.
-  setLogLevel('silent');
-  return () => spy.mockRestore();
+export function injectFaultOnce(target: string, fault: Fault) {
+  const removeFault = injectFault(target, forwardRequest => {
+    removeFault();
+    return fault(forwardRequest);
+  });
 }
 
-afterEach(() => {
-  if (jest.isMockFunction(globalThis.fetch)) {
-    globalThis.fetch.mockRestore();
-  }
-});
+/** Resolves when the next response of `target` is ready, with a function that lets the app receive it. */
+export function holdNextResponse(target: string) {
+  return new Promise<() => Promise<void>>(resolveHeld =>
+    injectFaultOnce(target, async forwardRequest => {
+      const response = await forwardRequest();
+      await new Promise<void>(release =>
+        resolveHeld(() => {
+          release();
+          return waitForResponseHandling();
+        }),
+      );
+      return response;
+    }),
+  );
+}
+
+/** A response that the app ignores changes nothing that a test could wait for. */
+function waitForResponseHandling() {
+  return new Promise<void>(resolve => setTimeout(resolve, 1000));
+}
+
+/** Returns a mock that is called for each request to `target`. */
+export function spyOnRequests(target: string) {
+  const spy = jest.fn<Promise<Response>, Parameters<Fault>>(forwardRequest => forwardRequest());
+  injectFault(target, spy);
+  return spy;
+}

@@ -1,4 +1,4 @@
-import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 
 import { openTab, pressButton } from './actions';
 
@@ -16,8 +16,10 @@ export async function pressRadio(name: string | RegExp) {
 /** Delivers two presses before the app can render between them. */
 export async function pressTwice(name: string | RegExp) {
   const button = await screen.findByRole('button', { name, disabled: false });
-  fireEvent.press(button);
-  fireEvent.press(button);
+  act(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
 }
 
 export async function openMenuRow(name: string | RegExp) {

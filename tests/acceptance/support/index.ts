@@ -1,8 +1,7 @@
-import '../../support/disableKeepAlive';
-
 export * from './account';
 export * from './actions';
+export * from './device';
 export * from './faults';
 export * from './forms';
 export * from './launchApp';
-export * from './faultProxy';
+export type { Fault } from './network';

@@ -8,16 +8,24 @@ import { getBackendAddresses } from '../../../dev/backend/addresses';
 import { createFakeServices, type FakeServices } from '../../../dev/fakes/createFakeServices';
 import { fakeMap } from '../../../dev/fakes/map';
 import { nativeAuthPersistence } from '../../../src/services/native/authPersistence';
-import { resetMemoryStores } from '../../../src/stores/createStore';
+import { resetMemoryStores } from '../../../src/stores/memoryStore';
+import { abortRequests } from './network';
 
 // A function's first call starts its process.
 configure({ asyncUtilTimeout: 30_000 });
 
-// The query cache's timers last for days, and would keep Jest from exiting.
+// The query cache's timers last for days, and one of them writes to device storage, so `killApp` must clear them.
+const queryTimers: NodeJS.Timeout[] = [];
+
+function trackTimer(timer: NodeJS.Timeout) {
+  queryTimers.push(timer);
+  return timer;
+}
+
 timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  setTimeout: (callback, delayMs) => trackTimer(setTimeout(callback, delayMs).unref()),
   clearTimeout,
-  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  setInterval: (callback, delayMs) => trackTimer(setInterval(callback, delayMs).unref()),
   clearInterval,
 });
 
@@ -29,9 +37,11 @@ interface LaunchOptions {
   languageCode?: string;
 }
 
-/** Ends the app as the system would: memory is lost, and device storage stays. */
+/** Ends the app as the system would: memory, timers and requests are lost, and device storage stays. */
 export async function killApp() {
   await cleanupAsync();
+  await abortRequests();
+  queryTimers.splice(0).forEach(clearTimeout);
   resetMemoryStores();
   await Promise.all(getApps().map(deleteApp));
 }

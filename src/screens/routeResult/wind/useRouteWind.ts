@@ -36,7 +36,8 @@ export function useRouteWind(trip: Trip, boatType: BoatType): RouteWind {
   const query = useEndpointQuery(
     weatherEndpoint,
     { positions: samples.map(sample => sample.position), forecastHours: MAX_FORECAST_HOURS },
-    { staleTime: FORECAST_STALE_TIME_MS },
+    // The Wind tab can mount after the request has failed, and tracking covers only the fields that were read before.
+    { staleTime: FORECAST_STALE_TIME_MS, notifyOnChangeProps: ['data', 'error', 'isFetching'] },
   );
   const forecasts = useMemo(
     () => query.data?.forecasts.map((forecast, index) => ({ distanceKm: samples[index].distanceKm, forecast })) ?? null,

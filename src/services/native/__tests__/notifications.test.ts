@@ -7,7 +7,6 @@ jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-nati
 
 const STATUS = { title: 'Live routing', body: '9.5 km to go' };
 const ALERT = { id: 'lock', title: 'Lock in 500 m', body: 'VHF 12', isMuted: false };
-const CHANNEL_NAMES = { status: 'Status', alerts: 'Alerts', mutedAlerts: 'Muted alerts' };
 
 function runServiceTask() {
   return jest.mocked(notifee.registerForegroundService).mock.lastCall[0]({});
@@ -64,8 +63,15 @@ describe('alerts', () => {
     { authorizationStatus: AuthorizationStatus.AUTHORIZED, expected: true },
     { authorizationStatus: AuthorizationStatus.DENIED, expected: false },
   ])('are permitted ($expected) with status $authorizationStatus', async ({ authorizationStatus, expected }) => {
-    jest.mocked(notifee.requestPermission).mockResolvedValue({ authorizationStatus });
-    expect(await createNativeNotifications().prepare(CHANNEL_NAMES)).toBe(expected);
+    jest.mocked(notifee.getNotificationSettings).mockResolvedValue({ authorizationStatus });
+    expect(await createNativeNotifications().isPermitted()).toBe(expected);
+  });
+
+  it('are not permitted when their channel is turned off', async () => {
+    const authorizationStatus = AuthorizationStatus.AUTHORIZED;
+    jest.mocked(notifee.getNotificationSettings).mockResolvedValue({ authorizationStatus });
+    jest.mocked(notifee.isChannelBlocked).mockResolvedValueOnce(true);
+    expect(await createNativeNotifications().isPermitted()).toBe(false);
   });
 
   it('have a sound', async () => {

@@ -1,26 +1,11 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
-import { create, type StoreApi, type UseBoundStore } from 'zustand';
+import { create } from 'zustand';
 import { persist, type PersistStorage } from 'zustand/middleware';
 
-type Store<State> = UseBoundStore<StoreApi<State>>;
+import { deviceStorage, useStorageFaultStore } from './deviceStorage';
+import type { Store } from './memoryStore';
 
-const resetCallbacks: (() => void)[] = [];
 const loadCallbacks: (() => Promise<void> | void)[] = [];
-
-/** Creates a store that lasts until the process ends or `resetMemoryStores` is called. */
-export function createMemoryStore<State>(initialState: State): Store<State> {
-  const store = create<State>(() => initialState);
-  resetCallbacks.push(() => store.setState(initialState, true));
-  return store;
-}
-
-export function resetMemoryStores(): void {
-  resetCallbacks.forEach(reset => reset());
-}
-
-/** The latest failure of device storage. The stores keep working in memory. */
-export const useStorageFaultStore = createMemoryStore<{ fault: 'read' | 'write' | null }>({ fault: null });
 
 interface PersistedStoreOptions<State> {
   /** The AsyncStorage key is `keelway.<name>`. */
@@ -37,16 +22,15 @@ function createStorage<State>({ version, schema, initialState }: PersistedStoreO
   return {
     async getItem(key) {
       try {
-        const text = await AsyncStorage.getItem(key);
+        const text = await deviceStorage.getItem(key);
         return text === null ? { version, state: initialState } : storedValueSchema.parse(JSON.parse(text));
       } catch {
         useStorageFaultStore.setState({ fault: 'read' });
         return { version, state: initialState };
       }
     },
-    setItem: (key, value) =>
-      AsyncStorage.setItem(key, JSON.stringify(value)).catch(() => useStorageFaultStore.setState({ fault: 'write' })),
-    removeItem: key => AsyncStorage.removeItem(key),
+    setItem: (key, value) => deviceStorage.setItem(key, JSON.stringify(value)),
+    removeItem: deviceStorage.removeItem,
   };
 }
 
