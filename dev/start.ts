@@ -1,8 +1,10 @@
-import { program } from 'commander';
+import { isIPv4 } from 'node:net';
+
+import { InvalidArgumentError, program } from 'commander';
 
 import { PROJECT_ROOT } from '../scripts/projectRoot';
 import { TEST_LOGINS } from './accounts/testLogins';
-import { LOOPBACK_HOST } from './backend/addresses';
+import { getConnectHost, LOOPBACK_HOST } from './backend/addresses';
 import { startBackend } from './backend/startBackend';
 import { startAisReceiver } from './feeds/aisReceiver';
 import { buildDevNetwork } from './network/buildDevNetwork';
@@ -12,11 +14,23 @@ import { checkPortsAreFree } from './process/prerequisites';
 import { runSession, type Session, waitForSignal } from './process/session';
 import { startServerProcess } from './process/startServerProcess';
 
+function parseHost(value: string): string {
+  if (!isIPv4(value)) {
+    throw new InvalidArgumentError('Expected an IPv4 address of this machine, or 0.0.0.0.');
+  }
+  return value;
+}
+
 const { source, host } = program
   .name('npm run dev --')
   .description('Starts the emulators, the stand-ins, Metro and the browser preview.')
   .option('--source <file...>', 'waterway files to use in place of the sample region')
-  .option('--host <address>', 'the address that the emulators and Metro bind; 0.0.0.0 admits phones', LOOPBACK_HOST)
+  .option(
+    '--host <address>',
+    'the address that the emulators and Metro bind; 0.0.0.0 admits phones',
+    parseHost,
+    LOOPBACK_HOST,
+  )
   .parse()
   .opts<{ source?: string[]; host: string }>();
 
@@ -37,7 +51,7 @@ function printAddresses(functionsUrl: string): void {
 Keelway is running. Ctrl-C stops it (process ${process.pid}).
 
   Preview      http://${LOOPBACK_HOST}:${getPreviewPort('dev')}
-  Metro        http://${LOOPBACK_HOST}:${getMetroPort()}, for "npm run android" and "npm run ios"
+  Metro        http://${getConnectHost(host)}:${getMetroPort()}, for "npm run android" and "npm run ios"
   Functions    ${functionsUrl}
   Mailbox      http://${LOOPBACK_HOST}:${getBackendPorts('dev').mailbox}
   Test logins  ${logins.map(login => login.email).join(', ')}; password ${logins[0].password}
@@ -46,7 +60,8 @@ Keelway is running. Ctrl-C stops it (process ${process.pid}).
 
 void runSession(async session => {
   const previewPort = getPreviewPort('dev');
-  await checkPortsAreFree({ metro: getMetroPort(), preview: previewPort }, host);
+  await checkPortsAreFree({ metro: getMetroPort() }, host);
+  await checkPortsAreFree({ preview: previewPort }, LOOPBACK_HOST);
   const backend = await startBackend(session, {
     profile: 'dev',
     buildNetwork: () => buildDevNetwork(source),

@@ -5,6 +5,11 @@ export const LOOPBACK_HOST = '127.0.0.1';
 /** The Firebase CLI contacts no real service for a project id that starts with `demo-`. */
 export const PROJECT_ID = 'demo-keelway';
 
+/** Returns the address at which this machine reaches a server that binds `boundHost`. */
+export function getConnectHost(boundHost: string): string {
+  return boundHost === '0.0.0.0' ? LOOPBACK_HOST : boundHost;
+}
+
 export interface BackendAddresses {
   projectId: string;
   /** The Auth emulator accepts any key. */

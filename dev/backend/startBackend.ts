@@ -7,7 +7,7 @@ import { BUNDLE_ROOT, createBundleDirectory, getBundleOptions } from '../../scri
 import { getBackendPorts, type Profile } from '../ports';
 import { checkPortsAreFree, checkPrerequisites } from '../process/prerequisites';
 import type { Session } from '../process/session';
-import { type BackendAddresses, getBackendAddresses, LOOPBACK_HOST } from './addresses';
+import { type BackendAddresses, getBackendAddresses, getConnectHost, LOOPBACK_HOST } from './addresses';
 import { connectAdminApp, OFFLINE_ENVIRONMENT } from './admin';
 import { SEEDERS, SERVER_STARTERS } from './standIns';
 import { startEmulators } from './startEmulators';
@@ -23,7 +23,7 @@ interface BackendOptions {
   isWatching?: boolean;
 }
 
-export interface Backend {
+interface Backend {
   addresses: BackendAddresses;
   networkDirectory: string;
 }
@@ -57,8 +57,8 @@ export async function startBackend(
   console.log('Starting the Firebase emulators...');
   await startEmulators(session, { projectDirectory, functionsDirectory, ports, host });
 
-  const addresses = getBackendAddresses(profile);
-  const adminApp = connectAdminApp(profile);
+  const addresses = getBackendAddresses(profile, getConnectHost(host));
+  const adminApp = connectAdminApp(profile, getConnectHost(host));
   for (const seed of SEEDERS) {
     await seed({ adminApp, addresses, ports });
   }
