@@ -1,7 +1,7 @@
 import { fuelPriceRowsSchema } from '@keelway/domain/fuel';
 import { noticeDraftsSchema } from '@keelway/domain/notice';
 import { Command } from 'commander';
-import { initializeApp } from 'firebase-admin/app';
+import { type App, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import type { z } from 'zod';
@@ -12,10 +12,18 @@ import { setEditorClaim } from './editorClaim';
 import { grantPremium, revokePremium } from './premiumGrant';
 import { readRowFile } from './rowFile';
 
-const app = initializeApp();
 const program = new Command('npm run operator --').description(
   "Administers the project in GCLOUD_PROJECT with the operator's application default credentials.",
 );
+
+/** Without a project id, the Admin SDK would write to the default project of the operator's credentials. */
+function createProjectApp(): App {
+  const projectId = process.env.GCLOUD_PROJECT?.trim();
+  if (!projectId) {
+    throw new Error('The setting GCLOUD_PROJECT is missing; set it to the id of the Firebase project');
+  }
+  return initializeApp({ projectId });
+}
 
 function addPublishCommand<Row>(
   name: string,
@@ -40,10 +48,10 @@ function addPublishCommand<Row>(
 }
 
 addPublishCommand('publish-notices', 'create or replace notices', noticeDraftsSchema, drafts =>
-  publishNotices(getFirestore(app), drafts, Date.now()),
+  publishNotices(getFirestore(createProjectApp()), drafts, Date.now()),
 );
 addPublishCommand('publish-fuel-prices', 'create or replace fuel prices', fuelPriceRowsSchema, stations =>
-  publishFuelPrices(getFirestore(app), stations),
+  publishFuelPrices(getFirestore(createProjectApp()), stations),
 );
 
 program
@@ -51,7 +59,7 @@ program
   .description('allow an account to call publishNotice and publishFuelPrices')
   .argument('<email>')
   .action(async (email: string) => {
-    await setEditorClaim(getAuth(app), email, true);
+    await setEditorClaim(getAuth(createProjectApp()), email, true);
     console.log(`${email} is an editor from the next ID token on`);
   });
 
@@ -60,7 +68,7 @@ program
   .description('remove the editor claim from an account')
   .argument('<email>')
   .action(async (email: string) => {
-    await setEditorClaim(getAuth(app), email, false);
+    await setEditorClaim(getAuth(createProjectApp()), email, false);
     console.log(`${email} is no editor once the current ID token expires, within an hour`);
   });
 
@@ -70,6 +78,7 @@ program
   .argument('<email>')
   .argument('<last-date>', 'the last day of access, as YYYY-MM-DD in UTC')
   .action(async (email: string, lastDate: string) => {
+    const app = createProjectApp();
     await grantPremium(getAuth(app), getFirestore(app), email, lastDate);
     console.log(`${email} has Premium through ${lastDate}`);
   });
@@ -79,6 +88,7 @@ program
   .description("remove an account's entitlement; a store subscription can still be restored")
   .argument('<email>')
   .action(async (email: string) => {
+    const app = createProjectApp();
     await revokePremium(getAuth(app), getFirestore(app), email);
     console.log(`${email} has no entitlement`);
   });

@@ -1,10 +1,10 @@
 import type { Auth } from 'firebase-admin/auth';
 
-import { getVerifiedUser } from './verifiedUser';
+import { getUserByEmail, getVerifiedUser } from './userLookup';
 
 /** Sets or removes the `editor` claim, and keeps the account's other claims. */
 export async function setEditorClaim(auth: Auth, email: string, isEditor: boolean): Promise<void> {
-  const user = await (isEditor ? getVerifiedUser(auth, email) : auth.getUserByEmail(email.trim()));
+  const user = await (isEditor ? getVerifiedUser(auth, email) : getUserByEmail(auth, email));
   const { editor, ...otherClaims } = user.customClaims ?? {};
   await auth.setCustomUserClaims(user.uid, isEditor ? { ...otherClaims, editor: true } : otherClaims);
 }

@@ -5,7 +5,7 @@ import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
-import { getVerifiedUser } from './verifiedUser';
+import { getUserByEmail, getVerifiedUser } from './userLookup';
 
 /** Replaces the account's entitlement with one that lasts through `lastDate`, a UTC date as YYYY-MM-DD. */
 export async function grantPremium(auth: Auth, firestore: Firestore, email: string, lastDate: string): Promise<void> {
@@ -26,6 +26,6 @@ export async function grantPremium(auth: Auth, firestore: Firestore, email: stri
 }
 
 export async function revokePremium(auth: Auth, firestore: Firestore, email: string): Promise<void> {
-  const { uid } = await auth.getUserByEmail(email.trim());
+  const { uid } = await getUserByEmail(auth, email);
   await firestore.doc(FIRESTORE_PATHS.entitlement(uid)).delete();
 }

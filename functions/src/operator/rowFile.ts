@@ -17,9 +17,12 @@ function describeIssue({ path, message, input }: z.core.$ZodIssue): string {
 }
 
 async function readJson(filePath: string): Promise<unknown> {
-  const { size } = await stat(filePath);
-  if (size > MAX_FILE_BYTES) {
-    throw new Error(`${filePath} has ${size} bytes; the limit is ${MAX_FILE_BYTES}`);
+  const stats = await stat(filePath);
+  if (stats.isDirectory()) {
+    throw new Error(`${filePath} is a directory, not a JSON file`);
+  }
+  if (stats.size > MAX_FILE_BYTES) {
+    throw new Error(`${filePath} has ${stats.size} bytes; the limit is ${MAX_FILE_BYTES}`);
   }
   const bytes = await readFile(filePath);
   try {

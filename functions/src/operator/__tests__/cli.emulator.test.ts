@@ -7,20 +7,28 @@ import { promisify } from 'node:util';
 
 import { getAdminEnvironment } from '../../../../dev/backend/admin';
 import { adminAuth, adminFirestore, createAccount } from '../../../../tests/support';
+import { requirePremium } from '../../entitlement/entitlementStore';
 import { readNotice } from '../../notices/noticeStore';
 import { setEditorClaim } from '../editorClaim';
 
 const DATE = '2001-01-01T00:00:00Z';
 const NOTICE = { title: 'Lock closed', body: 'Gate repairs.', region: 'Trave', publishedAt: DATE, validFrom: DATE };
 
+function runCommand(commandArguments: string[], environment = {}) {
+  return promisify(execFile)(
+    process.execPath,
+    ['--import', 'tsx', path.join(__dirname, '../cli.ts'), ...commandArguments],
+    {
+      env: { ...process.env, ...getAdminEnvironment('test'), ...environment },
+    },
+  );
+}
+
 async function publishFile(rows: object[]) {
   const directory = await mkdtemp(path.join(tmpdir(), 'keelway-operator-'));
   const filePath = path.join(directory, 'notices.json');
   await writeFile(filePath, JSON.stringify(rows));
-  const commandArguments = ['--import', 'tsx', path.join(__dirname, '../cli.ts'), 'publish-notices', filePath];
-  return promisify(execFile)(process.execPath, commandArguments, {
-    env: { ...process.env, ...getAdminEnvironment('test') },
-  }).finally(() => rm(directory, { recursive: true }));
+  return runCommand(['publish-notices', filePath]).finally(() => rm(directory, { recursive: true }));
 }
 
 async function createVerifiedAccount(claims = {}) {
@@ -45,6 +53,26 @@ test('publish-notices fails on an invalid row and stores nothing', async () => {
     stderr: expect.stringContaining('row 2, field id'),
   });
   await expect(readNotice(adminFirestore, id)).rejects.toMatchObject({ code: 'NOT_FOUND' });
+});
+
+test('grant-premium gives the account Premium', async () => {
+  const { uid, email } = await createVerifiedAccount();
+
+  await runCommand(['grant-premium', email.toUpperCase(), '2099-12-31']);
+
+  await expect(requirePremium(adminFirestore, uid, Date.now())).resolves.toBeUndefined();
+});
+
+test('a command without GCLOUD_PROJECT names that setting', async () => {
+  await expect(runCommand(['revoke-editor', 'editor@example.com'], { GCLOUD_PROJECT: '' })).rejects.toMatchObject({
+    stderr: expect.stringContaining('GCLOUD_PROJECT is missing'),
+  });
+});
+
+test('an address without an account is named', async () => {
+  await expect(setEditorClaim(adminAuth, 'nobody@example.com', true)).rejects.toThrow(
+    'No account has the address nobody@example.com',
+  );
 });
 
 test.each([

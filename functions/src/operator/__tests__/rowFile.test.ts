@@ -41,10 +41,27 @@ test('accepts a limitation code in any letter case', async () => {
   expect(await readRowFile(filePath, noticeDraftsSchema)).toMatchObject([{ limitationCode: 'OBSTRU' }]);
 });
 
+test.each(['2027-06-01T06:00+02:00', '2027-06-01 06:00:00+02:00', '2027-06-01T06:00:00+0200'])(
+  'accepts the time %s',
+  async validFrom => {
+    const filePath = await writeRows([{ ...NOTICE, validFrom }]);
+
+    expect(await readRowFile(filePath, noticeDraftsSchema)).toMatchObject([{ validFrom: '2027-06-01T06:00:00+02:00' }]);
+  },
+);
+
+test('refuses a second row of prices for one station, which would replace the first', async () => {
+  const filePath = await writeRows([PRICES, { ...PRICES, diesel: null, e5: 2.05 }]);
+
+  await expect(readRowFile(filePath, fuelPriceRowsSchema)).rejects.toThrow(
+    'row 2, field lat: repeats an earlier position',
+  );
+});
+
 test.each([
   [{ title: ' ' }, 'row 2, field title'],
   [{ id: 'n-1' }, 'row 2, field id: repeats an earlier id'],
-  [{ validFrom: '2027-06-01T06:00:00' }, 'row 2, field validFrom'],
+  [{ validFrom: '2027-06-01T06:00:00' }, /row 2, field validFrom: .* with Z or an offset/],
   [{ validUntil: '2027-05-01T00:00:00Z' }, 'row 2, field validUntil: must be later than validFrom'],
   [{ positions: [{ lat: 95, lon: 10 }] }, 'row 2, field positions.0.lat'],
   [{ limitationCode: 'OBSTRUCTED', positions: POSITIONS }, 'row 2, field limitationCode'],

@@ -15,16 +15,13 @@ const MAX_NOTICE_BATCH_SIZE = 500;
 
 const { shape } = noticeSchema;
 
-/** Stored notices have seconds, and keep the editor's offset. */
-const draftInstantSchema = inputInstantSchema.transform(text => text.replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00'));
-
 /** A notice as an editor writes it. Unknown fields are refused, so that a misspelt limit is not dropped. */
 const noticeDraftSchema = z
   .strictObject({
     ...shape,
-    publishedAt: draftInstantSchema.optional(),
-    validFrom: draftInstantSchema,
-    validUntil: draftInstantSchema.nullable().default(null),
+    publishedAt: inputInstantSchema.optional(),
+    validFrom: inputInstantSchema,
+    validUntil: inputInstantSchema.nullable().default(null),
     positions: shape.positions.default([]),
     limitationCode: z.string().trim().toUpperCase().pipe(shape.limitationCode.unwrap()).nullable().default(null),
     valueM: shape.valueM.default(null),

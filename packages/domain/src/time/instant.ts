@@ -8,11 +8,25 @@ export const MS_PER_DAY = 24 * MS_PER_HOUR;
 /** An instant on the wire and in storage: ISO 8601 with `Z` or an offset. */
 export const instantSchema = z.iso.datetime({ offset: true });
 
-/** An instant in a request or an editor's file. ISO 8601 allows a time without seconds. */
-export const inputInstantSchema = z.union(
-  [instantSchema, z.iso.datetime({ offset: true, precision: z.TimePrecision.Minute })],
-  { error: 'expected an ISO 8601 date and time with Z or an offset, such as 2027-06-15T09:00+02:00' },
-);
+/** Rewrites the other common spellings: a space before the time, no seconds, and an offset without a colon. */
+function normalizeInstant(text: string): string {
+  return text
+    .replace(' ', 'T')
+    .replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00')
+    .replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+}
+
+/** An instant in a request or an editor's file. Its output satisfies `instantSchema`. */
+export const inputInstantSchema = z
+  .string()
+  .trim()
+  .transform(normalizeInstant)
+  .pipe(
+    z.iso.datetime({
+      offset: true,
+      error: 'expected an ISO 8601 date and time with Z or an offset, such as 2027-06-15T09:00+02:00',
+    }),
+  );
 
 export function formatInstant(epochMs: number): string {
   return new Date(epochMs).toISOString();
