@@ -29,6 +29,20 @@ const MAX_BODY_BYTES_BY_NAME = {
   weather: 32 * KIB,
 };
 
+const DEFAULT_MAX_CALLS_PER_MINUTE = 300;
+const MAX_CALLS_PER_MINUTE_BY_NAME = {
+  ais: 120,
+  createOfflinePack: 20,
+  news: 60,
+  pois: 600,
+  route: 60,
+  saveRoute: 30,
+  verifyCode: 30,
+  verifyPurchase: 30,
+  waterLevels: 60,
+  weather: 60,
+};
+
 // An editor passes every access level, so only the guard under test can refuse the request.
 let editor;
 
@@ -56,6 +70,20 @@ describe.each(Object.entries(MAX_BODY_BYTES_BY_NAME))('%s', (name, maxBodyBytes)
 
   test.each([['text'], [null], [[1]]])('refuses the malformed request %j', async data => {
     expect(await getRefusal(name, data, editor)).toMatchObject({ status: 400, code: 'INVALID_REQUEST' });
+  });
+
+  // In this process, because the emulator can spread calls over several instances, which count separately.
+  test("refuses a user's first call past the rate limit", async () => {
+    const callable = createFunctions(testDependencies)[name];
+    const auth = { uid: 'editor', token: { firebase: { sign_in_provider: 'password' }, editor: true } };
+    const malformedRequest = { auth, data: null, rawRequest: { rawBody: Buffer.alloc(0) } };
+    const maxCallCount = MAX_CALLS_PER_MINUTE_BY_NAME[name] ?? DEFAULT_MAX_CALLS_PER_MINUTE;
+
+    const errors = await Promise.all(
+      Array.from({ length: maxCallCount + 1 }, () => callable.run(malformedRequest).catch(error => error)),
+    );
+
+    expect(errors.findIndex(error => error.details.code === 'RATE_LIMITED')).toBe(maxCallCount);
   });
 
   test('refuses an oversized request', async () => {

@@ -11,7 +11,7 @@ import { createSignInCode } from './codeStore';
 const ADDRESS_LIMIT: RateLimit = { name: 'requestCodeByAddress', maxCount: 5, windowMs: MS_PER_HOUR };
 const USER_LIMIT: RateLimit = { name: 'requestCodeByUser', maxCount: 10, windowMs: MS_PER_HOUR };
 // A guest can take a new uid at will. The count is high because a mobile carrier puts many phones behind one address.
-const IP_ADDRESS_LIMIT: RateLimit = { name: 'requestCodeByIpAddress', maxCount: 200, windowMs: MS_PER_HOUR };
+export const IP_ADDRESS_LIMIT: RateLimit = { name: 'requestCodeByIpAddress', maxCount: 200, windowMs: MS_PER_HOUR };
 
 /** Mails a code. It never looks the address up, so neither its answer nor its timing tells whether an account exists. */
 export async function requestCode(

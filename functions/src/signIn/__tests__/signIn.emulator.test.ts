@@ -25,8 +25,9 @@ import {
   TEST_PREFERENCES,
   testDependencies,
 } from '../../../../tests/support';
+import { enforceRateLimit } from '../../rateLimit';
 import { consumeSignInCode, getCodeReference } from '../codeStore';
-import { requestCode } from '../requestCode';
+import { IP_ADDRESS_LIMIT, requestCode } from '../requestCode';
 
 jest.mock('firebase-functions/logger');
 
@@ -96,6 +97,17 @@ describe('requestCode', () => {
     }
 
     await expect(requestForNewAddress()).rejects.toMatchObject({ code: 'RATE_LIMITED' });
+  });
+
+  it('limits one IP address to 200 codes an hour, across callers', async () => {
+    const ipAddress = randomUUID();
+    for (let count = 0; count < 200; count += 1) {
+      await enforceRateLimit(testDependencies, IP_ADDRESS_LIMIT, ipAddress);
+    }
+
+    await expect(
+      requestCode(testDependencies, { email: createAddress(), language: 'en' }, { uid: randomUUID(), ipAddress }),
+    ).rejects.toMatchObject({ code: 'RATE_LIMITED' });
   });
 
   it('answers MAIL_UNAVAILABLE when the SMTP server refuses the connection', async () => {
