@@ -5,7 +5,8 @@ import { findSampleLine } from './sampleRegionData';
 
 /** Model-written notices in the sample region, dated relative to `nowMs`. None limits one of the sample trips. */
 export function createSampleNotices(nowMs: number): NoticeDraft[] {
-  const inDays = (dayCount: number): string => formatInstant(nowMs - (nowMs % MS_PER_HOUR) + dayCount * MS_PER_DAY);
+  const getInstantInDays = (dayCount: number): string =>
+    formatInstant(nowMs - (nowMs % MS_PER_HOUR) + dayCount * MS_PER_DAY);
 
   return noticeDraftsSchema.parse([
     {
@@ -13,9 +14,9 @@ export function createSampleNotices(nowMs: number): NoticeDraft[] {
       title: 'Rathausschleuse closed for gate repairs',
       body: 'Both chambers are closed while the lower gates are replaced. The Alster cannot be reached from the Elbe.\n\nBoats can wait at the City Sporthafen.',
       region: 'Alsterfleet · Hamburg',
-      publishedAt: inDays(0),
-      validFrom: inDays(-1),
-      validUntil: inDays(12),
+      publishedAt: getInstantInDays(0),
+      validFrom: getInstantInDays(-1),
+      validUntil: getInstantInDays(12),
       positions: [{ lat: 53.5513, lon: 9.9915 }],
       limitationCode: 'OBSTRU',
     },
@@ -24,9 +25,9 @@ export function createSampleNotices(nowMs: number): NoticeDraft[] {
       title: 'Kattwykbrücke does not lift during cable works',
       body: 'The lift span stays down. Boats that fit under the closed bridge can pass at any time.',
       region: 'Süderelbe · Hamburg',
-      publishedAt: inDays(-2),
-      validFrom: inDays(3),
-      validUntil: inDays(9),
+      publishedAt: getInstantInDays(-2),
+      validFrom: getInstantInDays(3),
+      validUntil: getInstantInDays(9),
       positions: [{ lat: 53.4945, lon: 9.9515 }],
       limitationCode: 'NOSERV',
     },
@@ -35,18 +36,18 @@ export function createSampleNotices(nowMs: number): NoticeDraft[] {
       title: 'Upper Elbe expected to rise 40 cm',
       body: 'Rain in the upper catchment reaches Lauenburg this week. Expect driftwood, and less height under the bridges.',
       region: 'Elbe · Lauenburg',
-      publishedAt: inDays(-4),
-      validFrom: inDays(-4),
-      validUntil: inDays(5),
+      publishedAt: getInstantInDays(-4),
+      validFrom: getInstantInDays(-4),
+      validUntil: getInstantInDays(5),
     },
     {
       id: 'sample-regatta',
       title: 'Speed limit during regatta week',
       body: 'Keep below 6 knots between Düsternbrook and Holtenau, and give way to the race fleets.',
       region: 'Kiel Fjord · Schleswig-Holstein',
-      publishedAt: inDays(-10),
-      validFrom: inDays(-3),
-      validUntil: inDays(4),
+      publishedAt: getInstantInDays(-10),
+      validFrom: getInstantInDays(-3),
+      validUntil: getInstantInDays(4),
       positions: [
         { lat: 54.3365, lon: 10.165 },
         { lat: 54.3655, lon: 10.17 },
@@ -58,8 +59,8 @@ export function createSampleNotices(nowMs: number): NoticeDraft[] {
       title: 'Canal dues can be paid at new ticket machines',
       body: 'Pleasure craft pay at the waiting berths in Holtenau and Brunsbüttel. Keep the receipt on board.',
       region: 'Kiel Canal',
-      publishedAt: inDays(-18),
-      validFrom: inDays(-18),
+      publishedAt: getInstantInDays(-18),
+      validFrom: getInstantInDays(-18),
     },
     {
       // Too old for the news list, and still valid for routing.
@@ -67,8 +68,8 @@ export function createSampleNotices(nowMs: number): NoticeDraft[] {
       title: 'Shoal in the Flemhuder See',
       body: 'Silt has built up in the channel to the anchorage. It will be dredged next season.',
       region: 'Kiel Canal',
-      publishedAt: inDays(-45),
-      validFrom: inDays(-40),
+      publishedAt: getInstantInDays(-45),
+      validFrom: getInstantInDays(-40),
       positions: [findSampleLine('Flemhuder See')[3]],
       limitationCode: 'AVADEP',
       valueM: 1.1,

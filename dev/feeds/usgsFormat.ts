@@ -3,7 +3,7 @@ import { formatInstant } from '@keelway/domain/time';
 
 import { AMERICAN_GAUGES, type SampleGauge, type SampleReading, simulateReadings } from './sampleGauges';
 
-const CENTIMETRES_PER_FOOT = 30.48;
+const CENTIMETERS_PER_FOOT = 30.48;
 
 function toObservation(gauge: SampleGauge, { timeMs, valueCm }: SampleReading): object {
   return {
@@ -15,7 +15,7 @@ function toObservation(gauge: SampleGauge, { timeMs, valueCm }: SampleReading): 
       parameter_code: '00065',
       time: formatInstant(timeMs),
       unit_of_measure: 'ft',
-      value: (valueCm / CENTIMETRES_PER_FOOT).toFixed(2),
+      value: (valueCm / CENTIMETERS_PER_FOOT).toFixed(2),
     },
   };
 }

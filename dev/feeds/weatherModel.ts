@@ -16,7 +16,7 @@ const SEA_AREAS: Bounds[] = [
 const WEATHER_CODES = [0, 1, 2, 2, 3, 3, 61, 63];
 
 /** Oscillates in [-1, 1] with `periodHours`, later further east. */
-function getWave({ lat, lon }: LatLng, timeMs: number, periodHours: number): number {
+function getOscillation({ lat, lon }: LatLng, timeMs: number, periodHours: number): number {
   return Math.sin((2 * Math.PI * (timeMs / MS_PER_HOUR - lon * 1.5 + lat)) / periodHours);
 }
 
@@ -28,8 +28,9 @@ function roundToTenth(value: number): number {
 export function simulateWeather(position: LatLng, timeMs: number): Record<string, number | null> {
   const isAtSea = SEA_AREAS.some(area => isWithinBounds(position, area));
   const windKmh =
-    (22 + 10 * getWave(position, timeMs, 31) + 6 * getWave(position, timeMs, 83)) * (isAtSea ? 1.1 : 0.75);
-  const wetness = (getWave(position, timeMs, 53) + 1) / 2;
+    (22 + 10 * getOscillation(position, timeMs, 31) + 6 * getOscillation(position, timeMs, 83)) *
+    (isAtSea ? 1.1 : 0.75);
+  const wetness = (getOscillation(position, timeMs, 53) + 1) / 2;
   const dayFraction = (timeMs / MS_PER_DAY + position.lon / 360) % 1;
   const yearFraction = (timeMs / MS_PER_DAY / 365.25) % 1;
   const seasonalC = 37 - position.lat / 2 - 8 * Math.cos(2 * Math.PI * (yearFraction - 0.06));
@@ -37,8 +38,8 @@ export function simulateWeather(position: LatLng, timeMs: number): Record<string
   return {
     temperature_2m: roundToTenth(seasonalC - 3 * Math.cos(2 * Math.PI * (dayFraction - 0.12))),
     wind_speed_10m: roundToTenth(windKmh),
-    wind_gusts_10m: roundToTenth(windKmh * (1.4 + 0.08 * getWave(position, timeMs, 13))),
-    wind_direction_10m: Math.round(normalizeBearingDeg(245 + 70 * getWave(position, timeMs, 67))),
+    wind_gusts_10m: roundToTenth(windKmh * (1.4 + 0.08 * getOscillation(position, timeMs, 13))),
+    wind_direction_10m: Math.round(normalizeBearingDeg(245 + 70 * getOscillation(position, timeMs, 67))),
     weather_code: WEATHER_CODES[Math.round(wetness * (WEATHER_CODES.length - 1))],
     visibility: Math.round(30 - 24 * wetness) * 1000,
     wave_height: isAtSea ? roundToTenth(waveHeightM) : null,

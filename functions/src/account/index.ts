@@ -8,14 +8,14 @@ import { deleteAccount } from './deleteAccount';
 
 export function createAccountFunctions(dependencies: Dependencies): Record<string, HttpsFunction> {
   return {
-    createUserProfile: createCallable({
+    [createUserProfileEndpoint.name]: createCallable({
       endpoint: createUserProfileEndpoint,
       accessLevel: 'account',
       handleRequest: async (preferences, caller) => ({
         profile: await createUserProfile(dependencies, preferences, caller),
       }),
     }),
-    deleteAccount: createCallable({
+    [deleteAccountEndpoint.name]: createCallable({
       endpoint: deleteAccountEndpoint,
       accessLevel: 'account',
       handleRequest: async (_request, caller) => {

@@ -14,7 +14,7 @@ export function createAisFunctions(dependencies: Dependencies): Record<string, H
   const getTargets = createTargetGetter(async cellId => readCellTargets(await getFirestore(), cellId));
 
   return {
-    ais: createCallable({
+    [aisEndpoint.name]: createCallable({
       endpoint: aisEndpoint,
       accessLevel: 'account',
       maxCallsPerMinute: 120,

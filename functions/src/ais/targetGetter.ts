@@ -2,27 +2,20 @@ import { type aisEndpoint, type AisTarget, MAX_AIS_TARGET_COUNT } from '@keelway
 import type { ResponseOf } from '@keelway/domain/api';
 import { type Bounds, getDistanceM, isWithinBounds } from '@keelway/domain/geo';
 import { MS_PER_SECOND } from '@keelway/domain/time';
-import { LRUCache } from 'lru-cache';
 
+import { createCachedLoader } from '../cachedLoader';
 import { listCellIds, mergeTargets } from './aisCells';
 
 /** Users who watch the same water share a read. */
-const CACHE_TTL_MS = 3 * MS_PER_SECOND;
-const MAX_CACHED_CELL_COUNT = 200;
+const CELL_CACHE_LIMITS = { ttlMs: 3 * MS_PER_SECOND, maxEntryCount: 200 };
 
 type GetTargets = (bounds: Bounds, nowMs: number) => Promise<ResponseOf<typeof aisEndpoint>>;
 
 export function createTargetGetter(readCell: (cellId: string) => Promise<AisTarget[]>): GetTargets {
-  const targetsByCell = new LRUCache<string, AisTarget[]>({
-    max: MAX_CACHED_CELL_COUNT,
-    ttl: CACHE_TTL_MS,
-    // Without this, evicting a cell that is still being read would reject its callers.
-    ignoreFetchAbort: true,
-    fetchMethod: cellId => readCell(cellId),
-  });
+  const loadCell = createCachedLoader(CELL_CACHE_LIMITS, readCell);
 
   return async (bounds, nowMs) => {
-    const cells = await Promise.all(listCellIds(bounds).map(cellId => targetsByCell.forceFetch(cellId)));
+    const cells = await Promise.all(listCellIds(bounds).map(loadCell));
     const center = { lat: (bounds.south + bounds.north) / 2, lon: (bounds.west + bounds.east) / 2 };
     const nearestFirst = mergeTargets(cells.flat(), nowMs)
       .filter(target => isWithinBounds(target, bounds))

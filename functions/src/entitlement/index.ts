@@ -7,7 +7,7 @@ import { verifyPurchase } from './verifyPurchase';
 
 export function createEntitlementFunctions(dependencies: Dependencies): Record<string, HttpsFunction> {
   return {
-    verifyPurchase: createCallable({
+    [verifyPurchaseEndpoint.name]: createCallable({
       endpoint: verifyPurchaseEndpoint,
       accessLevel: 'account',
       maxCallsPerMinute: 30,

@@ -7,7 +7,7 @@ import { storeFeedback } from './storeFeedback';
 
 export function createFeedbackFunctions(dependencies: Dependencies): Record<string, HttpsFunction> {
   return {
-    feedback: createCallable({
+    [feedbackEndpoint.name]: createCallable({
       endpoint: feedbackEndpoint,
       accessLevel: 'guest',
       handleRequest: async (request, caller) => {

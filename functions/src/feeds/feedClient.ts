@@ -1,4 +1,4 @@
-import { ApiError } from '@keelway/domain/api';
+import { ApiError, hasErrorCode } from '@keelway/domain/api';
 import { MS_PER_SECOND } from '@keelway/domain/time';
 import axios, { type AxiosResponse, isAxiosError, isCancel } from 'axios';
 import * as logger from 'firebase-functions/logger';
@@ -97,7 +97,7 @@ export async function catchFeedFailure<T>(request: Promise<T>): Promise<T | null
   try {
     return await request;
   } catch (error) {
-    if (error instanceof ApiError && error.code === 'FEED_UNAVAILABLE') {
+    if (hasErrorCode(error, 'FEED_UNAVAILABLE')) {
       return null;
     }
     throw error;

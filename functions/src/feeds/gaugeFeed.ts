@@ -1,12 +1,10 @@
 import type { LatLng } from '@keelway/domain/geo';
 import { MS_PER_MINUTE } from '@keelway/domain/time';
 import type { WaterLevel } from '@keelway/domain/waterLevel';
-import { LRUCache } from 'lru-cache';
 
 /** The period of readings that a trend is computed from, as an ISO 8601 duration. */
 export const HISTORY_PERIOD = 'PT6H';
-const CACHE_TTL_MS = 5 * MS_PER_MINUTE;
-const MAX_CACHE_ENTRY_COUNT = 500;
+export const GAUGE_CACHE_LIMITS = { ttlMs: 5 * MS_PER_MINUTE, maxEntryCount: 500 };
 
 /** A gauge with its latest reading. */
 export type Gauge = Omit<WaterLevel, 'distanceKm' | 'trend'>;
@@ -23,18 +21,4 @@ export interface GaugeFeed<FeedGauge extends Gauge> {
   /** Returns the readings of the last `HISTORY_PERIOD`, in any order. */
   listReadings: (gauge: FeedGauge) => Promise<Reading[]>;
   getName: (gauge: FeedGauge) => Promise<string | null>;
-}
-
-/** Caches `load` by key, and shares one request among concurrent callers. */
-export function cacheGaugeData<Value extends object>(
-  load: (key: string) => Promise<Value>,
-): (key: string) => Promise<Value> {
-  const cache = new LRUCache<string, Value>({
-    max: MAX_CACHE_ENTRY_COUNT,
-    ttl: CACHE_TTL_MS,
-    // Without this, evicting an entry that is still loading would reject its callers.
-    ignoreFetchAbort: true,
-    fetchMethod: key => load(key),
-  });
-  return key => cache.forceFetch(key);
 }

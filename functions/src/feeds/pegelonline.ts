@@ -1,16 +1,17 @@
 import { formatInstant, instantSchema } from '@keelway/domain/time';
 import { z } from 'zod';
 
+import { createCachedLoader } from '../cachedLoader';
 import { createFeedClient, type FeedOptions } from './feedClient';
-import { cacheGaugeData, type Gauge, type GaugeFeed, HISTORY_PERIOD } from './gaugeFeed';
+import { type Gauge, GAUGE_CACHE_LIMITS, type GaugeFeed, HISTORY_PERIOD } from './gaugeFeed';
 
 const WATER_LEVEL_SERIES = 'W';
 const HIGHEST_NAVIGABLE_LEVEL = 'HSW';
 
-const LEVEL_UNITS: Record<string, { centimetresPerUnit: number; datum: Gauge['datum'] } | undefined> = {
-  cm: { centimetresPerUnit: 1, datum: 'gaugeZero' },
-  'm+PNP': { centimetresPerUnit: 100, datum: 'gaugeZero' },
-  'm+NN': { centimetresPerUnit: 100, datum: 'seaLevel' },
+const LEVEL_UNITS: Record<string, { centimetersPerUnit: number; datum: Gauge['datum'] } | undefined> = {
+  cm: { centimetersPerUnit: 1, datum: 'gaugeZero' },
+  'm+PNP': { centimetersPerUnit: 100, datum: 'gaugeZero' },
+  'm+NN': { centimetersPerUnit: 100, datum: 'seaLevel' },
 };
 
 const measurementSchema = z.object({ timestamp: instantSchema, value: z.number().nullish() });
@@ -33,7 +34,7 @@ const stationSchema = z.object({
   timeseries: z.array(timeseriesSchema).nullish(),
 });
 
-type PegelonlineGauge = Gauge & { centimetresPerUnit: number };
+type PegelonlineGauge = Gauge & { centimetersPerUnit: number };
 
 /** The format gives most names in capitals. */
 function toTitleCase(name: string): string {
@@ -62,10 +63,10 @@ function toGauge(station: z.infer<typeof stationSchema>): PegelonlineGauge | nul
     name: toTitleCase(station.longname),
     waterwayName: station.water ? toTitleCase(station.water.longname) : null,
     position: { lat: latitude, lon: longitude },
-    valueCm: Math.round(measurement.value * unit.centimetresPerUnit),
+    valueCm: Math.round(measurement.value * unit.centimetersPerUnit),
     measuredAt: formatInstant(Date.parse(measurement.timestamp)),
     highestNavigableCm:
-      typeof highestNavigable === 'number' ? Math.round(highestNavigable * unit.centimetresPerUnit) : null,
+      typeof highestNavigable === 'number' ? Math.round(highestNavigable * unit.centimetersPerUnit) : null,
     source: 'PEGELONLINE',
     ...unit,
   };
@@ -75,13 +76,13 @@ function toGauge(station: z.infer<typeof stationSchema>): PegelonlineGauge | nul
 export function createPegelonlineFeed(options: FeedOptions): GaugeFeed<PegelonlineGauge> {
   const fetchJson = createFeedClient('PEGELONLINE', options);
 
-  const fetchGauges = cacheGaugeData(async path => {
+  const fetchGauges = createCachedLoader(GAUGE_CACHE_LIMITS, async path => {
     const parameters = { includeTimeseries: true, includeCurrentMeasurement: true, includeCharacteristicValues: true };
     const stations = await fetchJson(path, parameters, z.array(stationSchema));
     return stations.map(toGauge).filter(gauge => gauge !== null);
   });
 
-  const fetchMeasurements = cacheGaugeData(uuid =>
+  const fetchMeasurements = createCachedLoader(GAUGE_CACHE_LIMITS, uuid =>
     fetchJson(
       `stations/${encodeURIComponent(uuid)}/${WATER_LEVEL_SERIES}/measurements.json`,
       { start: HISTORY_PERIOD },
@@ -91,10 +92,10 @@ export function createPegelonlineFeed(options: FeedOptions): GaugeFeed<Pegelonli
 
   return {
     listGauges: () => fetchGauges('stations.json'),
-    listReadings: async ({ gaugeId, centimetresPerUnit }) =>
+    listReadings: async ({ gaugeId, centimetersPerUnit }) =>
       (await fetchMeasurements(gaugeId)).flatMap(({ timestamp, value }) =>
         typeof value === 'number'
-          ? { timeMs: Date.parse(timestamp), valueCm: Math.round(value * centimetresPerUnit) }
+          ? { timeMs: Date.parse(timestamp), valueCm: Math.round(value * centimetersPerUnit) }
           : [],
       ),
     getName: async gauge => gauge.name,

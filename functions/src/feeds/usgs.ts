@@ -4,11 +4,12 @@ import { formatInstant, instantSchema } from '@keelway/domain/time';
 import { MAX_GAUGE_RADIUS_KM } from '@keelway/domain/waterLevel';
 import { z } from 'zod';
 
+import { createCachedLoader } from '../cachedLoader';
 import { createFeedClient, type FeedOptions, type QueryParameters } from './feedClient';
-import { cacheGaugeData, type Gauge, type GaugeFeed, HISTORY_PERIOD, type Reading } from './gaugeFeed';
+import { type Gauge, GAUGE_CACHE_LIMITS, type GaugeFeed, HISTORY_PERIOD, type Reading } from './gaugeFeed';
 
 const GAUGE_HEIGHT_PARAMETER = '00065';
-const CENTIMETRES_PER_FOOT = 30.48;
+const CENTIMETERS_PER_FOOT = 30.48;
 const PAGE_SIZE = 1000;
 const MAX_PAGE_COUNT = 10;
 /** Positions in one cell share a request. */
@@ -43,7 +44,7 @@ function toReading({ properties }: Observation): Reading | null {
     return null;
   }
   // Hundredths of a foot need one decimal of a centimetre.
-  return { timeMs: Date.parse(properties.time), valueCm: Number((valueFt * CENTIMETRES_PER_FOOT).toFixed(1)) };
+  return { timeMs: Date.parse(properties.time), valueCm: Number((valueFt * CENTIMETERS_PER_FOOT).toFixed(1)) };
 }
 
 function toGauge(observation: Observation): UsgsGauge | null {
@@ -104,19 +105,21 @@ export function createUsgsFeed(options: FeedOptions): GaugeFeed<UsgsGauge> {
     throw new ApiError('FEED_UNAVAILABLE', `The USGS feed sent more than ${MAX_PAGE_COUNT} pages of ${collection}`);
   }
 
-  const fetchGauges = cacheGaugeData(async bbox => {
+  const fetchGauges = createCachedLoader(GAUGE_CACHE_LIMITS, async bbox => {
     const filter = { bbox, parameter_code: GAUGE_HEIGHT_PARAMETER };
     const observations = await fetchFeatures('latest-continuous', filter, observationSchema);
     return observations.map(toGauge).filter(gauge => gauge !== null);
   });
 
-  const fetchReadings = cacheGaugeData(async seriesId => {
+  const fetchReadings = createCachedLoader(GAUGE_CACHE_LIMITS, async seriesId => {
     const filter = { time_series_id: seriesId, time: HISTORY_PERIOD };
     const observations = await fetchFeatures('continuous', filter, observationSchema);
     return observations.map(toReading).filter(reading => reading !== null);
   });
 
-  const fetchLocations = cacheGaugeData(id => fetchFeatures('monitoring-locations', { id }, locationSchema));
+  const fetchLocations = createCachedLoader(GAUGE_CACHE_LIMITS, id =>
+    fetchFeatures('monitoring-locations', { id }, locationSchema),
+  );
 
   return {
     listGauges: position => fetchGauges(getCellBbox(position)),

@@ -1,12 +1,10 @@
-import { FUEL_PRICE_MATCH_DISTANCE_M, type FuelPrices, fuelPricesSchema } from '@keelway/domain/fuel';
+import { FUEL_PRICE_MATCH_DISTANCE_M, type FuelPrices, fuelPricesSchema, getFuelStationId } from '@keelway/domain/fuel';
 import { getBounds, getDistanceM, type LatLng, padBounds } from '@keelway/domain/geo';
 import { parseDocument, toDocument } from '@keelway/domain/storage';
 import type { Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 const FUEL_PRICES_COLLECTION = 'fuelPrices';
-/** Positions that agree to about 10 m are one station. */
-const ID_DECIMAL_COUNT = 4;
 
 const documentSchema = z.object({ prices: fuelPricesSchema });
 
@@ -14,8 +12,7 @@ const documentSchema = z.object({ prices: fuelPricesSchema });
 export async function publishFuelPrices(firestore: Firestore, stations: readonly FuelPrices[]): Promise<void> {
   const batch = firestore.batch();
   for (const prices of stations) {
-    const documentId = `${prices.lat.toFixed(ID_DECIMAL_COUNT)},${prices.lon.toFixed(ID_DECIMAL_COUNT)}`;
-    batch.set(firestore.collection(FUEL_PRICES_COLLECTION).doc(documentId), toDocument({ prices }));
+    batch.set(firestore.collection(FUEL_PRICES_COLLECTION).doc(getFuelStationId(prices)), toDocument({ prices }));
   }
   await batch.commit();
 }

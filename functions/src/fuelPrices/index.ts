@@ -9,12 +9,12 @@ const MAX_PUBLISH_BODY_BYTES = 256 * 1024;
 
 export function createFuelPriceFunctions({ getFirestore }: Dependencies): Record<string, HttpsFunction> {
   return {
-    fuelPrices: createCallable({
+    [fuelPricesEndpoint.name]: createCallable({
       endpoint: fuelPricesEndpoint,
       accessLevel: 'guest',
       handleRequest: async ({ position }) => ({ prices: await findFuelPrices(await getFirestore(), position) }),
     }),
-    publishFuelPrices: createCallable({
+    [publishFuelPricesEndpoint.name]: createCallable({
       endpoint: publishFuelPricesEndpoint,
       accessLevel: 'editor',
       maxBodyBytes: MAX_PUBLISH_BODY_BYTES,

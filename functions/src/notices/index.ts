@@ -9,7 +9,7 @@ const MAX_PUBLISH_BODY_BYTES = 4 * 1024 * 1024;
 
 export function createNoticeFunctions({ getFirestore, getNowMs }: Dependencies): Record<string, HttpsFunction> {
   return {
-    news: createCallable({
+    [newsEndpoint.name]: createCallable({
       endpoint: newsEndpoint,
       accessLevel: 'guest',
       maxCallsPerMinute: 60,
@@ -21,7 +21,7 @@ export function createNoticeFunctions({ getFirestore, getNowMs }: Dependencies):
         return listNews(firestore, getNowMs(), cursor);
       },
     }),
-    publishNotice: createCallable({
+    [publishNoticeEndpoint.name]: createCallable({
       endpoint: publishNoticeEndpoint,
       accessLevel: 'editor',
       maxBodyBytes: MAX_PUBLISH_BODY_BYTES,

@@ -13,7 +13,7 @@ export function createOfflinePackFunctions(dependencies: Dependencies): Record<s
   const loadPackBuilder = createLazyLoader(async () => (await import('./packBuilder')).createPackBuilder(dependencies));
 
   return {
-    createOfflinePack: createCallable({
+    [createOfflinePackEndpoint.name]: createCallable({
       endpoint: createOfflinePackEndpoint,
       accessLevel: 'account',
       maxCallsPerMinute: 20,

@@ -1,16 +1,12 @@
 import { ApiError } from '@keelway/domain/api';
-import {
-  decodePolyline,
-  getCumulativeDistancesM,
-  getPointAtDistance,
-  type LatLng,
-  METERS_PER_KM,
-} from '@keelway/domain/geo';
+import { getRouteLine, type LatLng, METERS_PER_KM } from '@keelway/domain/geo';
 import { OFFLINE_PACK_FORMAT_VERSION, type OfflinePack } from '@keelway/domain/offlinePack';
 import { POI_TYPES } from '@keelway/domain/places';
 import type { RouteContent } from '@keelway/domain/savedRoute';
 import type { TidePrediction } from '@keelway/domain/tide';
 import { formatInstant } from '@keelway/domain/time';
+import { createPositionLookup } from '@keelway/domain/timing';
+import { listEvenDistancesKm } from '@keelway/domain/trip';
 import { MAX_FORECAST_HOURS, MAX_WEATHER_POSITION_COUNT } from '@keelway/domain/weather';
 import { readOpenWater } from '@keelway/router/format/mesh';
 import { findCorridorPois, Places } from '@keelway/router/places';
@@ -23,25 +19,10 @@ import { createChartTiles } from './chartTiles';
 
 const MAX_ROUTE_LENGTH_KM = 5000;
 const POI_RADIUS_M = 2000;
-const CHART_SAMPLE_SPACING_M = 2000;
-const FORECAST_SPACING_M = 40_000;
+const CHART_SAMPLE_SPACING_KM = 2;
+const FORECAST_SPACING_KM = 40;
 
 type BuildPack = (routeId: string, content: RouteContent) => Promise<OfflinePack>;
-
-interface RouteSample {
-  position: LatLng;
-  distanceKm: number;
-}
-
-/** Returns evenly spaced points that include both ends, at most `spacingM` apart unless `maxCount` prevents it. */
-function sampleRoute(points: LatLng[], distancesM: Float64Array, spacingM: number, maxCount = Infinity): RouteSample[] {
-  const lengthM = distancesM[distancesM.length - 1];
-  const stepCount = Math.max(1, Math.min(maxCount - 1, Math.ceil(lengthM / spacingM)));
-  return Array.from({ length: stepCount + 1 }, (_, step) => {
-    const distanceM = (step * lengthM) / stepCount;
-    return { position: getPointAtDistance(points, distancesM, distanceM), distanceKm: distanceM / METERS_PER_KM };
-  });
-}
 
 function predictStationTides(positions: LatLng[], nowMs: number): TidePrediction[] {
   const predictions = positions.flatMap(position => predictTides(position, nowMs) ?? []);
@@ -57,17 +38,21 @@ export function createPackBuilder(
   const getForecasts = createForecastGetter(dependencies);
 
   return async (routeId, content) => {
-    const points = decodePolyline(content.response.encodedGeometry);
-    const distancesM = getCumulativeDistancesM(points);
-    const lengthKm = Math.round(distancesM[distancesM.length - 1] / METERS_PER_KM);
-    if (lengthKm > MAX_ROUTE_LENGTH_KM) {
-      throw new ApiError('INVALID_REQUEST', `The route is ${lengthKm} km long; the limit is ${MAX_ROUTE_LENGTH_KM} km`);
+    const { encodedGeometry } = content.response;
+    const { points, distancesM } = getRouteLine(encodedGeometry);
+    const lengthKm = distancesM[distancesM.length - 1] / METERS_PER_KM;
+    if (Math.round(lengthKm) > MAX_ROUTE_LENGTH_KM) {
+      throw new ApiError(
+        'INVALID_REQUEST',
+        `The route is ${Math.round(lengthKm)} km long; the limit is ${MAX_ROUTE_LENGTH_KM} km`,
+      );
     }
 
     const nowMs = dependencies.getNowMs();
-    const chartPositions = sampleRoute(points, distancesM, CHART_SAMPLE_SPACING_M).map(sample => sample.position);
-    const forecastSamples = sampleRoute(points, distancesM, FORECAST_SPACING_M, MAX_WEATHER_POSITION_COUNT);
-    const forecastPositions = forecastSamples.map(sample => sample.position);
+    const getPosition = createPositionLookup(encodedGeometry);
+    const chartPositions = listEvenDistancesKm(lengthKm, CHART_SAMPLE_SPACING_KM).map(getPosition);
+    const forecastDistancesKm = listEvenDistancesKm(lengthKm, FORECAST_SPACING_KM, MAX_WEATHER_POSITION_COUNT);
+    const forecastPositions = forecastDistancesKm.map(getPosition);
     // A pack without weather is still worth having.
     const forecasts = (await catchFeedFailure(getForecasts(forecastPositions, MAX_FORECAST_HOURS))) ?? [];
     return {
@@ -77,7 +62,7 @@ export function createPackBuilder(
       content,
       pois: findCorridorPois(places, points, { radiusM: POI_RADIUS_M, types: POI_TYPES }).pois,
       chartTiles: createChartTiles(places.getWaterways(), mesh, chartPositions),
-      forecasts: forecasts.map((forecast, index) => ({ ...forecast, distanceKm: forecastSamples[index].distanceKm })),
+      forecasts: forecasts.map((forecast, index) => ({ ...forecast, distanceKm: forecastDistancesKm[index] })),
       tides: predictStationTides(forecastPositions, nowMs),
     };
   };

@@ -1,11 +1,10 @@
 import { createHmac } from 'node:crypto';
 
+import { toDocument } from '@keelway/domain/storage';
 import type { Timestamp } from 'firebase-admin/firestore';
 
 import type { Dependencies } from '../dependencies';
 import { countCall, type RateLimit } from './rateLimit';
-
-const FORMAT_VERSION = 1;
 
 interface RateLimitDocument {
   count: number;
@@ -29,6 +28,6 @@ export async function enforceRateLimit(
     const stored = (await transaction.get(reference)).data() as RateLimitDocument | undefined;
     const window = stored && { count: stored.count, endMs: stored.expiresAt.toMillis() };
     const { count, endMs } = countCall(limit, window, getNowMs());
-    transaction.set(reference, { formatVersion: FORMAT_VERSION, count, expiresAt: new Date(endMs) });
+    transaction.set(reference, toDocument({ count, expiresAt: new Date(endMs) }));
   });
 }

@@ -8,7 +8,7 @@ import { saveRoute } from './saveRoute';
 
 export function createSavedRouteFunctions(dependencies: Dependencies): Record<string, HttpsFunction> {
   return {
-    saveRoute: createCallable({
+    [saveRouteEndpoint.name]: createCallable({
       endpoint: saveRouteEndpoint,
       accessLevel: 'account',
       maxBodyBytes: 16 * 1024 * 1024,

@@ -8,7 +8,7 @@ import { verifyCode } from './verifyCode';
 
 export function createSignInFunctions(dependencies: Dependencies): Record<string, HttpsFunction> {
   return {
-    requestCode: createCallable({
+    [requestCodeEndpoint.name]: createCallable({
       endpoint: requestCodeEndpoint,
       accessLevel: 'guest',
       handleRequest: async (request, caller) => {
@@ -16,7 +16,7 @@ export function createSignInFunctions(dependencies: Dependencies): Record<string
         return {};
       },
     }),
-    verifyCode: createCallable({
+    [verifyCodeEndpoint.name]: createCallable({
       endpoint: verifyCodeEndpoint,
       accessLevel: 'guest',
       maxCallsPerMinute: 30,

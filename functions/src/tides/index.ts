@@ -7,7 +7,7 @@ import type { Dependencies } from '../dependencies';
 
 export function createTideFunctions({ getNowMs }: Dependencies): Record<string, HttpsFunction> {
   return {
-    tides: createCallable({
+    [tidesEndpoint.name]: createCallable({
       endpoint: tidesEndpoint,
       accessLevel: 'guest',
       runtimeOptions: LOOKUP_INSTANCE,

@@ -14,7 +14,7 @@ const RENDER_OPTIONS: ResvgRenderOptions = {
   },
 };
 
-export type TileRenderer = (request: TileRequest) => Buffer;
+type TileRenderer = (request: TileRequest) => Buffer;
 
 function renderPng(svg: string): Buffer {
   return new Resvg(svg, RENDER_OPTIONS).render().asPng();

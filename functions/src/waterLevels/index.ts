@@ -11,7 +11,7 @@ export function createWaterLevelFunctions(dependencies: Dependencies): Record<st
   );
 
   return {
-    waterLevels: createCallable({
+    [waterLevelsEndpoint.name]: createCallable({
       endpoint: waterLevelsEndpoint,
       accessLevel: 'guest',
       maxCallsPerMinute: 60,

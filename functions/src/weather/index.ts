@@ -11,7 +11,7 @@ export function createWeatherFunctions(dependencies: Dependencies): Record<strin
   );
 
   return {
-    weather: createCallable({
+    [weatherEndpoint.name]: createCallable({
       endpoint: weatherEndpoint,
       accessLevel: 'guest',
       maxCallsPerMinute: 60,

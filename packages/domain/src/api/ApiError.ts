@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 /** The codes that a function can answer with. */
-export const SERVER_ERROR_CODES = [
+const SERVER_ERROR_CODES = [
   'INVALID_REQUEST',
   'UNAUTHENTICATED',
   'ACCOUNT_REQUIRED',
@@ -32,7 +32,7 @@ const errorContextSchema = z.object({
   /** RATE_LIMITED: seconds until a retry can succeed. */
   retryAfterSec: z.number().optional(),
 });
-export type ErrorContext = z.infer<typeof errorContextSchema>;
+type ErrorContext = z.infer<typeof errorContextSchema>;
 
 /** The `details` of a callable's error response. */
 export const errorDetailsSchema = errorContextSchema.extend({ code: z.enum(SERVER_ERROR_CODES) });

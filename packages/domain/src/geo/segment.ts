@@ -1,7 +1,7 @@
 import type { LatLng } from './coordinates';
 import { METERS_PER_DEGREE, RADIANS_PER_DEGREE } from './spherical';
 
-export interface SegmentProjection {
+interface SegmentProjection {
   /** Where the nearest point lies: 0 at the segment's start, 1 at its end. */
   fraction: number;
   /** Distance from the position to the nearest point. */

@@ -24,7 +24,7 @@ const JOINED_ROUTE_DISTANCE_M = 50;
 /** Exceeds WRONG_WAY_DISTANCE_M by enough that GPS noise does not toggle the wrong-way state. */
 const MAX_BACKTRACK_M = WRONG_WAY_DISTANCE_M + 50;
 
-export interface GuidanceStep {
+interface GuidanceStep {
   state: GuidanceState;
   events: GuidanceEvent[];
 }

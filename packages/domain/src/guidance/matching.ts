@@ -14,7 +14,7 @@ const OPPOSING_EDGE_COST_M = 40;
 /** Breaks the tie between passes that share the same water in favour of the smaller change of progress. */
 const PROGRESS_CHANGE_COST_FACTOR = 0.02;
 
-export interface RouteMatch {
+interface RouteMatch {
   progressM: number;
   /** The boat was found on another part of the route, not by following its progress. */
   isRejoin: boolean;

@@ -4,7 +4,7 @@ import type { Span, StructureLimits } from './limits';
 import { checkDimension, exceedsLimit, getNavigability, type Verdict, type Violation } from './verdict';
 
 /** How one boat passes one structure. */
-export type StructureVerdict = Verdict &
+type StructureVerdict = Verdict &
   Pick<RouteStructure, 'fit' | 'passage' | 'isMovable' | 'clearanceM' | 'closedClearanceM' | 'widthM' | 'lengthM'>;
 
 const UNKNOWN_SPAN: Span = { type: 'fixed', clearanceM: null, openClearanceM: null, widthM: null };

@@ -13,7 +13,7 @@ const FUNCTION_NAME = 'pois';
 export const UNCLUSTERED_ZOOM = 16;
 /** The longest side of an area query's bounds, in points at its zoom. */
 export const MAX_AREA_SIZE_POINTS = 2048;
-export const MAX_CORRIDOR_RADIUS_M = 5000;
+const MAX_CORRIDOR_RADIUS_M = 5000;
 export const MAX_CORRIDOR_POI_COUNT = 5000;
 export const MAX_ENCODED_GEOMETRY_LENGTH = 1_000_000;
 const MAX_POI_ID_LENGTH = 200;

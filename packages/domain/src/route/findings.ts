@@ -5,7 +5,7 @@ import { latLngSchema } from '../geo';
 export const STRUCTURE_KINDS = ['lock', 'bridge', 'cable', 'tunnel'] as const;
 export type StructureKind = (typeof STRUCTURE_KINDS)[number];
 
-export const WARNING_CODES = ['CLEARANCE', 'DRAFT', 'BEAM', 'CURRENT', 'TIDE', 'CLOSED', 'NIGHT'] as const;
+const WARNING_CODES = ['CLEARANCE', 'DRAFT', 'BEAM', 'CURRENT', 'TIDE', 'CLOSED', 'NIGHT'] as const;
 
 /** Refines a warning's code; the app picks its translated text by this value. */
 export const WARNING_REASONS = [

@@ -12,7 +12,7 @@ export const FIRESTORE_PATHS = {
   entitlement: (uid: string) => `entitlements/${uid}`,
 };
 
-/** The `formatVersion` of the documents at FIRESTORE_PATHS. */
+/** The `formatVersion` of every Firestore document. */
 const DOCUMENT_FORMAT_VERSION = 1;
 
 /** The field that every stored document carries beside its record's own fields. */

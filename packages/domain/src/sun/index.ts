@@ -5,7 +5,7 @@ import type { LatLng } from '../geo';
 /** suncalc's apparent altitude at sunrise and sunset: its geometric -0.833°, plus its refraction at the horizon. */
 const SUNSET_APPARENT_ALTITUDE_DEG = -0.349;
 
-export interface SunTimes {
+interface SunTimes {
   /** Null on a day without this event. */
   sunriseMs: number | null;
   sunsetMs: number | null;

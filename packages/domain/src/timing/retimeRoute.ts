@@ -12,7 +12,7 @@ import {
   type TimingOptions,
 } from './timeRoute';
 
-export type TripTimes = Pick<
+type TripTimes = Pick<
   RouteResponse,
   'departureAt' | 'departureUtcOffsetMin' | 'arrivalAt' | 'arrivalUtcOffsetMin' | 'waitMin'
 >;

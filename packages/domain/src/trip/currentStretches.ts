@@ -5,7 +5,7 @@ import { getCurrentDelayMin } from './durationBreakdown';
 const MAX_STILL_WATER_KM = 3;
 
 /** Consecutive segments of one waterway on which the current runs the same way. */
-export interface CurrentStretch {
+interface CurrentStretch {
   name: string | null;
   startKm: number;
   endKm: number;

@@ -2,7 +2,7 @@ import type { RouteResponse, RouteSegment } from '../route';
 import { getTravelMin, LOCK_DURATION_MIN } from '../timing';
 
 /** The first four add up to the route's duration. */
-export interface DurationBreakdown {
+interface DurationBreakdown {
   /** The whole distance at cruise speed in still water. */
   cruisingMin: number;
   speedLimitMin: number;

@@ -19,7 +19,7 @@ const POINTS_OF_SAIL = [
 
 export type PointOfSail = (typeof POINTS_OF_SAIL)[number]['name'] | 'run' | 'tooCalm';
 
-export interface SailingLeg extends Pick<Maneuver, 'position' | 'distanceKm' | 'lengthKm' | 'courseDeg'> {
+interface SailingLeg extends Pick<Maneuver, 'position' | 'distanceKm' | 'lengthKm' | 'courseDeg'> {
   /** Null when the wind is unknown. */
   pointOfSail: PointOfSail | null;
 }

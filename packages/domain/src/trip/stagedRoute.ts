@@ -7,7 +7,7 @@ export interface Trip extends RetimedRoute {
   stages: DayStage[];
 }
 
-export type StageSettings = Omit<DayStageOptions, 'departureMs'>;
+type StageSettings = Omit<DayStageOptions, 'departureMs'>;
 
 /** Returns a function that times `route` for a departure, in day stages when `stageSettings` is given. */
 export function createTripTimer(
