@@ -11,7 +11,7 @@ const ACTION_TIMEOUT_MS = 90_000;
 /** The browser logs every failed request, and scenes make requests fail on purpose. */
 const FAILED_REQUEST_PATTERN = /^Failed to load resource/;
 
-export interface SceneRunOptions {
+interface SceneRunOptions {
   browser: Browser;
   previewUrl: string;
   outputDirectory: string;

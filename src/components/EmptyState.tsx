@@ -34,7 +34,7 @@ export function EmptyState({ title, message, icon, illustration, action }: Empty
           </Text>
         )}
       </Column>
-      {action && <Button {...action} />}
+      {action && <Button {...action} style={styles.action} />}
     </Column>
   );
 }
@@ -67,5 +67,6 @@ export function ErrorState({ title, error, onRetry, isRetrying }: ErrorStateProp
 
 const useStyles = createStyles(({ spacing }) => ({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xl },
+  action: { minWidth: 160 },
   texts: { maxWidth: 360, width: '100%' },
 }));

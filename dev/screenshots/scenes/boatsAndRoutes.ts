@@ -26,16 +26,15 @@ export const scenes: Scene[] = [
   {
     name: 'lists-unreachable',
     async run(app) {
-      // Leaves the queries for the routes and boats unanswered, so that they run into the app's timeout.
-      await app.page.route(/:runQuery/, () => undefined);
+      // Leaves the query for the routes unanswered, so that it runs into the app's timeout.
+      await app.page.route(/:runQuery/, route =>
+        route.request().postData()?.includes('"routes"') ? undefined : route.continue(),
+      );
       await app.page.evaluate(() => window.preview.accounts.signIn({}));
       await app.openTab('routes');
       await app.capture('routes-loading');
       await app.waitForText(app.t('routes.loadFailed'));
       await app.capture('routes-error');
-      await openMenuRow(app, app.t('boats.title'));
-      await app.waitForText(app.t('boats.loadFailed'));
-      await app.capture('boats-error');
     },
   },
   {

@@ -87,6 +87,26 @@ export const RouteStructureMarkers = memo(function RouteStructureMarkers({
   const candidates = useMemo(() => listCandidates(response), [response]);
   const labelPlacement = useMemo(() => getLabelPlacement(candidates), [candidates]);
 
+  function renderLabel(
+    { key, position }: Exclude<Candidate, { kind: 'stop' }>,
+    zIndex: number,
+    name: string,
+    symbol: ReactElement,
+  ): ReactElement {
+    return (
+      <LabelMarker
+        key={key}
+        position={position}
+        placement={labelPlacement}
+        offset={LABEL_OFFSET}
+        zIndex={zIndex}
+        accessibilityLabel={name}
+      >
+        {symbol}
+      </LabelMarker>
+    );
+  }
+
   function renderMarker(candidate: Candidate): ReactElement | null {
     if (candidate.kind === 'stop') {
       return null;
@@ -99,33 +119,17 @@ export const RouteStructureMarkers = memo(function RouteStructureMarkers({
           ? undefined
           : format.formatLimit(warning.available).text;
       const { title } = describeWarning(t, format, warning, getStructureKind(response, warning));
-      return (
-        <LabelMarker
-          key={key}
-          position={position}
-          placement={labelPlacement}
-          offset={LABEL_OFFSET}
-          zIndex={MAP_Z_INDEX.alert}
-          accessibilityLabel={title}
-        >
-          <ObstacleSymbol label={limit} />
-        </LabelMarker>
-      );
+      return renderLabel(candidate, MAP_Z_INDEX.alert, title, <ObstacleSymbol label={limit} />);
     }
     const { kind, structure } = candidate;
     const name = getFindingName(t, structure.name, structure.kind);
     if (kind === 'lowest') {
-      return (
-        <LabelMarker
-          key={key}
-          position={position}
-          placement={labelPlacement}
-          offset={LABEL_OFFSET}
-          zIndex={MAP_Z_INDEX.marker}
-          accessibilityLabel={name}
-        >
-          <StructureSymbol kind={structure.kind} label={format.formatLimit(structure.clearanceM ?? 0).text} />
-        </LabelMarker>
+      const clearance = format.formatLimit(structure.clearanceM ?? 0).text;
+      return renderLabel(
+        candidate,
+        MAP_Z_INDEX.marker,
+        name,
+        <StructureSymbol kind={structure.kind} label={clearance} />,
       );
     }
     return (

@@ -1,4 +1,4 @@
-import { decodePolyline } from '@keelway/domain/geo';
+import { getRouteLine } from '@keelway/domain/geo';
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,7 +24,10 @@ export function NewsScreen(): ReactElement {
   const query = useNewsList();
   const refreshProps = usePullToRefresh(query.refetch);
   const encodedGeometry = usePlannedRouteStore(({ route }) => route?.response.encodedGeometry ?? '');
-  const isOnPlannedRoute = useMemo(() => createRouteProximityTest(decodePolyline(encodedGeometry)), [encodedGeometry]);
+  const isOnPlannedRoute = useMemo(
+    () => createRouteProximityTest(getRouteLine(encodedGeometry).points),
+    [encodedGeometry],
+  );
   const items = listNewsItems(query.data?.pages.flatMap(page => page.notices) ?? [], nowMs);
   const refetch = (): void => void query.refetch();
 

@@ -13,7 +13,7 @@ import { useEndpointQuery } from '../../hooks/queries/useEndpointQuery';
 
 const TYPING_DELAY_MS = 250;
 
-export type PlaceSearch =
+type PlaceSearch =
   | { status: 'idle' | 'loading' }
   | { status: 'error'; error: Error; retry: () => void }
   /** `isCurrent` is false while the places belong to an earlier query. */

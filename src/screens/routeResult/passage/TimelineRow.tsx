@@ -41,7 +41,7 @@ export function TimelineRow({
         <Column style={styles.times}>
           {time && !time.isDepartureDay && (
             <Text variant="caption" color="textSecondary">
-              {time.weekday}
+              {time.day}
             </Text>
           )}
           {time && (

@@ -1,5 +1,4 @@
 import type { LatLng } from '@keelway/domain/geo';
-import { getRouteUtcOffsetMin } from '@keelway/domain/timing';
 import type { DayStage, StageEnd } from '@keelway/domain/trip';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -47,7 +46,7 @@ export function DayStages({ planning, onShowPosition }: DayStagesProps): ReactEl
     const { startKm, end, departureMs, arrivalMs, lockCount } = stage;
     const departure = getRouteTime(startKm, departureMs);
     const arrival = getRouteTime(end.distanceKm, arrivalMs);
-    const date = format.formatDate(departureMs, getRouteUtcOffsetMin(trip.route, startKm, departureMs));
+
     const arrivalTime = formatArrival(departure, arrival);
     return (
       <Column key={index}>
@@ -56,7 +55,7 @@ export function DayStages({ planning, onShowPosition }: DayStagesProps): ReactEl
           leading={renderSymbol(end)}
           title={t('trip.stages.day', { number: index + 1, name: getStageEndName(t, format, end) })}
           subtitle={[
-            `${departure.weekday} ${date} · ${departure.time}–${arrivalTime}`,
+            `${departure.weekday} ${departure.date} · ${departure.time}–${arrivalTime}`,
             `${format.formatDistance(end.distanceKm - startKm).text} · ${t('trip.breakdown.locks', { count: lockCount })}`,
           ].join('\n')}
           onPress={() => onShowPosition(end.position)}
