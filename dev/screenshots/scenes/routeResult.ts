@@ -6,6 +6,8 @@ import type { Scene } from '../scene';
 const { luebeckToBerkenthin, rendsburgToFriedrichstadt, upTheSchwentine, kielToRendsburg } = SAMPLE_TRIPS;
 const MARSTAL = { lat: 54.858, lon: 10.53 };
 const CUXHAVEN = { lat: 53.8745, lon: 8.708 };
+/** The dev feed has no waves for the Mediterranean. */
+const PALMA_BAY = { start: { lat: 39.54, lon: 2.66 }, end: { lat: 39.44, lon: 2.7 } };
 
 export const scenes: Scene[] = [
   {
@@ -56,6 +58,17 @@ export const scenes: Scene[] = [
       await app.capture('result-sailing');
       await app.choose(app.t('trip.tabs.schedule'));
       await app.capture('result-schedule-free');
+    },
+  },
+  {
+    name: 'result-waves-unknown',
+    async run(app) {
+      await planRoute(app, PALMA_BAY.start, PALMA_BAY.end);
+      await app.expandSheet();
+      await app.choose(app.t('trip.tabs.wind'));
+      await app.waitForText(app.t('trip.wind.wavesUnknown'));
+      await app.scrollToText(app.t('trip.wind.title'));
+      await app.capture('result-waves-unknown');
     },
   },
   {
