@@ -14,8 +14,9 @@ import { createDocumentId } from '../../src/services/account/firestoreRequest';
 import { type ApiClient, createApiClient } from '../../src/services/apiClient';
 import { createIdTokenSource } from '../../src/services/idToken';
 import { useAccountCopyStore } from '../../src/stores/accountStore';
+import type { BackendAddresses } from '../backend/addresses';
 import { createFakeConnectivity } from '../fakes/connectivity';
-import { connectEmulators, type EmulatorAddresses } from '../fakes/emulatorBackend';
+import { connectEmulators } from '../fakes/emulatorBackend';
 import type { FakeReceipt } from './fakeReceipt';
 
 const PREMIUM_DURATION_MS = 365 * MS_PER_DAY;
@@ -58,7 +59,7 @@ async function saveDevRoute(
 
 /** Registers a new account on the emulators, as another device would, and fills it through the app's own requests. */
 export async function createDevAccount(
-  addresses: EmulatorAddresses,
+  addresses: BackendAddresses,
   options: DevAccountOptions = {},
 ): Promise<DevAccount> {
   const credentials = {

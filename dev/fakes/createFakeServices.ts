@@ -3,13 +3,14 @@ import type { Persistence } from 'firebase/auth';
 import type { AppServices, DeviceLocale } from '../../src/services/AppServices';
 import { createBackend } from '../../src/services/backend';
 import type { MapComponents } from '../../src/services/map';
+import type { BackendAddresses } from '../backend/addresses';
 import { createFakeBilling, type FakeBilling } from './billing';
 import { createFakeClipboard, type FakeClipboard } from './clipboard';
 import { createFakeClock, type FakeClock } from './clock';
 import { createFakeConnectivity, type FakeConnectivity } from './connectivity';
 import { createFakeCrashReporter, type FakeCrashReporter } from './crashReporter';
 import { FakeDateTimePicker } from './DateTimePicker';
-import { connectEmulators, type EmulatorAddresses, getEmulatorBackendConfig } from './emulatorBackend';
+import { connectEmulators, getEmulatorBackendConfig } from './emulatorBackend';
 import { createFakeFiles, type FakeFiles } from './files';
 import { createFakeHaptics, type FakeHaptics } from './haptics';
 import { createFakeKeepAwake, type FakeKeepAwake } from './keepAwake';
@@ -32,7 +33,7 @@ export interface FakeServices extends AppServices {
 }
 
 interface FakeServicesOptions {
-  addresses: EmulatorAddresses;
+  addresses: BackendAddresses;
   authPersistence: Persistence;
   locale: DeviceLocale;
   map: MapComponents;

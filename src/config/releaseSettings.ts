@@ -10,7 +10,7 @@ const releaseSettingsSchema = z.object({
   FUNCTIONS_URL: httpsUrlSchema.transform(url => url.replace(/\/+$/, '')),
   SENTRY_DSN: httpsUrlSchema,
 });
-export type ReleaseSettings = z.output<typeof releaseSettingsSchema>;
+type ReleaseSettings = z.output<typeof releaseSettingsSchema>;
 
 /** Throws an error that names every missing or invalid setting. */
 export function parseReleaseSettings(values: Record<string, string | undefined>): ReleaseSettings {

@@ -12,7 +12,7 @@ function setPermission(permission: LocationPermission): void {
 }
 
 interface LocationAccess {
-  /** Null until the system has answered. */
+  /** Null until it has been read. */
   permission: LocationPermission | null;
   /** Asks for the permission where the system allows it, and resolves to whether it is granted. */
   requestAccess(): Promise<boolean>;
@@ -34,9 +34,9 @@ export function useLocationPermission(): LocationAccess {
   return {
     permission,
     async requestAccess() {
-      const answer = await location.requestPermission();
-      setPermission(answer);
-      return answer === 'granted';
+      const newPermission = await location.requestPermission();
+      setPermission(newPermission);
+      return newPermission === 'granted';
     },
   };
 }

@@ -14,7 +14,7 @@ export class BillingError extends Error {
   readonly failure: BillingFailure;
 
   constructor(failure: BillingFailure) {
-    super(`The store answered ${failure}`);
+    super(`The store request failed: ${failure}`);
     this.name = 'BillingError';
     this.failure = failure;
   }

@@ -35,7 +35,7 @@ async function storePack(files: FileService, pack: OfflinePack, nowMs: number): 
     await files.writeText(fileName, text);
   } catch (error) {
     await files.deleteFile(fileName);
-    // iOS reports every failed write as ENOENT, so the free space tells the cause.
+    // iOS reports every failed write as ENOENT, so the free space determines the cause.
     throw (await files.getFreeBytes()) < text.length ? new DiskFullError(text.length) : error;
   }
   const checksum = await files.getChecksum(fileName);

@@ -12,7 +12,7 @@ const settingsSchema = z.object({
   safetyAckVersion: z.string().nullable(),
   presetBoatType: z.enum(BOAT_TYPES),
 });
-export type Settings = z.infer<typeof settingsSchema>;
+type Settings = z.infer<typeof settingsSchema>;
 
 export const useSettingsStore = createPersistedStore<Settings>({
   name: 'settings',

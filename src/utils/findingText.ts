@@ -1,3 +1,4 @@
+import { METERS_PER_KM } from '@keelway/domain/geo';
 import type { DataGap, StructureKind, Warning } from '@keelway/domain/route';
 import type { TFunction } from 'i18next';
 
@@ -52,7 +53,7 @@ export function describeDataGaps(t: TFunction, format: QuantityFormat, gaps: rea
   return {
     title: t(`findings.gaps.${kind}.title`, {
       count: gaps.length,
-      length: format.formatShortDistance(lengthKm * 1000).text,
+      length: format.formatShortDistance(lengthKm * METERS_PER_KM).text,
     }),
     message: t(`findings.gaps.${kind}.message`),
   };

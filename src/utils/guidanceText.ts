@@ -31,7 +31,7 @@ export function describeManeuver(t: TFunction, format: Format, maneuver: Maneuve
   return isNameUseful ? `${instruction}, ${name}` : instruction;
 }
 
-export interface RouteTime {
+interface RouteTime {
   time: string;
   /** Set when the time is a day or more ahead, where the time of day alone would mislead. */
   weekday?: string;

@@ -5,7 +5,7 @@ import { getWorldSize, growBounds } from './mapCamera';
 
 export interface MarkerCandidate {
   position: LatLng;
-  /** No later candidate is placed within the sum of the two radii, in points. */
+  /** No later candidate is kept within the sum of the two radii, in points. */
   radius: number;
 }
 
@@ -17,20 +17,20 @@ export function thinMarkers<Candidate extends MarkerCandidate>(
 ): Candidate[] {
   const bounds = growBounds(viewport.bounds, 0.5);
   const worldSize = getWorldSize(viewport.zoom);
-  const placed: { candidate: Candidate; point: MercatorPoint }[] = [];
+  const keptMarkers: { candidate: Candidate; point: MercatorPoint }[] = [];
   for (const candidate of candidates) {
-    if (placed.length === maxCount || !isWithinBounds(candidate.position, bounds)) {
+    if (keptMarkers.length === maxCount || !isWithinBounds(candidate.position, bounds)) {
       continue;
     }
     const point = projectToMercator(candidate.position);
-    const isOverlapping = placed.some(
+    const isOverlapping = keptMarkers.some(
       other =>
         Math.hypot(other.point.x - point.x, other.point.y - point.y) * worldSize <
         other.candidate.radius + candidate.radius,
     );
     if (!isOverlapping) {
-      placed.push({ candidate, point });
+      keptMarkers.push({ candidate, point });
     }
   }
-  return placed.map(({ candidate }) => candidate);
+  return keptMarkers.map(({ candidate }) => candidate);
 }

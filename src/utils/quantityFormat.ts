@@ -1,10 +1,13 @@
-import type { LatLng } from '@keelway/domain/geo';
+import { type LatLng, METERS_PER_KM } from '@keelway/domain/geo';
 import type { TFunction } from 'i18next';
 
 import { getDistanceUnits, METERS_PER_FOOT, type RoundingDirection, roundTowards, type UnitPreferences } from './units';
 
 const NO_BREAK_SPACE = '\u00a0';
-const SHORT_DISTANCE_LIMIT_KM = 0.3;
+/** Shorter distances are shown in metres or feet. 995 m would round to 1,000 m. */
+const SHORT_DISTANCE_LIMITS_M = { km: 995, mi: 300, nm: 300 };
+/** Longer distances are shown without a decimal. */
+const MAX_FRACTIONAL_DISTANCE = 1000;
 const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
 
 export interface Quantity {
@@ -53,7 +56,10 @@ export function createQuantityFormat(t: TFunction, language: string, preferences
 
   function formatDistance(distanceKm: number): Quantity {
     const distance = distanceKm / kmPerUnit;
-    return createQuantity(formatNumber(distance, distance < 1000 ? 1 : 0), t(`units.${distanceUnit}`));
+    return createQuantity(
+      formatNumber(distance, distance < MAX_FRACTIONAL_DISTANCE ? 1 : 0),
+      t(`units.${distanceUnit}`),
+    );
   }
 
   function formatLength(lengthM: number, direction: RoundingDirection): Quantity {
@@ -75,8 +81,8 @@ export function createQuantityFormat(t: TFunction, language: string, preferences
     formatNumber,
     formatDistance,
     formatShortDistance(distanceM) {
-      if (distanceM >= (distanceUnit === 'km' ? 995 : SHORT_DISTANCE_LIMIT_KM * 1000)) {
-        return formatDistance(distanceM / 1000);
+      if (distanceM >= SHORT_DISTANCE_LIMITS_M[distanceUnit]) {
+        return formatDistance(distanceM / METERS_PER_KM);
       }
       const length = isImperial ? distanceM / METERS_PER_FOOT : distanceM;
       return createQuantity(formatNumber(Math.round(length / 10) * 10), t(isImperial ? 'units.ft' : 'units.m'));

@@ -14,7 +14,7 @@ const MAX_RANGE_COUNT_PER_STYLE = 40;
 
 export type LineStyle = 'waterway' | 'openWater' | 'blocked' | 'traveled';
 
-export interface LinePiece {
+interface LinePiece {
   style: LineStyle;
   points: LatLng[];
 }
@@ -24,7 +24,7 @@ interface Range {
   endM: number;
 }
 
-export interface RouteLineModel {
+interface RouteLineModel {
   points: LatLng[];
   /** `metersPerPoint` sets the length over which a blocking structure is marked. The line up to `traveledM` is behind the boat. */
   getPieces(

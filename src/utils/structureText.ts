@@ -10,7 +10,7 @@ import { getFindingName } from './findingText';
 import { formatRouteTime } from './guidanceText';
 import { formatVhfChannels } from './placeLabels';
 
-export interface StructureText {
+interface StructureText {
   name: string;
   /** How the boat gets through, its spare height, the hours and the VHF channel. */
   details: string;

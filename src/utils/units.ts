@@ -1,13 +1,13 @@
 export const METERS_PER_FOOT = 0.3048;
-export const KM_PER_MILE = 1.609344;
-export const KM_PER_NAUTICAL_MILE = 1.852;
+const KM_PER_MILE = 1.609344;
+const KM_PER_NAUTICAL_MILE = 1.852;
 
 export interface UnitPreferences {
   units: 'metric' | 'imperial';
   prefersNauticalUnits: boolean;
 }
 
-export interface DistanceUnits {
+interface DistanceUnits {
   distanceUnit: 'km' | 'mi' | 'nm';
   speedUnit: 'kmh' | 'mph' | 'kn';
   /** Kilometres in one `distanceUnit`, which is also km/h in one `speedUnit`. */

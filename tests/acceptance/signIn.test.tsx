@@ -94,7 +94,7 @@ describe('signing in', () => {
     expect(oobCodes).toContainEqual(expect.objectContaining({ email, requestType: 'PASSWORD_RESET' }));
   });
 
-  test('offline, sign-in is unavailable and a guest can go on', async () => {
+  test('offline, sign-in is unavailable and a guest can continue', async () => {
     const services = await launchToSignIn();
 
     services.connectivity.setOnline(false);

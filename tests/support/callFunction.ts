@@ -24,7 +24,7 @@ export async function callFunction<T extends Endpoint>(
 ): Promise<ResponseOf<T>> {
   const response = await postCallable(endpoint.name, data, user);
   if (!response.headers.get('Content-Type')?.includes('json')) {
-    throw new Error(`${endpoint.name} answered ${response.status}: ${await response.text()}`);
+    throw new Error(`${endpoint.name} responded with ${response.status}: ${await response.text()}`);
   }
   const { result, error } = (await response.json()) as {
     result?: unknown;

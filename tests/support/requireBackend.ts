@@ -4,6 +4,6 @@ import { getBackendAddresses } from '../../dev/backend/addresses';
 export default async function requireBackend() {
   const { authUrl } = getBackendAddresses('test');
   await fetch(authUrl).catch(() => {
-    throw new Error(`No test backend answers at ${authUrl}. Use "npm test", or start "npm run test:backend" first.`);
+    throw new Error(`No test backend responds at ${authUrl}. Use "npm test", or start "npm run test:backend" first.`);
   });
 }

@@ -23,7 +23,7 @@ export async function requestIdToken(
     body: JSON.stringify({ ...credentials, returnSecureToken: true }),
   });
   if (!response.ok) {
-    throw new Error(`The Auth emulator answered ${method} with ${response.status}: ${await response.text()}`);
+    throw new Error(`The Auth emulator responded to ${method} with ${response.status}: ${await response.text()}`);
   }
   const { localId, idToken } = (await response.json()) as { localId: string; idToken: string };
   return { uid: localId, idToken };

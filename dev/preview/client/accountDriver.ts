@@ -7,7 +7,7 @@ import {
   hasAccountData,
   signInDevAccount,
 } from '../../accounts/createDevAccount';
-import type { EmulatorAddresses } from '../../fakes/emulatorBackend';
+import type { BackendAddresses } from '../../backend/addresses';
 
 export interface AccountDriver {
   /** Signs in to a new account. */
@@ -15,7 +15,7 @@ export interface AccountDriver {
   hasData(): boolean;
 }
 
-export function createAccountDriver(addresses: EmulatorAddresses, auth: Auth): AccountDriver {
+export function createAccountDriver(addresses: BackendAddresses, auth: Auth): AccountDriver {
   return {
     async signIn(options) {
       const account = await createDevAccount(addresses, options);

@@ -3,10 +3,10 @@ import 'maplibre-gl/dist/maplibre-gl.css';
 import { createRoot } from 'react-dom/client';
 
 import { App } from '../../../App';
+import type { BackendAddresses } from '../../backend/addresses';
 import { DevControls } from '../../controls/DevControls';
 import { addTripSimulation, useSimulationStore } from '../../controls/tripSimulator';
 import { createFakeServices, type FakeServices } from '../../fakes/createFakeServices';
-import type { EmulatorAddresses } from '../../fakes/emulatorBackend';
 import { type AccountDriver, createAccountDriver } from './accountDriver';
 import { type BoatDriver, createBoatDriver } from './boatDriver';
 import { emulateFontScale } from './fontScale';
@@ -15,7 +15,7 @@ import { type MapDriver, mapDriver } from './map/mapDriver';
 import './preview.css';
 
 /** Defined by `startPreview`. */
-declare const EMULATOR_ADDRESSES: EmulatorAddresses;
+declare const EMULATOR_ADDRESSES: BackendAddresses;
 
 declare global {
   interface Window {

@@ -13,7 +13,7 @@ import { useAccountClient } from './useAccountData';
 /** A very long route is several megabytes, sent over a mobile connection. */
 const SAVE_TIMEOUT_MS = 90_000;
 
-/** Every attempt to save one route uses one id, so a retry after a lost answer does not save it twice. */
+/** Every attempt to save one route uses one id, so a retry after a lost response does not save it twice. */
 const requestIdByRoute = new WeakMap<PlannedRoute, string>();
 
 interface SaveOptions {

@@ -12,7 +12,7 @@ export interface AreaRequest {
   types: PoiType[];
 }
 
-export interface CachedArea {
+interface CachedArea {
   data: AreaPois;
   dataUpdatedAt: number;
 }
@@ -35,7 +35,7 @@ function containsBounds(outer: Bounds, { west, south, east, north }: Bounds): bo
   return isWithinBounds({ lat: south, lon: west }, outer) && isWithinBounds({ lat: north, lon: east }, outer);
 }
 
-/** Answers `request` from the most detailed cached response that covers its bounds and types; null if none does. */
+/** Serves `request` from the most detailed cached response that covers its bounds and types; null if none does. */
 export function findCoveringArea(queryClient: QueryClient, { bounds, types }: AreaRequest): CachedArea | null {
   const entry = listCacheEntries(queryClient)
     .filter(

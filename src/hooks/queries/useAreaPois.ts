@@ -13,7 +13,7 @@ import { type AreaRequest, findCoveringArea, pruneCachedAreas } from './areaPoiC
 const TILE_ZOOM_OFFSET = 2;
 const RETRY_INTERVAL_MS = 15 * MS_PER_SECOND;
 
-export interface AreaPoisResult {
+interface AreaPoisResult {
   /** Undefined when no part of the viewport has data. */
   data: AreaPois | undefined;
   /** When the oldest part of `data` was fetched. */

@@ -11,7 +11,7 @@ import {
 import { PERSISTED_QUERY_OPTIONS } from '../../services/queryPersistence';
 import { useServices } from '../../services/ServicesContext';
 
-/** A cached copy for a position this close stands in when a read fails. */
+/** A cached copy for a position this close is the fallback when a read fails. */
 const MAX_FALLBACK_DISTANCE_M = 10_000;
 
 export type PositionQuery<Data> = Pick<

@@ -2,8 +2,8 @@ import { MS_PER_DAY, MS_PER_HOUR } from '@keelway/domain/time';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { createFakeFiles } from '../../../dev/fakes/files';
-import { loadPersistedStores } from '../../stores/persistedStore';
 import { getPackRecord } from '../../stores/offlinePackStore';
+import { loadPersistedStores } from '../../stores/persistedStore';
 import { endTrip, getTrip } from '../../stores/tripStore';
 import { checkPacks, readPack } from '../offlinePacks';
 import { resumeStoredTrip } from '../trip/tripStorage';

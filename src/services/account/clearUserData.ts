@@ -8,7 +8,7 @@ import type { AppServices } from '../AppServices';
 import { checkPacks } from '../offlinePacks';
 import { ACCOUNT_QUERY_KEY } from './AccountClient';
 
-/** Removes from the device whatever belongs to the account that has signed out, or tells where its user has been. */
+/** Removes from the device whatever belongs to the account that has signed out, or reveals where its user has been. */
 export async function clearUserData(
   { files, sharing }: Pick<AppServices, 'files' | 'sharing'>,
   queryClient: QueryClient,

@@ -11,7 +11,7 @@ import { getTrip, type Recalculation, updateTrip } from '../../stores/tripStore'
 import type { TripAlerts, TripDependencies } from './tripAlerts';
 
 /**
- * Asks for a route from the boat through the unvisited stops. Guidance stays on the current route unless the answer is
+ * Requests a route from the boat through the unvisited stops. Guidance keeps the current route unless the response is
  * a route that the boat can take.
  */
 export async function recalculateTrip(
@@ -29,7 +29,7 @@ export async function recalculateTrip(
     updateTrip({ recalculation: { status: 'pending' } });
   }
 
-  // Every failure has the same remedy: guidance asks again while the boat stays off route.
+  // Every failure is handled alike: guidance retries while the boat stays off route.
   const request = createRecalculationRequest(route, nextStopIndex, fix.position, plan.boat);
   const response = await backend.api.call(routeEndpoint, request).catch(() => null);
 
@@ -59,8 +59,8 @@ export async function recalculateTrip(
 
   const recalculation: Recalculation = response ? { status: 'blocked', response } : { status: 'failed' };
   updateTrip({ recalculation });
-  const isNews = recalculation.status !== trip.recalculation.status;
-  if (isNews && (recalculation.status === 'blocked' || !isSilent)) {
+  const hasStatusChanged = recalculation.status !== trip.recalculation.status;
+  if (hasStatusChanged && (recalculation.status === 'blocked' || !isSilent)) {
     alerts.announceKeptRoute({ ...trip, recalculation });
   }
 }

@@ -39,7 +39,7 @@ export function runTrip(dependencies: TripDependencies): () => void {
   /** Updates what is too costly to update for every fix: the stored trip and the notifications. */
   function refreshTrip(trip: Trip, nowMs: number): void {
     lastRefresh = { timeMs: nowMs, trip };
-    // On a full disk the trip goes on; it only cannot resume.
+    // On a full disk the trip continues; it only cannot resume.
     saveTrip(nowMs).catch(() => undefined);
     alerts.showStatus(trip);
     if (Math.abs(nowMs - watchdogResetAtMs) >= WATCHDOG_RESET_INTERVAL_MS) {

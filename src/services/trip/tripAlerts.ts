@@ -12,7 +12,7 @@ import { describeStructure } from '../../utils/structureText';
 import type { AppServices } from '../AppServices';
 import type { HapticIntent } from '../haptics';
 
-/** How long after its last sign of life the system reports that guidance has stopped. */
+/** How long after the last `resetWatchdog` the system reports that guidance has stopped. */
 const WATCHDOG_DELAY_MS = 3 * MS_PER_MINUTE;
 
 export interface TripDependencies {

@@ -2,9 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { useAccountCopyStore, useSessionStore } from '../accountStore';
 import { useAisLayerStore } from '../aisLayerStore';
-import { loadPersistedStores } from '../persistedStore';
 import { useMapCameraStore } from '../mapCameraStore';
 import { useMapLayerStore } from '../mapLayerStore';
+import { loadPersistedStores } from '../persistedStore';
 import { useRecentPlaceStore } from '../recentPlaceStore';
 import { useSettingsStore } from '../settingsStore';
 import { useTripSettingsStore } from '../tripStore';

@@ -6,6 +6,8 @@ import {
   hasAccountData,
   signInDevAccount,
 } from '../../../dev/accounts/createDevAccount';
+import { SAFETY_ACK_VERSION } from '../../../src/config/versions';
+import { useAccountCopyStore } from '../../../src/stores/accountStore';
 import { pressButton } from './actions';
 import { openMenuRow, typeText } from './forms';
 import { addresses, launchToMap } from './launchApp';
@@ -23,6 +25,8 @@ export async function launchSignedIn(accountOptions: DevAccountOptions = {}, lau
     },
   });
   await waitFor(() => expect(hasAccountData()).toBe(true));
+  // This write would otherwise overlap with the test's own requests.
+  await waitFor(() => expect(useAccountCopyStore.getState().data.profile.safetyAckVersion).toBe(SAFETY_ACK_VERSION));
   return { services, account };
 }
 

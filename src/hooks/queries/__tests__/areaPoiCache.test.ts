@@ -25,7 +25,7 @@ describe('findCoveringArea', () => {
     { pois: [MARINA, LOCK, DISTANT_LOCK], clusters: [CLUSTER] },
   ]);
 
-  it('answers a closer zoom from the area around it, with its age', () => {
+  it('serves a closer zoom from the area around it, with its age', () => {
     expect(findCoveringArea(queryClient, createRequest(NARROW_BOUNDS, 10))).toEqual({
       data: { pois: [MARINA, LOCK], clusters: [CLUSTER] },
       dataUpdatedAt: 1,
@@ -39,11 +39,11 @@ describe('findCoveringArea', () => {
     });
   });
 
-  it('has no answer for a type that was not cached', () => {
+  it('has no result for a type that was not cached', () => {
     expect(findCoveringArea(queryClient, createRequest(NARROW_BOUNDS, 10, ['fuel']))).toBeNull();
   });
 
-  it('has no answer outside the cached area', () => {
+  it('has no result outside the cached area', () => {
     expect(findCoveringArea(queryClient, createRequest({ ...WIDE_BOUNDS, east: 13 }, 9))).toBeNull();
   });
 });

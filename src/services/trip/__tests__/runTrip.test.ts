@@ -58,7 +58,7 @@ async function launchTrip(routeOptions = {}, boat = PRESET_BOATS.motor) {
   stopTrip = runTrip({ services, t, format });
   await jest.advanceTimersByTimeAsync(0);
 
-  async function stayAt(eastM: number, northM: number, durationSec = 0) {
+  async function holdPosition(eastM: number, northM: number, durationSec = 0) {
     for (let second = 0; second <= durationSec; second += 1) {
       services.location.emitFix(getPosition(eastM, northM));
       await jest.advanceTimersByTimeAsync(1000);
@@ -66,7 +66,7 @@ async function launchTrip(routeOptions = {}, boat = PRESET_BOATS.motor) {
   }
   const getAlerts = () =>
     services.notifications.shownAlerts.map(({ title, body }) => `${title}: ${body}`.replaceAll('\u00a0', ' '));
-  return { ...services, callApi, response, stayAt, getAlerts };
+  return { ...services, callApi, response, holdPosition, getAlerts };
 }
 
 beforeEach(() => {
@@ -84,101 +84,104 @@ describe('a structure', () => {
   const structures = [{ name: 'Mill Bridge', distanceKm: 2, clearanceM: 4, vhf: '18' }];
 
   it('gives one notification', async () => {
-    const { stayAt, getAlerts } = await launchTrip({ structures });
-    await stayAt(1600, 0, 30);
+    const { holdPosition, getAlerts } = await launchTrip({ structures });
+    await holdPosition(1600, 0, 30);
     expect(getAlerts()).toEqual(['Mill Bridge in 400 m: 1.2 m to spare · VHF 18']);
   });
 
   it('gives one haptic signal', async () => {
-    const { stayAt, haptics } = await launchTrip({ structures });
-    await stayAt(1600, 0, 30);
+    const { holdPosition, haptics } = await launchTrip({ structures });
+    await holdPosition(1600, 0, 30);
     expect(haptics.playedIntents).toEqual(['warning']);
   });
 
   it('of unknown height is not announced as safe', async () => {
-    const { stayAt, getAlerts } = await launchTrip({
+    const { holdPosition, getAlerts } = await launchTrip({
       structures: [{ distanceKm: 2, clearanceM: null, fit: 'unverified' }],
     });
-    await stayAt(1600, 0);
+    await holdPosition(1600, 0);
     expect(getAlerts()).toEqual(['Bridge in 400 m: Height unknown']);
   });
 
   it('is announced without sound when muted', async () => {
     useTripSettingsStore.setState({ isMuted: true });
-    const { stayAt, notifications } = await launchTrip({ structures });
-    await stayAt(1600, 0);
+    const { holdPosition, notifications } = await launchTrip({ structures });
+    await holdPosition(1600, 0);
     expect(notifications.shownAlerts).toMatchObject([{ isMuted: true }]);
   });
 });
 
 describe('recalculation', () => {
   it('asks for the unvisited via points', async () => {
-    const { stayAt, callApi } = await launchTrip({ viaIndexes: [1] });
-    await stayAt(1000, 200, 20);
+    const { holdPosition, callApi } = await launchTrip({ viaIndexes: [1] });
+    await holdPosition(1000, 200, 20);
     expect(callApi.mock.lastCall[1].vias).toEqual([LINE[1]]);
   });
 
   it('leaves out a skipped via point', async () => {
-    const { stayAt, callApi } = await launchTrip({ viaIndexes: [1] });
-    await stayAt(1000, 200, 10);
+    const { holdPosition, callApi } = await launchTrip({ viaIndexes: [1] });
+    await holdPosition(1000, 200, 10);
     updateTrip({ guidance: skipNextVia(getTrip().guidance) });
-    await stayAt(1000, 200, 10);
+    await holdPosition(1000, 200, 10);
     expect(callApi.mock.lastCall[1].vias).toEqual([]);
   });
 
   it('does not switch to a blocked route', async () => {
-    const { stayAt, callApi, response } = await launchTrip();
+    const { holdPosition, callApi, response } = await launchTrip();
     callApi.mockResolvedValue(BLOCKED_DETOUR);
-    await stayAt(1000, 200, 25);
+    await holdPosition(1000, 200, 25);
     expect(getTrip().route.response).toBe(response);
   });
 
   it('says once why no passable route exists', async () => {
-    const { stayAt, callApi, getAlerts } = await launchTrip();
+    const { holdPosition, callApi, getAlerts } = await launchTrip();
     callApi.mockResolvedValue(BLOCKED_DETOUR);
-    await stayAt(1000, 200, 90);
+    await holdPosition(1000, 200, 90);
     expect(getAlerts()).toEqual(['No passable route from here: Mill Bridge is too low. Your route has not changed.']);
   });
 
   it('succeeds after a failed request', async () => {
-    const { stayAt, callApi } = await launchTrip();
+    const { holdPosition, callApi } = await launchTrip();
     callApi.mockRejectedValueOnce(new ApiError('TIMEOUT', 'No response'));
-    await stayAt(1000, 200, 55);
+    await holdPosition(1000, 200, 55);
     expect(getTrip().route.response).toBe(DETOUR);
   });
 
-  it('ignores an answer that arrives after the boat has rejoined the route', async () => {
-    const { stayAt, callApi, response } = await launchTrip();
+  it('ignores a response that arrives after the boat has rejoined the route', async () => {
+    const { holdPosition, callApi, response } = await launchTrip();
     callApi.mockImplementation(() => new Promise(resolve => setTimeout(() => resolve(DETOUR), 5000)));
-    await stayAt(1000, 200, 20);
-    await stayAt(1000, 0, 10);
+    await holdPosition(1000, 200, 20);
+    await holdPosition(1000, 0, 10);
     expect(getTrip().route.response).toBe(response);
   });
 
   it('is silent for a sailboat on open water', async () => {
-    const { stayAt, getAlerts, haptics } = await launchTrip({ segment: { kind: 'openWater' } }, PRESET_BOATS.sail);
-    await stayAt(1000, 200, 25);
+    const { holdPosition, getAlerts, haptics } = await launchTrip(
+      { segment: { kind: 'openWater' } },
+      PRESET_BOATS.sail,
+    );
+    await holdPosition(1000, 200, 25);
     expect(getTrip().route.response).toBe(DETOUR);
     expect([...getAlerts(), ...haptics.playedIntents]).toEqual([]);
   });
 });
 
 it('reports a lost signal by notification', async () => {
-  const { stayAt, getAlerts } = await launchTrip();
-  await stayAt(1000, 0);
+  const { holdPosition, getAlerts } = await launchTrip();
+  await holdPosition(1000, 0);
   await jest.advanceTimersByTimeAsync(10_000);
   expect(getAlerts()).toEqual([expect.stringContaining('No GPS signal')]);
 });
 
 it('keeps the status notification up to date', async () => {
-  const { stayAt, notifications } = await launchTrip();
-  await stayAt(1000, 0);
+  const { holdPosition, notifications } = await launchTrip();
+  await holdPosition(1000, 0);
   expect(notifications.tripStatus.body).toMatch(/^4\.0.km to go/);
 });
 
 it('stops tracking and the foreground service on arrival', async () => {
-  const { stayAt, location, notifications } = await launchTrip();
-  await stayAt(5000, 0);
+  const { holdPosition, location, notifications } = await launchTrip();
+  await holdPosition(5000, 0);
   expect([location.isTrackingInBackground(), notifications.tripStatus]).toEqual([false, null]);
 });
 
@@ -188,10 +191,10 @@ it('leaves the watchdog scheduled when the app stops during a trip', async () =>
   expect([...notifications.scheduledAlerts.values()]).toMatchObject([{ title: 'Live routing has stopped' }]);
 });
 
-it('goes on when the disk is too full to store a new route', async () => {
-  const { stayAt, files } = await launchTrip();
+it('continues when the disk is too full to store a new route', async () => {
+  const { holdPosition, files } = await launchTrip();
   files.setFreeBytes(0);
-  await stayAt(1000, 200, 25);
-  await stayAt(3000, 100);
+  await holdPosition(1000, 200, 25);
+  await holdPosition(3000, 100);
   expect(getTrip().guidance.progressM).toBeCloseTo(2000, -2);
 });
