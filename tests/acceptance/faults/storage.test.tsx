@@ -113,6 +113,15 @@ describe('on a full disk', () => {
 });
 
 describe('corrupt stored data', () => {
+  let consoleSpies;
+
+  // Firebase and TanStack Query log the values that they cannot parse.
+  beforeEach(() => {
+    consoleSpies = ['error', 'warn'].map(method => jest.spyOn(console, method).mockImplementation(() => {}));
+  });
+
+  afterEach(() => consoleSpies.forEach(spy => spy.mockRestore()));
+
   test('is reported', async () => {
     await launchToMap();
     await truncateStoredValue('keelway.settings');
