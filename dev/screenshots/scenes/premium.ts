@@ -28,6 +28,8 @@ export const scenes: Scene[] = [
       await app.page.evaluate(() => window.preview.services.billing.setState('active'));
       await app.waitForText(app.t('premium.manageNote'));
       await app.capture('premium-active');
+      await app.tap(app.t('common.done'));
+      await app.tap(app.t('premium.name'));
       await app.page.evaluate(() => window.preview.services.billing.setState('grace'));
       await app.waitForText(app.t('premium.status.grace.description').split('{{')[0]);
       await app.capture('premium-grace');

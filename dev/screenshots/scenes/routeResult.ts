@@ -19,17 +19,20 @@ export const scenes: Scene[] = [
       await app.capture('result');
       await app.tap(app.t('result.fits'));
       await app.capture('result-expanded');
+      // The wide variants replace the sheet, which returns at its resting height.
+      await app.expandSheet();
+      await app.scrollToText(app.t('trip.heights.title'));
+      await app.capture('result-timeline');
     },
   },
   {
     name: 'result-unverified',
     async run(app) {
+      await app.setNextMorning();
       await planRoute(app, rendsburgToFriedrichstadt.start, rendsburgToFriedrichstadt.end, 'sail');
       await app.capture('result-unverified');
       await app.expandSheet();
       await app.capture('result-findings');
-      await app.scrollToText(app.t('trip.heights.title'));
-      await app.capture('result-timeline');
     },
   },
   {

@@ -31,13 +31,16 @@ export function ReorderableRow({ label, index, rowCount, onMove, children }: Reo
   const [rowHeight, setRowHeight] = useState(1);
   const [isDragging, setIsDragging] = useState(false);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const hasDragged = useSharedValue(false);
   const offsetY = useSharedValue(0);
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.value }] }));
 
   const drag = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetY([-DRAG_ACTIVATION_OFFSET, DRAG_ACTIVATION_OFFSET])
+    .onBegin(() => hasDragged.set(false))
     .onStart(() => {
+      hasDragged.set(true);
       haptics.play('selection');
       setIsDragging(true);
     })
@@ -49,6 +52,12 @@ export function ReorderableRow({ label, index, rowCount, onMove, children }: Reo
       offsetY.set(0);
       setIsDragging(false);
     });
+
+  // The handle moves with the finger, so the end of a drag can also arrive as a press.
+  function handlePress(): void {
+    setIsMenuOpen(!hasDragged.get());
+    hasDragged.set(false);
+  }
 
   function moveFromMenu(targetIndex: number): void {
     setIsMenuOpen(false);
@@ -66,7 +75,7 @@ export function ReorderableRow({ label, index, rowCount, onMove, children }: Reo
             <IconButton
               icon="drag-horizontal-variant"
               accessibilityLabel={t('planner.reorder', { stop: label })}
-              onPress={() => setIsMenuOpen(true)}
+              onPress={handlePress}
             />
           </View>
         </GestureDetector>,

@@ -64,7 +64,7 @@ export function SearchSuggestions({ origin, onSearch, onChoose }: SearchSuggesti
 const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   chip: {
     flexGrow: 1,
-    minWidth: '45%',
+    minWidth: '48%',
     minHeight: sizes.minTouchTarget,
     paddingLeft: spacing.sm - spacing.xxs,
     paddingRight: spacing.md,

@@ -59,15 +59,15 @@ export function TimelineRow({
         {symbol}
         <View style={[styles.line, isLast && styles.hidden]} />
       </View>
-      <Row isFlexible isWrapping style={styles.content}>
-        <Column style={styles.texts}>
-          <Text variant="bodyStrong">{title}</Text>
-          <Text variant="footnote" color="textSecondary">
+      <Column isFlexible style={styles.content}>
+        <Text variant="bodyStrong">{title}</Text>
+        <Row gap="xs" isWrapping>
+          <Text variant="footnote" color="textSecondary" style={styles.subtitle}>
             {subtitle}
           </Text>
-        </Column>
-        {badge}
-      </Row>
+          {badge}
+        </Row>
+      </Column>
     </Touchable>
   );
 }
@@ -78,6 +78,6 @@ const useStyles = createStyles(({ colors, sizes, spacing }) => ({
   rail: { alignItems: 'center' },
   line: { flex: 1, width: 3, backgroundColor: colors.primary },
   hidden: { opacity: 0 },
-  content: { paddingVertical: spacing.sm, gap: spacing.xs, alignContent: 'center' },
-  texts: { flexGrow: 1, flexBasis: 120 },
+  content: { paddingVertical: spacing.sm, justifyContent: 'center' },
+  subtitle: { flexGrow: 1, flexBasis: 110 },
 }));
