@@ -9,7 +9,7 @@ import { createStyles, useTheme } from '../../theme';
 
 export function SearchPill(): ReactElement {
   const { t } = useTranslation();
-  const { isCompact } = useTheme();
+  const { isCompact, isWide } = useTheme();
   const styles = useStyles();
   const navigation = useAppNavigation();
   return (
@@ -20,7 +20,7 @@ export function SearchPill(): ReactElement {
     >
       <Icon name="magnify" color="textSecondary" />
       <Text color="textSecondary" numberOfLines={1} style={styles.label}>
-        {t(isCompact ? 'search.title' : 'search.placeholder')}
+        {t(isCompact || isWide ? 'search.title' : 'search.placeholder')}
       </Text>
     </Touchable>
   );

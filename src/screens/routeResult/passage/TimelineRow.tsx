@@ -79,5 +79,5 @@ const useStyles = createStyles(({ colors, sizes, spacing }) => ({
   line: { flex: 1, width: 3, backgroundColor: colors.primary },
   hidden: { opacity: 0 },
   content: { paddingVertical: spacing.sm, justifyContent: 'center' },
-  subtitle: { flexGrow: 1, flexBasis: 110 },
+  subtitle: { flexGrow: 1, flexShrink: 1 },
 }));
