@@ -36,7 +36,7 @@ export const safety: Translation<typeof english> = {
     },
     stops: {
       title: 'Setze deine Stopps',
-      text: 'Halte die Karte gedrückt, um Start, Ziel und bis zu 10 Zwischenziele zu setzen. Jedes muss höchstens 2 km von befahrbarem Wasser entfernt liegen.',
+      text: 'Halte die Karte gedrückt, um Start, Ziel und bis zu 10 Zwischenziele zu setzen. Jeder Punkt darf höchstens 2 km von befahrbarem Wasser entfernt liegen.',
     },
     duration: {
       title: 'Lies die Zeiten',
