@@ -18,29 +18,46 @@ interface Chord {
   halves: { first: Chord; second: Chord } | null;
 }
 
+/** Typed arrays, because collecting an object for each vertex of a long line costs more than simplifying it. */
+interface MercatorPoints {
+  xs: Float64Array;
+  ys: Float64Array;
+}
+
 interface LineSimplifier {
   /** Returns at most `maxCount` ascending vertex indexes, exact to the pixel within `bounds` where the count allows. */
   selectIndexes(bounds: Bounds, zoom: number, maxCount: number): number[];
 }
 
+function projectLine(line: readonly LatLng[]): MercatorPoints {
+  const xs = new Float64Array(line.length);
+  const ys = new Float64Array(line.length);
+  line.forEach((position, index) => {
+    const { x, y } = projectToMercator(position);
+    xs[index] = x;
+    ys[index] = y;
+  });
+  return { xs, ys };
+}
+
 /** Returns the chord, to be split at its farthest vertex from `firstIndex` to `lastIndex`. */
 function measureChord(
-  points: readonly MercatorPoint[],
+  { xs, ys }: MercatorPoints,
   startIndex: number,
   endIndex: number,
   firstIndex: number,
   lastIndex: number,
 ): Chord {
-  const { x: startX, y: startY } = points[startIndex];
-  const chordX = points[endIndex].x - startX;
-  const chordY = points[endIndex].y - startY;
+  const startX = xs[startIndex];
+  const startY = ys[startIndex];
+  const chordX = xs[endIndex] - startX;
+  const chordY = ys[endIndex] - startY;
   const squaredLength = chordX * chordX + chordY * chordY || 1;
   let splitIndex = firstIndex;
   let maxSquaredDistance = 0;
   for (let index = firstIndex; index <= lastIndex; index += 1) {
-    const point = points[index];
-    let offsetX = point.x - startX;
-    let offsetY = point.y - startY;
+    let offsetX = xs[index] - startX;
+    let offsetY = ys[index] - startY;
     const fraction = (offsetX * chordX + offsetY * chordY) / squaredLength;
     if (fraction >= 1) {
       offsetX -= chordX;
@@ -58,7 +75,7 @@ function measureChord(
   return { startIndex, endIndex, splitIndex, deviation: Math.sqrt(maxSquaredDistance), halves: null };
 }
 
-function createChord(points: readonly MercatorPoint[], startIndex: number, endIndex: number): Chord {
+function createChord(points: MercatorPoints, startIndex: number, endIndex: number): Chord {
   if (endIndex - startIndex <= MAX_UNBALANCED_SPAN) {
     return measureChord(points, startIndex, endIndex, startIndex + 1, endIndex - 1);
   }
@@ -71,7 +88,7 @@ function createChord(points: readonly MercatorPoint[], startIndex: number, endIn
   return chord;
 }
 
-function getHalves(points: readonly MercatorPoint[], chord: Chord): { first: Chord; second: Chord } {
+function getHalves(points: MercatorPoints, chord: Chord): { first: Chord; second: Chord } {
   chord.halves ??= {
     first: createChord(points, chord.startIndex, chord.splitIndex),
     second: createChord(points, chord.splitIndex, chord.endIndex),
@@ -84,20 +101,19 @@ function getHalves(points: readonly MercatorPoint[], chord: Chord): { first: Cho
  * between two distant vertices is never drawn across the view. Chords are cached between viewports.
  */
 export function createLineSimplifier(line: readonly LatLng[]): LineSimplifier {
-  const points = line.map(projectToMercator);
-  const rootChord = createChord(points, 0, points.length - 1);
+  const points = projectLine(line);
+  const rootChord = createChord(points, 0, line.length - 1);
 
   /** Stops as soon as it has more than `maxCount` indexes. */
   function collectIndexes(min: MercatorPoint, max: MercatorPoint, tolerance: number, maxCount: number): number[] {
     function getViewportDistance({ startIndex, endIndex }: Chord): number {
-      const start = points[startIndex];
-      const end = points[endIndex];
+      const { xs, ys } = points;
       return Math.max(
         0,
-        Math.min(start.x, end.x) - max.x,
-        min.x - Math.max(start.x, end.x),
-        Math.min(start.y, end.y) - max.y,
-        min.y - Math.max(start.y, end.y),
+        Math.min(xs[startIndex], xs[endIndex]) - max.x,
+        min.x - Math.max(xs[startIndex], xs[endIndex]),
+        Math.min(ys[startIndex], ys[endIndex]) - max.y,
+        min.y - Math.max(ys[startIndex], ys[endIndex]),
       );
     }
 
